@@ -1,0 +1,4 @@
+export type MessageEvents = {
+    'message:new': { threadId: string };
+    'message:read': { threadId: string };
+};

@@ -1,0 +1,3 @@
+export type RunEvents = {
+    'run:location': { runId: string; lat: number; lng: number; at: string };
+};

@@ -1,0 +1,39 @@
+-- view_only is "may see, may not collect". A barred person need not have a user row.
+CREATE TABLE custody_restrictions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    student_id uuid NOT NULL REFERENCES students,
+    kind text NOT NULL CHECK (kind IN ('view_only', 'barred')),
+    guardian_id uuid REFERENCES users CHECK (guardian_id IS NOT NULL OR kind = 'barred'),
+    person_name text NOT NULL,
+    name_words text[] NOT NULL GENERATED ALWAYS AS (split_name_words(person_name)) STORED,
+    note text NOT NULL DEFAULT '',
+    created_by uuid NOT NULL REFERENCES users,
+    created_at timestamptz NOT NULL,
+    lifted_by uuid REFERENCES users,
+    lifted_at timestamptz
+);
+CREATE INDEX ON custody_restrictions (student_id) WHERE lifted_at IS NULL;
+
+-- A title or middle name on either side still matches: a false match costs a call to the office.
+CREATE FUNCTION is_name_match(first_words text[], second_words text[]) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN first_words && second_words AND (first_words <@ second_words OR second_words <@ first_words);
+
+-- The one rule for which guardian sees which student, and whether they may collect.
+CREATE VIEW guardian_access AS
+SELECT
+    links.student_id,
+    links.guardian_id,
+    links.relation,
+    links.is_primary,
+    restriction.kinds IS NULL AS may_collect
+FROM guardian_links links
+JOIN users ON users.id = links.guardian_id AND users.active AND users.role = 'guardian'
+CROSS JOIN LATERAL (
+    SELECT array_agg(custody.kind) AS kinds
+    FROM custody_restrictions custody
+    WHERE custody.student_id = links.student_id
+        AND custody.lifted_at IS NULL
+        AND (custody.guardian_id = users.id OR is_name_match(custody.name_words, users.name_words))
+) restriction
+WHERE links.unlinked_at IS NULL AND ('barred' = ANY (restriction.kinds)) IS NOT TRUE;

@@ -1,0 +1,84 @@
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from '../context';
+import type { Database } from '../database/database';
+import type { Sweep } from './sweeps';
+
+const POLL_INTERVAL_MS = 500;
+
+export type JobQueue = PgBoss;
+
+/** Durable work that runs at least once. */
+export type Job<Payload extends object> = {
+    name: string;
+    /** How many jobs one process runs at a time. */
+    concurrency: number;
+    /** After this time a job is presumed lost with its process, and is retried. */
+    expireInSeconds: number;
+    retryLimit: number;
+    retryDelaySeconds: number;
+    run: (context: Context, payload: Payload) => Promise<void>;
+};
+
+function toBossDatabase({ connection }: Database): PgBoss.Db {
+    return { executeSql: (text, values) => connection.query(text, values) };
+}
+
+export async function startJobQueue(
+    database: Database,
+    logger: Logger,
+    jobs: Job<never>[],
+): Promise<JobQueue> {
+    const jobQueue = new PgBoss({
+        db: toBossDatabase(database),
+        schedule: false,
+        maintenanceIntervalSeconds: 5,
+        archiveCompletedAfterSeconds: 60,
+        deleteAfterMinutes: 1,
+    });
+    jobQueue.on('error', (error) => logger.error({ error }, 'Job queue maintenance failed'));
+    await jobQueue.start();
+    for (const job of jobs) await jobQueue.createQueue(job.name);
+    return jobQueue;
+}
+
+/** Inside a transaction, the job exists only if the transaction commits. */
+export async function enqueueJob<Payload extends object>(
+    context: Context,
+    job: Job<Payload>,
+    payload: Payload,
+    priority = 0,
+): Promise<void> {
+    await context.jobQueue.send(job.name, payload, {
+        db: toBossDatabase(context.database),
+        priority,
+        expireInSeconds: job.expireInSeconds,
+        retryLimit: job.retryLimit,
+        retryDelay: job.retryDelaySeconds,
+    });
+}
+
+async function runJob(context: Context, job: Job<never>, queued: PgBoss.Job<never>): Promise<void> {
+    try {
+        await job.run(context, queued.data);
+    } catch (error) {
+        context.logger.warn({ error, job: job.name, jobId: queued.id }, 'Job failed');
+        await context.jobQueue.fail(job.name, queued.id);
+        return;
+    }
+    await context.jobQueue.deleteJob(job.name, queued.id);
+}
+
+/** pg-boss's own `work` fails a whole batch for one job, and does not await its completions. */
+export function createJobSweep(job: Job<never>): Sweep {
+    return {
+        name: `${job.name}-jobs`,
+        intervalMs: POLL_INTERVAL_MS,
+        run: async (context) => {
+            const batch = await context.jobQueue.fetch<never>(job.name, {
+                batchSize: job.concurrency,
+            });
+            await Promise.all(batch.map((queued) => runJob(context, job, queued)));
+        },
+    };
+}

@@ -1,0 +1,56 @@
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../../../contract/errors';
+import type { Sweep } from '../background/sweeps';
+import type { Context } from '../context';
+import { sql } from '../database/database';
+import { computeKeyedHash } from './secrets';
+
+export type RateLimit = { name: string; maxCount: number; windowSeconds: number; message: string };
+
+const sessionRequestLimiter = new RateLimiterMemory({ points: 3000, duration: 10 });
+
+async function translateRejection(consumption: Promise<unknown>, message: string): Promise<void> {
+    try {
+        await consumption;
+    } catch (rejection) {
+        throw rejection instanceof RateLimiterRes
+            ? new ApiError('rate_limited', message)
+            : rejection;
+    }
+}
+
+/**
+ * Counts one use of `limit` by `key`, across all server processes. Call it outside a transaction:
+ * a refused request must still count.
+ */
+export function consumeRateLimit(context: Context, limit: RateLimit, key: string): Promise<void> {
+    const limiter = new RateLimiterPostgres({
+        storeClient: context.database.pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: limit.name,
+        points: limit.maxCount,
+        duration: limit.windowSeconds,
+    });
+    // Keys include e-mail and IP addresses, which must not outlive an erasure.
+    const keyHash = computeKeyedHash(context.settings, 'rate-limit', key).toString('base64url');
+    return translateRejection(limiter.consume(keyHash), limit.message);
+}
+
+/** Stops one runaway client. It is counted in memory, so that it costs a request no round trip. */
+export function consumeSessionRequest(sessionId: string): Promise<void> {
+    return translateRejection(
+        sessionRequestLimiter.consume(sessionId),
+        'Too many requests. Wait a moment and try again.',
+    );
+}
+
+export const rateLimitCleanupSweep: Sweep = {
+    name: 'rate-limit-cleanup',
+    intervalMs: 600_000,
+    // The library stamps rows with the system time, not with the injected clock.
+    run: ({ database }) =>
+        database.query(sql`DELETE FROM rate_limits WHERE expire < ${Date.now()}`),
+};

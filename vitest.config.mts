@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    test: {
+        include: ['test/{server,contract}/**/*.test.ts'],
+        setupFiles: ['test/support/seed-properties.ts'],
+        // Test files share loaded modules. Each has its own server and database.
+        isolate: false,
+        maxWorkers: '100%',
+        testTimeout: 60_000,
+        hookTimeout: 60_000,
+        expect: { requireAssertions: true, poll: { timeout: 15_000 } },
+    },
+});
