@@ -30,6 +30,8 @@ module.exports = defineConfig([
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
             'no-nested-ternary': 'error',
+            // Vitest and Playwright read a fixture's dependencies from its parameter pattern.
+            'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
         },
     },
     {

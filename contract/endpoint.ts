@@ -6,7 +6,7 @@ export const API_PREFIX = '/api';
 /** Names the User row (one school, one role) that a signed-in account is acting as. */
 export const ACTING_USER_HEADER = 'x-acting-user';
 
-/** Every response carries the server's clock in epoch milliseconds. */
+/** Every successful response carries the server's clock in epoch milliseconds. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** `public` needs no session, `account` any session, and a role list an acting user in one of them. */

@@ -23,8 +23,12 @@ const settingsSchema = z
         TLS_CERT_FILE: z.string().optional(),
         TLS_KEY_FILE: z.string().optional(),
         TLS_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-        /** An extra origin that may call the API, for a browser app hosted apart from the server. */
-        CORS_ORIGIN: z.url().optional(),
+        /** Comma-separated origins that may call the API, for a browser app hosted elsewhere. */
+        CORS_ORIGINS: z
+            .string()
+            .transform((origins) => origins.split(','))
+            .pipe(z.array(z.url()))
+            .optional(),
         WEB_DIRECTORY: z.string().default(path.join(__dirname, '../../dist/web')),
         LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
         ...authSettingsShape,

@@ -21,7 +21,7 @@ const CONTENT_SECURITY_DIRECTIVES = {
 };
 
 export function createExpressApp(context: Context, routes: Route[]): Express {
-    const { CORS_ORIGIN, TLS_PROXY_COUNT, WEB_DIRECTORY } = context.settings;
+    const { CORS_ORIGINS, TLS_PROXY_COUNT, WEB_DIRECTORY } = context.settings;
     const app = express();
     app.set('trust proxy', TLS_PROXY_COUNT);
     app.set('etag', false);
@@ -32,9 +32,9 @@ export function createExpressApp(context: Context, routes: Route[]): Express {
             crossOriginOpenerPolicy: false,
         }),
     );
-    if (CORS_ORIGIN) {
+    if (CORS_ORIGINS) {
         const exposedHeaders = [SERVER_TIME_HEADER, 'content-disposition'];
-        app.use(cors({ origin: CORS_ORIGIN, exposedHeaders, maxAge: 3600 }));
+        app.use(cors({ origin: CORS_ORIGINS, exposedHeaders, maxAge: 3600 }));
     }
     app.use(compression());
     app.use(API_PREFIX, createApiRouter(context, routes));

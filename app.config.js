@@ -1,0 +1,85 @@
+const { version } = require('./package.json');
+
+const NAVY = '#061B33';
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.bellward';
+const CAMERA_PERMISSION =
+    'Bellward uses the camera to scan pickup passes and to photograph fetchers.';
+
+/** `root` is the path from the Expo project's directory to the repository's. */
+module.exports = ({ root = '.' }) => ({
+    name: 'Bellward',
+    slug: 'bellward',
+    scheme: 'bellward',
+    version,
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'light',
+    backgroundColor: NAVY,
+    icon: `${root}/assets/branding/icon.png`,
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        supportsTablet: true,
+        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+        infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    },
+    android: {
+        package: APPLICATION_ID,
+        // The offline roster must not be copied to a cloud backup.
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: `${root}/assets/branding/adaptive-icon.png`,
+            backgroundColor: NAVY,
+        },
+        blockedPermissions: [
+            'SYSTEM_ALERT_WINDOW',
+            'RECORD_AUDIO',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+        ].map((permission) => `android.permission.${permission}`),
+    },
+    web: { output: 'single', favicon: `${root}/assets/branding/mark.png`, themeColor: NAVY },
+    plugins: [
+        [
+            'expo-splash-screen',
+            { image: `${root}/assets/branding/mark.png`, imageWidth: 160, backgroundColor: NAVY },
+        ],
+        [
+            'expo-camera',
+            {
+                cameraPermission: CAMERA_PERMISSION,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            'expo-image-picker',
+            {
+                cameraPermission: CAMERA_PERMISSION,
+                photosPermission:
+                    'Bellward uses the photo that you choose, so that staff can recognise who collects.',
+                microphonePermission: false,
+            },
+        ],
+        [
+            'expo-local-authentication',
+            { faceIDPermission: 'Bellward uses Face ID to unlock the app.' },
+        ],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission:
+                    'Bellward shares the position of the bus during a run, and can mark a stop where you stand.',
+                locationAlwaysPermission: false,
+                locationAlwaysAndWhenInUsePermission: false,
+                motionUsagePermission: false,
+                isIosBackgroundLocationEnabled: true,
+                isAndroidForegroundServiceEnabled: true,
+            },
+        ],
+        ['expo-notifications', { color: NAVY }],
+        ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+        'expo-secure-store',
+        'expo-web-browser',
+    ],
+    extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
+    experiments: { reactCompiler: true },
+});

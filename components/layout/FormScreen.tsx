@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { FormSubmission } from '../../hooks/use-api-form';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import ActionButton from '../ui/ActionButton';
+import TaskScreen, { type TaskScreenProps } from './TaskScreen';
+
+type Props = Omit<TaskScreenProps, 'footer'> & { form: FormSubmission; submitLabel: string };
+
+/** A task screen with a pinned submit button, which asks before unsaved changes are left. */
+export default function FormScreen({ form, submitLabel, ...screenProps }: Props): ReactNode {
+    useDiscardGuard(form.hasUnsavedChanges);
+    return (
+        <TaskScreen
+            {...screenProps}
+            footer={
+                <ActionButton
+                    label={submitLabel}
+                    isBusy={form.isSubmitting}
+                    onPress={form.submit}
+                />
+            }
+        />
+    );
+}

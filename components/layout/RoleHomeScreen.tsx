@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLocalTime } from '../../contract/school-time';
+import { useIdentity } from '../../hooks/use-identity';
+import { useServerTime } from '../../hooks/use-server-time';
+import { useConnectionStore } from '../../src/state/connectionStore';
+import { radii, sizes, spacing } from '../../src/theme';
+import AppText from '../ui/AppText';
+import Panel from '../ui/Panel';
+import Pill from '../ui/Pill';
+import Backdrop from './Backdrop';
+import ScrollColumn from './ScrollColumn';
+import UserSwitcher from './UserSwitcher';
+
+const CONNECTION_PILLS = {
+    live: { label: 'Live', icon: 'access-point', tone: 'success' },
+    connecting: { label: 'Connecting', icon: 'sync', tone: 'neutral' },
+    offline: { label: 'Offline', icon: 'cloud-off-outline', tone: 'warning' },
+} as const;
+
+type Props = { headerAction?: ReactNode; isWide?: boolean; children: ReactNode };
+
+function getGreeting(timeOfDay: string): string {
+    if (timeOfDay < '12:00') return 'Good morning';
+    return timeOfDay < '18:00' ? 'Good afternoon' : 'Good evening';
+}
+
+/** The navy screen on which each role arrives. */
+export default function RoleHomeScreen({ headerAction, isWide, children }: Props): ReactNode {
+    const { user, school } = useIdentity();
+    const connectionStatus = useConnectionStore((state) => state.status);
+    const timeOfDay = getLocalTime(new Date(useServerTime(15 * 60_000)), school.timezone);
+    return (
+        <Backdrop ground="navy">
+            <ScrollColumn isWide={isWide}>
+                <View style={styles.header}>
+                    <UserSwitcher />
+                    {headerAction}
+                </View>
+                <Panel style={styles.nameplate}>
+                    <View style={styles.greeting}>
+                        <AppText variant="overline">{getGreeting(timeOfDay)}</AppText>
+                        <AppText variant="title" role="heading">
+                            {user.name}
+                        </AppText>
+                    </View>
+                    <Pill {...CONNECTION_PILLS[connectionStatus]} />
+                </Panel>
+                {children}
+            </ScrollColumn>
+        </Backdrop>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: spacing.sm,
+        minHeight: sizes.target,
+        marginTop: spacing.xs,
+    },
+    nameplate: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingVertical: spacing.md,
+        borderRadius: radii.tile,
+    },
+    greeting: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../src/theme';
+import ContentColumn from './ContentColumn';
+
+type Props = { isWide?: boolean; children: ReactNode };
+
+export default function ScrollColumn({ isWide, children }: Props): ReactNode {
+    return (
+        // Focusable, so that a keyboard can scroll content that has no controls.
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+        >
+            <ContentColumn isWide={isWide}>{children}</ContentColumn>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
+});

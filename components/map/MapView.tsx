@@ -1,0 +1,3 @@
+export default function MapView(): null {
+    return null;
+}

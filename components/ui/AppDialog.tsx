@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { colors, radii, spacing } from '../../src/theme';
+import AppText from './AppText';
+import WrapRow from './WrapRow';
+
+type Props = { title: string; onDismiss: () => void; actions: ReactNode; children: ReactNode };
+
+/** A centred dialog. It is open for as long as it is mounted. */
+export default function AppDialog({ title, onDismiss, actions, children }: Props): ReactNode {
+    return (
+        <Portal>
+            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+                <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
+                    <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+                        {title}
+                    </AppText>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                    <WrapRow style={styles.actions}>{actions}</WrapRow>
+                </View>
+            </Dialog>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    dialog: {
+        alignSelf: 'center',
+        width: '92%',
+        maxWidth: 460,
+        maxHeight: '92%',
+        marginHorizontal: 0,
+        marginVertical: 0,
+        borderRadius: radii.card,
+        backgroundColor: colors.card,
+    },
+    frame: { flexShrink: 1, marginTop: spacing.xl },
+    title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+    actions: { justifyContent: 'flex-end', padding: spacing.lg },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, type Tone } from '../../src/theme';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
+
+const ICON_BY_TONE: Record<Tone, IconName> = {
+    neutral: 'information',
+    info: 'information',
+    success: 'check-circle',
+    warning: 'alert',
+    danger: 'alert-octagon',
+};
+
+type Props = {
+    tone: Tone;
+    title?: string;
+    message?: string;
+    icon?: IconName;
+    children?: ReactNode;
+};
+
+export default function Callout({ tone, title, message, icon, children }: Props): ReactNode {
+    const { foreground, background } = tones[tone];
+    return (
+        <View
+            style={[styles.callout, { backgroundColor: background }]}
+            role={tone === 'danger' ? 'alert' : undefined}
+        >
+            <View style={styles.summary}>
+                <Icon name={icon ?? ICON_BY_TONE[tone]} color={foreground} />
+                <View style={styles.text}>
+                    {title ? (
+                        <AppText variant="strong" color={foreground}>
+                            {title}
+                        </AppText>
+                    ) : null}
+                    {message ? (
+                        <AppText color={foreground} style={styles.message}>
+                            {message}
+                        </AppText>
+                    ) : null}
+                </View>
+            </View>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    callout: {
+        alignSelf: 'stretch',
+        gap: spacing.sm,
+        padding: spacing.md,
+        borderRadius: radii.control,
+    },
+    summary: { flexDirection: 'row', gap: spacing.sm },
+    text: { flex: 1 },
+    message: { fontSize: 14, fontWeight: '500' },
+});

@@ -1,0 +1,37 @@
+import { useEffect, type ReactNode } from 'react';
+import { dismissConfirmation, useConfirmationStore } from '../../src/state/confirmationStore';
+import ActionButton from './ActionButton';
+import AppDialog from './AppDialog';
+import AppText from './AppText';
+
+/** Shows whatever `requestConfirmation` is asking. */
+export default function ConfirmationDialog(): ReactNode {
+    const pending = useConfirmationStore((state) => state.pending);
+    // A question must not outlive the sign-in that asked it.
+    useEffect(() => dismissConfirmation, []);
+
+    if (!pending) return null;
+    const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, answer } = pending;
+    return (
+        <AppDialog
+            title={title}
+            onDismiss={dismissConfirmation}
+            actions={
+                <>
+                    <ActionButton
+                        label={cancelLabel}
+                        variant="text"
+                        onPress={dismissConfirmation}
+                    />
+                    <ActionButton
+                        label={confirmLabel}
+                        variant={isDestructive ? 'danger' : 'solid'}
+                        onPress={() => answer(true)}
+                    />
+                </>
+            }
+        >
+            <AppText>{message}</AppText>
+        </AppDialog>
+    );
+}

@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { requestConfirmation } from '../src/state/confirmationStore';
+
+export function confirmDiscard(): Promise<boolean> {
+    return requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you entered has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+    });
+}
+
+/** Asks before the screen closes while it has unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+    const navigation = useNavigation();
+    usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+        if (await confirmDiscard()) navigation.dispatch(data.action);
+    });
+}

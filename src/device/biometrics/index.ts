@@ -1,0 +1,3 @@
+import type { BiometricService } from './types';
+
+export const biometrics: BiometricService = {};

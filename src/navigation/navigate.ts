@@ -1,0 +1,59 @@
+import {
+    CommonActions,
+    createNavigationContainerRef,
+    StackActions,
+    type NavigationState,
+    type NavigatorScreenParams,
+    type ParamListBase,
+    type PartialState,
+} from '@react-navigation/native';
+import { findActingUser, useSessionStore } from '../state/sessionStore';
+import { TABS_BY_ROLE, type MenuScreenName } from './menus';
+import type { ScreenName, ScreenParams } from './types';
+
+export const TABS_ROUTE = 'Tabs';
+
+export type RootParams = { [TABS_ROUTE]: NavigatorScreenParams<ParamListBase> };
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Name]
+    ? [params?: ScreenParams[Name]]
+    : [params: ScreenParams[Name]];
+
+function isTabScreen(name: ScreenName): boolean {
+    const user = findActingUser(useSessionStore.getState().session);
+    return user !== undefined && TABS_BY_ROLE[user.role].some((tab) => tab.screen === name);
+}
+
+/** Opens a screen, whether the acting role has it as a tab or on the stack. */
+export function openScreen<Name extends ScreenName>(
+    name: Name,
+    ...[params]: ParamsArgument<Name>
+): void {
+    navigationRef.dispatch(
+        isTabScreen(name)
+            ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
+            : CommonActions.navigate(name, params),
+    );
+}
+
+/** Opens a stack screen in place of the current one, so that Back skips a finished form. */
+export function replaceScreen<Name extends ScreenName>(
+    name: Name,
+    ...[params]: ParamsArgument<Name>
+): void {
+    navigationRef.dispatch(StackActions.replace(name, params));
+}
+
+export function closeScreen(): void {
+    navigationRef.goBack();
+}
+
+/** Opens a screen directly above the tabs, so that using the side rail does not grow the stack. */
+export function openMenuScreen(name: MenuScreenName): void {
+    if (isTabScreen(name)) return openScreen(name);
+    const state = navigationRef.getRootState();
+    const routes = [...(state?.routes.slice(0, 1) ?? []), { name }];
+    navigationRef.resetRoot({ routes, index: 1 } as PartialState<NavigationState>);
+}

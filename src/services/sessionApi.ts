@@ -1,0 +1,5 @@
+import { sessionEndpoints } from '../../contract/session';
+import { bindEndpoint } from './httpClient';
+
+export const getAccount = bindEndpoint(sessionEndpoints.getAccount);
+export const deleteSession = bindEndpoint(sessionEndpoints.signOut);

@@ -1,0 +1,14 @@
+import type { Pickup } from '../../contract/pickups';
+import type { PickupUpdate } from '../../contract/realtime';
+
+type LivePickup = Pick<Pickup, 'id' | 'status' | 'outcome' | 'updatedAt'>;
+
+/** Returns `pickup` itself when `update` is about another pickup or is not newer. */
+export function applyPickupUpdate<Target extends LivePickup>(
+    pickup: Target,
+    update: PickupUpdate,
+): Target {
+    const { pickupId, status, outcome, updatedAt } = update;
+    const isNewer = pickup.id === pickupId && Date.parse(updatedAt) > Date.parse(pickup.updatedAt);
+    return isNewer ? { ...pickup, status, outcome, updatedAt } : pickup;
+}
