@@ -43,12 +43,13 @@ const DEFAULT_NAME_BY_ROLE: Record<Role, string> = {
 
 /** Inserts a school's records directly, for the sample school and as the set-up of tests. */
 export class SchoolBuilder {
-    readonly id = randomUUID();
+    readonly id: string;
     readonly context: Context;
     readonly serverUrl: string;
     readonly timezone: string;
 
-    private constructor(context: Context, serverUrl: string, timezone: string) {
+    constructor(context: Context, serverUrl: string, timezone: string, id: string = randomUUID()) {
+        this.id = id;
         this.context = context;
         this.serverUrl = serverUrl;
         this.timezone = timezone;
@@ -92,9 +93,14 @@ export class SchoolBuilder {
             INSERT INTO users (auth_id, school_id, role, name, email, phone)
             VALUES (${authId}, ${this.id}, ${role}, ${name}, ${email}, ${phone})
         `);
-        const token = await createSession(this.context, authId, 'Sample device');
-        const call = createApiCaller({ serverUrl: this.serverUrl, token, userId: id });
-        return { id, authId, schoolId: this.id, role, name, email, token, call };
+        return this.signIn({ id, authId, schoolId: this.id, role, name, email });
+    }
+
+    /** Gives the person a new session, as on another device. */
+    async signIn(person: Omit<Person, 'token' | 'call'>): Promise<Person> {
+        const token = await createSession(this.context, person.authId, 'Sample device');
+        const call = createApiCaller({ serverUrl: this.serverUrl, token, userId: person.id });
+        return { ...person, token, call };
     }
 
     async addTeam({

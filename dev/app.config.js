@@ -1,0 +1,3 @@
+const createConfig = require('../app.config');
+
+module.exports = createConfig({ root: '..' });

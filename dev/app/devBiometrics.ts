@@ -1,0 +1,1 @@
+export { biometrics as devBiometrics } from '../../src/device/biometrics';

@@ -1,0 +1,1 @@
+export { push as localPush } from '../../src/device/push';

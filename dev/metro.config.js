@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts = rootConfig.resolver.assetExts;
+
+module.exports = config;

@@ -1,0 +1,3 @@
+import type { Sample } from './sample/types';
+
+export function startBusSimulator(_sample: Sample): void {}

@@ -1,0 +1,5 @@
+import type { StandIn } from './stand-in';
+
+export async function startDevIdentityProvider(): Promise<StandIn> {
+    return { settings: {}, hints: [] };
+}

@@ -1,0 +1,3 @@
+import type { NewSample } from './types';
+
+export async function seedCustody(_sample: NewSample): Promise<void> {}

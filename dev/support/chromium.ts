@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+    const candidates = (process.env.PATH ?? '')
+        .split(path.delimiter)
+        .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+    const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+    if (!executablePath)
+        throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    return executablePath;
+}
+
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
+    return {
+        executablePath: findChromium(),
+        args: [
+            '--disable-gpu',
+            '--disable-quic',
+            // Chromium's own background requests must not leave loopback either.
+            '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+            ...extraArgs,
+        ],
+    };
+}
