@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './dev/support/chromium';
+
+export default defineConfig({
+    testDir: 'test/e2e',
+    fullyParallel: true,
+    forbidOnly: !!process.env.CI,
+    workers: 3,
+    timeout: 180_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        launchOptions: getLaunchOptions(),
+        actionTimeout: 15_000,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        // Far from the school's zone, so that a time shown in the device's zone fails a test.
+        timezoneId: 'Asia/Tokyo',
+    },
+});

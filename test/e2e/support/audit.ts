@@ -1,0 +1,51 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+    'input:not([type=file]), textarea, button, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
+
+async function listAxeFindings(page: Page) {
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+            nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+        );
+}
+
+function listSmallTargets(page: Page) {
+    return page
+        .locator(CONTROL_SELECTOR)
+        .filter({ visible: true })
+        .evaluateAll(
+            (controls, minSize) =>
+                controls
+                    .filter((control) => {
+                        const { width, height } = control.getBoundingClientRect();
+                        return Math.round(Math.min(width, height)) < minSize;
+                    })
+                    .map((control) => control.ariaLabel ?? control.textContent),
+            MIN_TARGET_SIZE,
+        );
+}
+
+/** Checks the open screen's accessibility. With `SCREENSHOT_DIRECTORY` set, it also saves a picture. */
+export async function auditScreen(page: Page, name: string) {
+    await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
+    // Contrast is measured on what is painted, so a dialog must have finished fading in.
+    for (const surface of await page.getByTestId('modal-surface').all()) {
+        await expect(surface).toHaveCSS('opacity', '1');
+    }
+    const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
+    if (screenshotDirectory) {
+        const fileName = `${name}-${page.viewportSize()?.width}.png`;
+        await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
+    }
+    expect.soft(await listAxeFindings(page), `axe findings on ${name}`).toEqual([]);
+    expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+}

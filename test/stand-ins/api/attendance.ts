@@ -1,0 +1,3 @@
+import type { MemoryApi } from './memory-api';
+
+export function registerAttendanceHandlers(_api: MemoryApi) {}

@@ -1,0 +1,3 @@
+import type { MemoryApi } from './memory-api';
+
+export function registerSetupHandlers(_api: MemoryApi) {}
