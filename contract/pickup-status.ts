@@ -54,3 +54,9 @@ export const OPEN_STATUSES: readonly PickupStatus[] = PICKUP_MOVES.cancel.from;
 
 /** The child has been handed over, so the pickup's plan no longer changes. */
 export const DEPARTED_STATUSES: readonly PickupStatus[] = ['released', 'on_bus', 'arrived_home'];
+
+/** The day cannot be closed while a pickup has one of these. */
+export const UNRESOLVED_STATUSES: readonly PickupStatus[] = [...OPEN_STATUSES, 'on_bus'];
+
+/** The child is known to be in the building. */
+export const PRESENT_STATUSES: readonly PickupStatus[] = ['clocked_in', 'awaiting', 'verified'];

@@ -5,6 +5,9 @@ import { cancelOutcomeSchema, pickupMoveSchema, pickupStatusSchema } from './pic
 /** A PIN or static QR stays valid this long after the pickup's dismissal time. */
 export const CODE_VALIDITY_HOURS = 2;
 
+/** A hand-over made on paper is stored as an emergency release with this reason. */
+export const PAPER_RELEASE_REASON = 'Recorded from paper';
+
 export const pickupModeSchema = z.enum(['guardian', 'fetcher', 'bus', 'cab', 'one_time', 'walk']);
 export type PickupMode = z.infer<typeof pickupModeSchema>;
 

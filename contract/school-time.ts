@@ -32,6 +32,11 @@ export function addDays(date: string, dayCount: number): string {
         .toFormat('yyyy-MM-dd', { locale: 'en-US' });
 }
 
+/** "Wednesday 3 February", for text that the server writes and no device's locale can reformat. */
+export function formatDateInText(date: string): string {
+    return DateTime.fromISO(date, { zone: 'utc' }).toFormat('cccc d LLLL', { locale: 'en-US' });
+}
+
 export function addMinutes(instant: Date, minuteCount: number): Date {
     return new Date(instant.getTime() + minuteCount * 60_000);
 }

@@ -1,6 +1,11 @@
 import type { IconName } from '../../components/ui/Icon';
 import type { CancelOutcome, PickupMove, PickupStatus } from '../../contract/pickup-status';
-import type { Pickup, PickupEvent, PickupMode } from '../../contract/pickups';
+import {
+    PAPER_RELEASE_REASON,
+    type Pickup,
+    type PickupEvent,
+    type PickupMode,
+} from '../../contract/pickups';
 import type { Tone } from '../theme';
 
 export type StatusAppearance = { label: string; icon: IconName; tone: Tone };
@@ -62,11 +67,17 @@ export function getEventAppearance(
     return { ...appearance, label: LABEL_BY_MOVE[event.move] ?? appearance.label };
 }
 
+type PlanSummary = Pick<Pickup, 'mode' | 'collectorName'> &
+    Partial<Pick<Pickup, 'emergency' | 'emergencyReason'>>;
+
+function getPlanLabel({ mode, emergency, emergencyReason }: PlanSummary): string {
+    if (!emergency) return MODE_APPEARANCES[mode].label;
+    return emergencyReason === PAPER_RELEASE_REASON ? emergencyReason : 'Emergency pickup';
+}
+
 /** "Ana Ruiz · Approved fetcher", or only the mode when the plan names nobody. */
-export function formatPlan(
-    plan: Pick<Pickup, 'mode' | 'collectorName'> & { emergency?: boolean },
-): string {
-    const label = plan.emergency ? 'Emergency pickup' : MODE_APPEARANCES[plan.mode].label;
+export function formatPlan(plan: PlanSummary): string {
+    const label = getPlanLabel(plan);
     return plan.collectorName ? `${plan.collectorName} · ${label}` : label;
 }
 

@@ -1,5 +1,6 @@
 import type { NotificationKind } from '../../../contract/notification';
 import type { CancelOutcome, PickupMove } from '../../../contract/pickup-status';
+import { formatDateInText } from '../../../contract/school-time';
 
 /** The body is the student's name, `predicate`, and then the move's `detail`. */
 export type MoveNotification = { kind: NotificationKind; predicate: string };
@@ -41,4 +42,9 @@ export function getMoveNotification(move: PickupMove, outcome?: CancelOutcome): 
     return move === 'cancel'
         ? NOTIFICATION_BY_OUTCOME[outcome ?? 'other']
         : NOTIFICATION_BY_MOVE[move];
+}
+
+/** Without it, "left school" would read as happening now. */
+export function buildLateEntryPostscript(date: string): string {
+    return `The office recorded this afterwards, for ${formatDateInText(date)}.`;
 }

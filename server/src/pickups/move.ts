@@ -1,5 +1,10 @@
 import type { UserNotification } from '../../../contract/notification';
-import { PICKUP_MOVES, type CancelOutcome, type PickupMove } from '../../../contract/pickup-status';
+import {
+    OPEN_STATUSES,
+    PICKUP_MOVES,
+    type CancelOutcome,
+    type PickupMove,
+} from '../../../contract/pickup-status';
 import type { Pickup } from '../../../contract/pickups';
 import type { PickupUpdate } from '../../../contract/realtime';
 import type { Context } from '../context';
@@ -22,6 +27,8 @@ export type MoveRequest = {
     reason?: string;
     /** Continues the guardians' sentence, as in "with Ana Ruiz at North gate". */
     detail?: string;
+    /** A sentence added to every guardian's notification. */
+    postscript?: string;
     /** Required by `cancel`, and only by it. */
     outcome?: CancelOutcome;
 };
@@ -62,19 +69,24 @@ const GUARD_BY_MOVE: Partial<Record<PickupMove, Sql>> = {
 /** Every other move voids the match cards that are open for the pickup. */
 const MOVES_TOWARDS_RELEASE: readonly PickupMove[] = ['clock_in', 'reinstate', 'dismiss', 'verify'];
 
-function buildReleaseAssignments({ move, actorId, deviceTime }: MoveRequest, now: Date): Sql {
-    if (move === 'release' || move === 'emergency_release' || move === 'board') {
+const HAND_OVER_MOVES: readonly PickupMove[] = ['release', 'emergency_release', 'board'];
+
+function buildReleaseAssignments(
+    { move, outcome, actorId, deviceTime }: MoveRequest,
+    now: Date,
+): Sql {
+    if (HAND_OVER_MOVES.includes(move) || outcome === 'walked_home') {
         return sql`, released_by = ${actorId}, released_at = ${deviceTime ?? now}`;
     }
-    return PICKUP_MOVES[move].to === 'awaiting'
-        ? sql`, released_by = NULL, released_at = NULL`
-        : emptySql;
+    const isBackWithSchool = OPEN_STATUSES.includes(PICKUP_MOVES[move].to);
+    return isBackWithSchool ? sql`, released_by = NULL, released_at = NULL` : emptySql;
 }
 
 function buildMoveStatement(request: MoveRequest, now: Date): Sql {
     const { move, actionId, outcome, detail } = request;
     const { from, to } = PICKUP_MOVES[move];
     const { kind, predicate } = getMoveNotification(move, outcome);
+    const ending = request.postscript ? `. ${request.postscript}` : '.';
     const voidVerifications = MOVES_TOWARDS_RELEASE.includes(move)
         ? emptySql
         : sql`voided AS (DELETE FROM open_verifications WHERE pickup_id IN (SELECT id FROM moved)),`;
@@ -116,7 +128,7 @@ function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             INSERT INTO notifications (user_id, kind, pickup_id, student_id, sent_at, body)
             SELECT access.guardian_id, ${kind}, moved.id, moved.student_id, ${now},
                 concat_ws(' ', students.name, ${predicate}::text,
-                    CASE WHEN access.may_collect THEN ${detail}::text END) || '.'
+                    CASE WHEN access.may_collect THEN ${detail}::text END) || ${ending}::text
             FROM moved
             JOIN students ON students.id = moved.student_id
             JOIN guardian_access access ON access.student_id = moved.student_id

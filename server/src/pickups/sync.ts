@@ -31,9 +31,10 @@ async function createPickups(transaction: Context, scope: SyncScope): Promise<Sy
     return created;
 }
 
-async function replanPickups(
+/** Recomputes the plans of pickups that the caller has locked. */
+export async function replanPickups(
     transaction: Context,
-    { schoolId, date }: SyncScope,
+    { schoolId, date }: Pick<SyncScope, 'schoolId' | 'date'>,
     pickupIds: string[],
 ): Promise<SyncedPickup[]> {
     const changed = await updateChangedPlans(transaction, pickupIds);
