@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { base32crockford } from '@scure/base';
+import {
+    INVITE_CODE_LENGTH,
+    INVITE_VALIDITY_DAYS,
+    normalizeInviteCode,
+    type IssuedInvite,
+} from '../../../contract/invites';
+import type { Role } from '../../../contract/roles';
+import { addMinutes } from '../../../contract/school-time';
+import type { Context } from '../context';
+import { sql } from '../database/database';
+import { computeKeyedHash } from '../security/secrets';
+import type { Settings } from '../settings';
+
+/** The server command issues an invite with no sockets or job queue running. */
+type IssueContext = Pick<Context, 'database' | 'clock'> & {
+    settings: Pick<Settings, 'SECRET_KEY' | 'PUBLIC_URL'>;
+};
+
+type Issuer = { schoolId: string; createdBy?: string; requestId?: string };
+
+export type Invitee = {
+    role: Role;
+    userId?: string;
+    personName?: string;
+    mailedTo?: string | null;
+};
+
+/** 60 random bits, as `XXXX-XXXX-XXXX`. */
+export function generateInviteCode(): string {
+    const characters = base32crockford.encode(randomBytes(10)).slice(0, INVITE_CODE_LENGTH);
+    return characters.replace(/(.{4})(?=.)/g, '$1-');
+}
+
+export function hashInviteCode({ settings }: IssueContext, code: string): Buffer {
+    return computeKeyedHash(settings, 'invite-code', normalizeInviteCode(code));
+}
+
+export async function createInvites(
+    context: IssueContext,
+    { schoolId, createdBy, requestId }: Issuer,
+    invitees: Invitee[],
+): Promise<IssuedInvite[]> {
+    const now = context.clock.now();
+    const expiresAt = addMinutes(now, INVITE_VALIDITY_DAYS * 24 * 60).toISOString();
+    const invites = invitees.map(({ role, personName = null, mailedTo = null }) => ({
+        code: generateInviteCode(),
+        role,
+        personName,
+        mailedTo,
+        expiresAt,
+        appUrl: context.settings.PUBLIC_URL,
+    }));
+    await context.database.query(sql`
+        INSERT INTO invites (school_id, created_by, request_id, created_at, expires_at,
+            role, user_id, code_hash, is_mailed)
+        SELECT ${schoolId}, ${createdBy}, ${requestId}, ${now}, ${expiresAt}, invitees.*
+        FROM unnest(
+            ${invitees.map(({ role }) => role)}::text[],
+            ${invitees.map(({ userId }) => userId)}::uuid[],
+            ${invites.map(({ code }) => hashInviteCode(context, code))}::bytea[],
+            ${invites.map(({ mailedTo }) => mailedTo !== null)}::boolean[]
+        ) invitees
+    `);
+    return invites;
+}
+
+export async function createInvite(
+    context: IssueContext,
+    request: Issuer & Pick<Invitee, 'role' | 'userId'>,
+): Promise<IssuedInvite> {
+    const [invite] = await createInvites(context, request, [request]);
+    if (!invite) throw new Error('createInvites returned no invite for one invitee');
+    return invite;
+}
