@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
-import { colors, radii, spacing } from '../../src/theme';
+import { colors, radii, spacing, tones } from '../../src/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -24,7 +24,10 @@ type Props<Item> = {
     onPressItem?: (item: Item) => void;
     /** Scrolls with the list. */
     header?: ReactNode;
+    footer?: ReactNode;
     emptyState: ReactElement;
+    isHighlighted?: (item: Item) => boolean;
+    onEndReached?: () => void;
 };
 
 function renderCells<Item>(
@@ -53,7 +56,10 @@ export default function DataList<Item>({
     columns,
     onPressItem,
     header,
+    footer,
     emptyState,
+    isHighlighted,
+    onEndReached,
 }: Props<Item>): ReactNode {
     const tableColumns = useIsDeskWidth() ? columns : undefined;
 
@@ -62,6 +68,7 @@ export default function DataList<Item>({
             styles.row,
             index === 0 && !tableColumns && styles.firstRow,
             index === items.length - 1 && styles.lastRow,
+            isHighlighted?.(item) && styles.highlightedRow,
         ];
         const content = tableColumns
             ? renderCells(tableColumns, (column) => column.renderCell(item))
@@ -88,6 +95,8 @@ export default function DataList<Item>({
             maintainVisibleContentPosition={{ disabled: true }}
             tabIndex={0}
             contentContainerStyle={styles.content}
+            onEndReached={onEndReached}
+            ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
             ListEmptyComponent={emptyState}
             ListHeaderComponent={
                 <>
@@ -118,6 +127,8 @@ const styles = StyleSheet.create({
     },
     firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
     lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+    highlightedRow: { backgroundColor: tones.warning.background },
+    footer: { gap: spacing.md, paddingTop: spacing.md },
     titleRow: { backgroundColor: colors.inset },
     cells: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     cell: { alignItems: 'flex-start' },

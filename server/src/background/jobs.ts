@@ -42,20 +42,27 @@ export async function startJobQueue(
     return jobQueue;
 }
 
-/** Inside a transaction, the job exists only if the transaction commits. */
-export async function enqueueJob<Payload extends object>(
+/** Inside a transaction, the jobs exist only if the transaction commits. */
+export async function enqueueJobs<Payload extends object>(
+    context: Context,
+    job: Job<Payload>,
+    payloads: Payload[],
+    priority = 0,
+): Promise<void> {
+    const { name, expireInSeconds, retryLimit, retryDelaySeconds: retryDelay } = job;
+    await context.jobQueue.insert(
+        payloads.map((data) => ({ name, data, priority, expireInSeconds, retryLimit, retryDelay })),
+        { db: toBossDatabase(context.database) },
+    );
+}
+
+export function enqueueJob<Payload extends object>(
     context: Context,
     job: Job<Payload>,
     payload: Payload,
     priority = 0,
 ): Promise<void> {
-    await context.jobQueue.send(job.name, payload, {
-        db: toBossDatabase(context.database),
-        priority,
-        expireInSeconds: job.expireInSeconds,
-        retryLimit: job.retryLimit,
-        retryDelay: job.retryDelaySeconds,
-    });
+    return enqueueJobs(context, job, [payload], priority);
 }
 
 async function runJob(context: Context, job: Job<never>, queued: PgBoss.Job<never>): Promise<void> {
