@@ -4,7 +4,7 @@ import { createTextSchema, emptySchema, idSchema, timestampSchema } from './fiel
 import { roleSchema } from './roles';
 
 export const INVITE_VALIDITY_DAYS = 14;
-export const INVITE_CODE_LENGTH = 12;
+export const INVITE_CODE_LENGTH = 16;
 export const MAX_INVITE_BATCH_SIZE = 500;
 
 /** Ignores case, spaces and dashes, and reads the letters that codes omit as their look-alike digits. */

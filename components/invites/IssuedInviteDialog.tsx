@@ -67,9 +67,9 @@ export default function IssuedInviteDialog({ invite, onClose }: Props): ReactNod
 const styles = StyleSheet.create({
     codeFrame: {
         gap: spacing.xs,
-        padding: spacing.lg,
+        paddingVertical: spacing.lg,
         borderRadius: radii.control,
         backgroundColor: colors.navy,
     },
-    code: { letterSpacing: 2, fontVariant: ['tabular-nums'] },
+    code: { fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { base32crockford } from '@scure/base';
 import {
     INVITE_CODE_LENGTH,
@@ -10,13 +10,11 @@ import type { Role } from '../../../contract/roles';
 import { addMinutes } from '../../../contract/school-time';
 import type { Context } from '../context';
 import { sql } from '../database/database';
-import { computeKeyedHash } from '../security/secrets';
-import type { Settings } from '../settings';
 
-/** The server command issues an invite with no sockets or job queue running. */
-type IssueContext = Pick<Context, 'database' | 'clock'> & {
-    settings: Pick<Settings, 'SECRET_KEY' | 'PUBLIC_URL'>;
-};
+/** The server command issues an invite with nothing but a database. */
+type IssueContext = Pick<Context, 'database' | 'clock'>;
+
+export type NewInvite = Omit<IssuedInvite, 'appUrl'>;
 
 type Issuer = { schoolId: string; createdBy?: string; requestId?: string };
 
@@ -27,21 +25,21 @@ export type Invitee = {
     mailedTo?: string | null;
 };
 
-/** 60 random bits, as `XXXX-XXXX-XXXX`. */
+/** `XXXX-XXXX-XXXX-XXXX`: 80 random bits, too many to recover from a leaked hash. */
 export function generateInviteCode(): string {
     const characters = base32crockford.encode(randomBytes(10)).slice(0, INVITE_CODE_LENGTH);
     return characters.replace(/(.{4})(?=.)/g, '$1-');
 }
 
-export function hashInviteCode({ settings }: IssueContext, code: string): Buffer {
-    return computeKeyedHash(settings, 'invite-code', normalizeInviteCode(code));
+export function hashInviteCode(code: string): Buffer {
+    return createHash('sha256').update(normalizeInviteCode(code)).digest();
 }
 
 export async function createInvites(
     context: IssueContext,
     { schoolId, createdBy, requestId }: Issuer,
     invitees: Invitee[],
-): Promise<IssuedInvite[]> {
+): Promise<NewInvite[]> {
     const now = context.clock.now();
     const expiresAt = addMinutes(now, INVITE_VALIDITY_DAYS * 24 * 60).toISOString();
     const invites = invitees.map(({ role, personName = null, mailedTo = null }) => ({
@@ -50,7 +48,6 @@ export async function createInvites(
         personName,
         mailedTo,
         expiresAt,
-        appUrl: context.settings.PUBLIC_URL,
     }));
     await context.database.query(sql`
         INSERT INTO invites (school_id, created_by, request_id, created_at, expires_at,
@@ -59,7 +56,7 @@ export async function createInvites(
         FROM unnest(
             ${invitees.map(({ role }) => role)}::text[],
             ${invitees.map(({ userId }) => userId)}::uuid[],
-            ${invites.map(({ code }) => hashInviteCode(context, code))}::bytea[],
+            ${invites.map(({ code }) => hashInviteCode(code))}::bytea[],
             ${invites.map(({ mailedTo }) => mailedTo !== null)}::boolean[]
         ) invitees
     `);
@@ -69,7 +66,7 @@ export async function createInvites(
 export async function createInvite(
     context: IssueContext,
     request: Issuer & Pick<Invitee, 'role' | 'userId'>,
-): Promise<IssuedInvite> {
+): Promise<NewInvite> {
     const [invite] = await createInvites(context, request, [request]);
     if (!invite) throw new Error('createInvites returned no invite for one invitee');
     return invite;
