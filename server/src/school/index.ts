@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { schoolRoutes } from './routes';
 
-export const schoolFeature: Feature = {};
+export const schoolFeature: Feature = { routes: schoolRoutes };
