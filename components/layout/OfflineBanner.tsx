@@ -1,19 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../contract/text';
 import { useIsOffline } from '../../hooks/use-is-offline';
+import { useIsQueueDelayed, useWaitingActionCount } from '../../hooks/use-offline-queue';
 import { spacing, tones } from '../../src/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
+import ConflictBanner from './ConflictBanner';
 
+/** The state of the connection and of the offline queue, above every signed-in screen. */
 export default function OfflineBanner(): ReactNode {
-    if (!useIsOffline()) return null;
+    const isOffline = useIsOffline();
+    const isQueueDelayed = useIsQueueDelayed();
+    const waitingCount = useWaitingActionCount();
+    const phrases = [
+        isOffline && 'You are offline',
+        isQueueDelayed &&
+            waitingCount > 0 &&
+            `${formatCount(waitingCount, 'action')} waiting to sync`,
+    ].filter(Boolean);
+
     return (
-        <View style={styles.banner} role="alert">
-            <Icon name="cloud-off-outline" size={18} color={tones.warning.foreground} />
-            <AppText variant="caption" color={tones.warning.foreground} style={styles.text}>
-                You are offline
-            </AppText>
-        </View>
+        <>
+            {phrases.length > 0 && (
+                <View style={styles.banner} role="alert">
+                    <Icon name="cloud-off-outline" size={18} color={tones.warning.foreground} />
+                    <AppText variant="caption" color={tones.warning.foreground} style={styles.text}>
+                        {phrases.join(' · ')}
+                    </AppText>
+                </View>
+            )}
+            <ConflictBanner />
+        </>
     );
 }
 

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { attendanceRoutes } from './routes';
 
-export const attendanceFeature: Feature = {};
+export const attendanceFeature: Feature = { routes: attendanceRoutes };

@@ -1,3 +1,4 @@
+import AttendanceEffect from '../../../components/roster/AttendanceEffect';
 import type { RouteGroup } from '../types';
 
 export type AttendanceParams = {
@@ -7,4 +8,4 @@ export type AttendanceParams = {
     ClassroomBoard: undefined;
 };
 
-export const attendanceRoutes: RouteGroup = { screens: [] };
+export const attendanceRoutes: RouteGroup = { screens: [], SessionEffect: AttendanceEffect };

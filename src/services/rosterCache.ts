@@ -1,0 +1,112 @@
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import {
+    MAX_ROSTER_ROW_REQUEST_COUNT,
+    type Roster,
+    type RosterRow,
+} from '../../contract/attendance';
+import type { PickupUpdate } from '../../contract/realtime';
+import { applyPickupUpdate } from '../utils/pickupUpdates';
+import { getRoster, listRosterRows } from './attendanceApi';
+import { buildQueryKey, queryClient } from './queryClient';
+
+const FAILED_FETCH_RETRY_MS = 15_000;
+
+/** Applied over every response too, because a response in flight may predate an update. */
+const latestUpdatesByPickupId = new Map<string, PickupUpdate>();
+const nameCollator = new Intl.Collator();
+let startedFetchCount = 0;
+let hasLastFetchFailed = false;
+
+const buildRosterKey = (userId: string): QueryKey => buildQueryKey(getRoster, userId, {});
+
+function applyLatestUpdate(row: RosterRow): RosterRow {
+    const update = latestUpdatesByPickupId.get(row.id);
+    return update ? applyPickupUpdate(row, update) : row;
+}
+
+function prepareRows(rows: RosterRow[]): RosterRow[] {
+    return rows
+        .map(applyLatestUpdate)
+        .sort((first, second) => nameCollator.compare(first.studentName, second.studentName));
+}
+
+async function fetchRoster(userId: string): Promise<Roster> {
+    startedFetchCount++;
+    try {
+        const roster = await getRoster({}, { userId });
+        hasLastFetchFailed = false;
+        return { ...roster, rows: prepareRows(roster.rows) };
+    } catch (error) {
+        hasLastFetchFailed = true;
+        throw error;
+    }
+}
+
+export function buildRosterQuery(userId: string): UseQueryOptions<Roster> {
+    return {
+        queryKey: buildRosterKey(userId),
+        queryFn: () => fetchRoster(userId),
+        staleTime: Infinity,
+        gcTime: Infinity,
+        // No later event repeats the changes that a failed fetch missed.
+        refetchInterval: () => hasLastFetchFailed && FAILED_FETCH_RETRY_MS,
+        meta: { isPersisted: true, isEventDriven: true },
+    };
+}
+
+function updateRows(userId: string, update: (rows: RosterRow[]) => RosterRow[]): void {
+    queryClient.setQueryData<Roster>(
+        buildRosterKey(userId),
+        (roster) => roster && { ...roster, rows: update(roster.rows) },
+    );
+}
+
+/** Rows that no update changes keep their identity, so they are not drawn again. */
+export function applyRosterUpdates(userId: string, updates: PickupUpdate[]): void {
+    for (const update of updates) {
+        const latest = latestUpdatesByPickupId.get(update.pickupId);
+        if (!latest || Date.parse(update.updatedAt) > Date.parse(latest.updatedAt)) {
+            latestUpdatesByPickupId.set(update.pickupId, update);
+        }
+    }
+    updateRows(userId, (rows) => rows.map(applyLatestUpdate));
+}
+
+export function clearRosterUpdates(): void {
+    latestUpdatesByPickupId.clear();
+}
+
+/** Fetches the roster unless a fetch is in flight. The rows of a day before `today` go at once. */
+export function loadRoster(userId: string, today: string): Promise<void> {
+    const queryKey = buildRosterKey(userId);
+    const cachedDate = queryClient.getQueryData<Roster>(queryKey)?.date;
+    return cachedDate && cachedDate < today
+        ? queryClient.resetQueries({ queryKey })
+        : queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+/** Resolves with false when only a full fetch can bring the cache up to date. */
+async function refetchRows(userId: string, studentIds: string[]): Promise<boolean> {
+    if (studentIds.length > MAX_ROSTER_ROW_REQUEST_COUNT) return false;
+    const fetchCountAtStart = startedFetchCount;
+    const response = await listRosterRows({ studentIds }, { userId }).catch(() => null);
+    // A full fetch that started meanwhile reads newer rows than these.
+    if (startedFetchCount !== fetchCountAtStart) return true;
+    const cachedDate = queryClient.getQueryData<Roster>(buildRosterKey(userId))?.date;
+    if (!response || response.date !== cachedDate) return false;
+    updateRows(userId, (rows) => {
+        const otherRows = rows.filter(({ studentId }) => !studentIds.includes(studentId));
+        return prepareRows([...otherRows, ...response.rows]);
+    });
+    return true;
+}
+
+/** Refetches the rows of `studentIds`, or the whole roster. */
+export async function refetchRoster(userId: string, studentIds?: string[]): Promise<void> {
+    const queryKey = buildRosterKey(userId);
+    // A fetch in flight may predate the change, and would overwrite the newer rows.
+    const fetchInFlight = queryClient.getQueryCache().find({ queryKey })?.promise;
+    await fetchInFlight?.catch(() => {});
+    if (studentIds && (await refetchRows(userId, studentIds))) return;
+    await queryClient.invalidateQueries({ queryKey });
+}
