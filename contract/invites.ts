@@ -28,6 +28,8 @@ const issuedInviteSchema = z.object({
     role: roleSchema,
     personName: z.string().nullable(),
     mailedTo: z.string().nullable(),
+    /** The person had been invited before. */
+    isReminder: z.boolean(),
     expiresAt: timestampSchema,
     appUrl: z.string(),
 });

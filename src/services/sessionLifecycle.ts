@@ -1,4 +1,4 @@
-import { getDevices } from '../device/devices';
+import { ApiError } from '../../contract/errors';
 import { useSessionStore, type DeviceSession } from '../state/sessionStore';
 import { deleteSession, getAccount } from './sessionApi';
 import {
@@ -7,22 +7,18 @@ import {
     restorePersistedQueries,
     writeCachedAccount,
 } from './sessionCache';
-
-const CREDENTIALS_KEY = 'bellward.session';
-
-type StoredCredentials = { token: string; sessionId: string; actingUserId: string | null };
-
-async function readCredentials(): Promise<StoredCredentials | null> {
-    const json = await getDevices().secureStorage.getItem(CREDENTIALS_KEY);
-    return JSON.parse(json ?? 'null') as StoredCredentials | null;
-}
+import {
+    deleteCredentials,
+    readCredentials,
+    writeCredentials,
+    type StoredCredentials,
+} from './sessionCredentials';
 
 async function storeSession(session: DeviceSession): Promise<void> {
     useSessionStore.setState({ session, isLocked: false });
-    const { token, account, actingUserId } = session;
-    const credentials: StoredCredentials = { token, sessionId: account.sessionId, actingUserId };
+    const { account, ...credentials } = session;
     await Promise.all([
-        getDevices().secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
+        writeCredentials({ ...credentials, sessionId: account.sessionId }),
         writeCachedAccount(account),
     ]);
 }
@@ -31,18 +27,27 @@ async function storeSession(session: DeviceSession): Promise<void> {
 export async function startSession(token: string): Promise<void> {
     const account = await getAccount({}, { token });
     await restorePersistedQueries(account.sessionId);
-    await storeSession({ token, account, actingUserId: null });
+    await storeSession({ token, account, actingUserId: null, requiresBiometrics: false });
 }
 
-/** Opens the stored session from the device's cache, so that the app starts with no signal. */
+/** Reads the account from the device's cache, so that the app starts with no signal. */
+export async function openStoredSession(credentials: StoredCredentials): Promise<void> {
+    const { token, sessionId, actingUserId, requiresBiometrics = false } = credentials;
+    try {
+        const account = (await readCachedAccount(sessionId)) ?? (await getAccount({}, { token }));
+        await restorePersistedQueries(account.sessionId);
+        await storeSession({ token, account, actingUserId, requiresBiometrics });
+    } catch (error) {
+        if (!(error instanceof ApiError && error.code === 'unauthenticated')) throw error;
+        await clearSession();
+    }
+}
+
 export async function restoreSession(): Promise<void> {
     try {
         const credentials = await readCredentials();
-        if (!credentials) return;
-        const { token, sessionId, actingUserId } = credentials;
-        const account = (await readCachedAccount(sessionId)) ?? (await getAccount({}, { token }));
-        await restorePersistedQueries(account.sessionId);
-        await storeSession({ token, account, actingUserId });
+        if (credentials?.requiresBiometrics) useSessionStore.setState({ isLocked: true });
+        else if (credentials) await openStoredSession(credentials);
     } finally {
         useSessionStore.setState({ isRestoring: false });
     }
@@ -63,16 +68,23 @@ export async function switchActingUser(actingUserId: string): Promise<void> {
         await storeSession({ ...session, actingUserId });
 }
 
+export async function setBiometricRequirement(requiresBiometrics: boolean): Promise<void> {
+    const { session } = useSessionStore.getState();
+    if (session) await storeSession({ ...session, requiresBiometrics });
+}
+
 /** Wipes the session from this device. The offline queue stays, for the same person's next sign-in. */
 export async function clearSession(): Promise<void> {
     useSessionStore.setState({ session: null, isLocked: false });
     const credentials = await readCredentials();
-    await getDevices().secureStorage.removeItem(CREDENTIALS_KEY);
+    await deleteCredentials();
     if (credentials) await clearSessionCache(credentials.sessionId);
 }
 
+/** Wipes the device first, so that closing the app during a slow call cannot keep the session. */
 export async function signOut(): Promise<void> {
-    // With no signal the token is still destroyed here, and expires on the server.
-    await deleteSession({}).catch(() => {});
+    const credentials = await readCredentials();
     await clearSession();
+    // With no signal the token is gone from the device all the same, and expires on the server.
+    if (credentials) await deleteSession({}, { token: credentials.token }).catch(() => {});
 }

@@ -1,7 +1,12 @@
 import { create } from 'zustand';
 import type { Account, User } from '../../contract/session';
 
-export type DeviceSession = { token: string; account: Account; actingUserId: string | null };
+export type DeviceSession = {
+    token: string;
+    account: Account;
+    actingUserId: string | null;
+    requiresBiometrics: boolean;
+};
 
 type SessionState = {
     isRestoring: boolean;

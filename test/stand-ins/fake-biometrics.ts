@@ -1,3 +1,12 @@
+import type { BiometricResult } from '../../src/device/biometrics/types';
+
+/** A sensor that answers every prompt with `result`. */
 export function createFakeBiometrics() {
-    return {};
+    const sensor = {
+        hasHardware: true,
+        result: 'passed' as BiometricResult,
+        isAvailable: async () => sensor.hasHardware,
+        authenticate: async () => sensor.result,
+    };
+    return sensor;
 }

@@ -1,6 +1,9 @@
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { computeKeyedHash } from '../security/secrets';
+import type { Settings } from '../settings';
+
+type KeySettings = Pick<Settings, 'SECRET_KEY'>;
 
 /** What a roster knows a person by. */
 export type RosterIdentity = {
@@ -22,7 +25,7 @@ function listIdentifiers({ name, email, phone, platformUserId }: RosterIdentity)
     return identifiers;
 }
 
-function hashIdentifiers({ settings }: Context, person: RosterIdentity): string[] {
+function hashIdentifiers(settings: KeySettings, person: RosterIdentity): string[] {
     return listIdentifiers(person).map((identifier) =>
         computeKeyedHash(settings, 'roster-identifier', identifier).toString('base64url'),
     );
@@ -35,7 +38,7 @@ export async function recordJoinedIdentifiers(
 ): Promise<void> {
     await context.database.query(sql`
         INSERT INTO joined_identifiers (user_id, identifier_hash)
-        SELECT ${userId}, unnest(${hashIdentifiers(context, person)}::text[])
+        SELECT ${userId}, unnest(${hashIdentifiers(context.settings, person)}::text[])
         ON CONFLICT DO NOTHING
     `);
 }
@@ -47,23 +50,30 @@ export async function recordErasedIdentifiers(
     await context.database.query(sql`
         WITH joined AS (DELETE FROM joined_identifiers WHERE user_id = ${user.id} RETURNING identifier_hash)
         INSERT INTO erased_identifiers (school_id, identifier_hash)
-        SELECT ${user.schoolId}, unnest(${hashIdentifiers(context, user)}::text[] || ARRAY(TABLE joined))
+        SELECT ${user.schoolId}, unnest(${hashIdentifiers(context.settings, user)}::text[] || ARRAY(TABLE joined))
         ON CONFLICT DO NOTHING
     `);
+}
+
+export async function listErasedIdentifierHashes(
+    { database }: Context,
+    schoolId: string,
+): Promise<string[]> {
+    const rows = await database.query<{ identifierHash: string }>(sql`
+        SELECT identifier_hash FROM erased_identifiers WHERE school_id = ${schoolId} ORDER BY identifier_hash
+    `);
+    return rows.map(({ identifierHash }) => identifierHash);
 }
 
 /**
  * Returns a predicate for the people whom an import must not create. Apply it only to those who
  * match no existing user, because two guardians may share an address.
  */
-export async function loadErasedPersonMatcher(
-    context: Context,
-    schoolId: string,
-): Promise<(person: RosterIdentity) => boolean> {
-    const rows = await context.database.query<{ identifierHash: string }>(
-        sql`SELECT identifier_hash FROM erased_identifiers WHERE school_id = ${schoolId}`,
-    );
-    const erasedHashes = new Set(rows.map(({ identifierHash }) => identifierHash));
-    if (erasedHashes.size === 0) return () => false;
-    return (person) => hashIdentifiers(context, person).some((hash) => erasedHashes.has(hash));
+export function createErasedPersonMatcher(
+    settings: KeySettings,
+    hashes: string[],
+): (person: RosterIdentity) => boolean {
+    if (hashes.length === 0) return () => false;
+    const erasedHashes = new Set(hashes);
+    return (person) => hashIdentifiers(settings, person).some((hash) => erasedHashes.has(hash));
 }

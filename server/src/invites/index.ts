@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { inviteRoutes } from './routes';
 
-export const invitesFeature: Feature = {};
+export const invitesFeature: Feature = { routes: inviteRoutes };

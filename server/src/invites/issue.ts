@@ -23,6 +23,7 @@ export type Invitee = {
     userId?: string;
     personName?: string;
     mailedTo?: string | null;
+    isReminder?: boolean;
 };
 
 /** `XXXX-XXXX-XXXX-XXXX`: 80 random bits, too many to recover from a leaked hash. */
@@ -42,13 +43,16 @@ export async function createInvites(
 ): Promise<NewInvite[]> {
     const now = context.clock.now();
     const expiresAt = addMinutes(now, INVITE_VALIDITY_DAYS * 24 * 60).toISOString();
-    const invites = invitees.map(({ role, personName = null, mailedTo = null }) => ({
-        code: generateInviteCode(),
-        role,
-        personName,
-        mailedTo,
-        expiresAt,
-    }));
+    const invites = invitees.map(
+        ({ role, personName = null, mailedTo = null, isReminder = false }) => ({
+            code: generateInviteCode(),
+            role,
+            personName,
+            mailedTo,
+            isReminder,
+            expiresAt,
+        }),
+    );
     await context.database.query(sql`
         INSERT INTO invites (school_id, created_by, request_id, created_at, expires_at,
             role, user_id, code_hash, is_mailed)
