@@ -26,8 +26,11 @@ CREATE TABLE photos (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     school_id uuid NOT NULL REFERENCES schools,
     jpeg bytea NOT NULL,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    -- When it became a person's photo. Null while its form has not been saved.
+    attached_at timestamptz
 );
+CREATE INDEX ON photos (created_at) WHERE attached_at IS NULL;
 
 CREATE FUNCTION build_photo_url(photo_id uuid) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -75,6 +78,10 @@ CREATE TABLE users (
     UNIQUE (auth_id, school_id, role)
 );
 CREATE INDEX ON users (school_id, role);
+CREATE INDEX ON users (photo_id);
+
+ALTER TABLE photos ADD COLUMN uploaded_by uuid REFERENCES users;
+CREATE INDEX ON photos (uploaded_by);
 
 -- rate-limiter-flexible dictates these columns.
 CREATE TABLE rate_limits (

@@ -49,7 +49,9 @@ CREATE TABLE students (
     UNIQUE (school_id, platform_student_id)
 );
 CREATE INDEX ON students (class_id);
+CREATE INDEX ON students (team_id);
 CREATE INDEX ON students (route_id);
+CREATE INDEX ON students (photo_id);
 
 -- Access checks read the guardian_access view, which also applies custody bars.
 CREATE TABLE guardian_links (

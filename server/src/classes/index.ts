@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { classRoutes } from './routes';
 
-export const classesFeature: Feature = {};
+export const classesFeature: Feature = { routes: classRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { custodyRoutes } from './routes';
 
-export const custodyFeature: Feature = {};
+export const custodyFeature: Feature = { routes: custodyRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { peopleRoutes } from './routes';
 
-export const peopleFeature: Feature = {};
+export const peopleFeature: Feature = { routes: peopleRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { studentRoutes } from './routes';
 
-export const studentsFeature: Feature = {};
+export const studentsFeature: Feature = { routes: studentRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { teamRoutes } from './routes';
 
-export const teamsFeature: Feature = {};
+export const teamsFeature: Feature = { routes: teamRoutes };
