@@ -1,3 +1,6 @@
 import type { MemoryApi } from './memory-api';
+import { registerNotificationHandlers } from './notifications';
 
-export function registerCommunicationHandlers(_api: MemoryApi) {}
+export function registerCommunicationHandlers(api: MemoryApi) {
+    registerNotificationHandlers(api);
+}

@@ -1,0 +1,8 @@
+import { useNotificationDelivery } from '../../hooks/use-notification-delivery';
+import { useNotificationTaps } from '../../hooks/use-notification-taps';
+
+export default function CommunicationEffect(): null {
+    useNotificationDelivery();
+    useNotificationTaps();
+    return null;
+}

@@ -1,0 +1,49 @@
+import type { NotificationKind, UserNotification } from '../../contract/notification';
+import type { Role } from '../../contract/roles';
+import type { MenuScreenName } from './menus';
+import { navigationRef, openScreen } from './navigate';
+
+const OFFICE_SCREEN_BY_KIND: Partial<Record<NotificationKind, MenuScreenName>> = {
+    approval_request: 'Approvals',
+    late_pickup: 'StillHere',
+    day_unresolved: 'CloseDay',
+    join_request: 'Invites',
+    deletion_request: 'DeletionRequests',
+};
+
+const EMERGENCY_KINDS: NotificationKind[] = [
+    'emergency',
+    'emergency_objection',
+    'emergency_unseen',
+];
+const RUN_KINDS: NotificationKind[] = ['bus_delay', 'bus_change', 'bus_problem'];
+
+function openGuardianTarget({ kind, studentId }: UserNotification): void {
+    // The emergency alert, with "I object", is at the top of the home screen.
+    if (kind === 'emergency' || !studentId) openScreen('GuardianHome');
+    else openScreen('WardDetail', { studentId });
+}
+
+function openStaffTarget({ kind, studentId, subjectId }: UserNotification, role: Role): void {
+    const officeScreen = role === 'admin' && OFFICE_SCREEN_BY_KIND[kind];
+    if (officeScreen) openScreen(officeScreen);
+    else if (EMERGENCY_KINDS.includes(kind) && subjectId)
+        openScreen('Emergency', { emergencyId: subjectId });
+    else if (studentId) openScreen('StudentDay', { studentId });
+    else openScreen(RUN_KINDS.includes(kind) ? 'Runs' : 'Alerts');
+}
+
+/** Opens the screen on which a user in `role` can act on `notification`. */
+export function openNotificationTarget(notification: UserNotification, role: Role): void {
+    const { kind, subjectId } = notification;
+    if (kind === 'message' && subjectId) openScreen('Thread', { threadId: subjectId });
+    else if (kind === 'notice' && subjectId) openScreen('Notice', { noticeId: subjectId });
+    else if (role === 'guardian') openGuardianTarget(notification);
+    else if (role === 'driver') openScreen('DriverRun');
+    else openStaffTarget(notification, role);
+}
+
+export function isThreadOpen(threadId: string | null): boolean {
+    const params: object | undefined = navigationRef.current?.getCurrentRoute()?.params;
+    return !!params && 'threadId' in params && params.threadId === threadId;
+}
