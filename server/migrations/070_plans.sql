@@ -6,15 +6,20 @@ CREATE TABLE arrangements (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     student_id uuid NOT NULL REFERENCES students,
     date date NOT NULL,
+    -- After the change cut-off, a row can also stand for a weekly or default plan: an active row
+    -- keeps the previous plan in effect, and a pending row holds the new one for the office.
+    source text NOT NULL DEFAULT 'arrangement' CHECK (source IN ('arrangement', 'weekly', 'default')),
     mode pickup_mode NOT NULL,
     fetcher_id uuid REFERENCES fetchers ON DELETE CASCADE,
-    guardian_id uuid NOT NULL REFERENCES users,
+    guardian_id uuid REFERENCES users CHECK (guardian_id IS NOT NULL OR source = 'default'),
     state text NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'pending', 'declined', 'withdrawn')),
     created_by uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX ON arrangements (student_id, date) WHERE state = 'active';
+CREATE UNIQUE INDEX ON arrangements (date, student_id) WHERE state = 'pending';
 CREATE INDEX ON arrangements (student_id, date);
+CREATE INDEX ON arrangements (fetcher_id);
 
 -- A null mode sets only a club and leaves the student's default mode.
 CREATE TABLE weekly_plans (
@@ -29,6 +34,7 @@ CREATE TABLE weekly_plans (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (student_id, weekday)
 );
+CREATE INDEX ON weekly_plans (fetcher_id);
 
 CREATE TABLE walker_consents (
     student_id uuid REFERENCES students,
@@ -54,8 +60,37 @@ CREATE TABLE absences (
     PRIMARY KEY (student_id, date)
 );
 
+-- A plan lapses with its guardian's right to collect, or with the approval, route or consent that
+-- it needs. It returns a table so that the planner inlines it.
+CREATE FUNCTION validate_plan(
+    plan_student_id uuid, plan_mode text, plan_fetcher_id uuid, plan_guardian_id uuid
+)
+RETURNS TABLE (is_valid boolean)
+LANGUAGE sql STABLE ROWS 1
+AS $$
+    SELECT CASE
+        WHEN plan_mode IS NULL THEN false
+        WHEN plan_guardian_id IS NOT NULL AND (
+            SELECT access.may_collect FROM guardian_access access
+            WHERE access.student_id = plan_student_id AND access.guardian_id = plan_guardian_id
+        ) IS NOT TRUE THEN false
+        WHEN plan_fetcher_id IS NOT NULL THEN plan_fetcher_id IN (
+            SELECT access.fetcher_id FROM fetcher_access access WHERE access.student_id = plan_student_id
+        )
+        WHEN plan_mode IN ('bus', 'cab') THEN (
+            SELECT students.route_id IS NOT NULL FROM students WHERE students.id = plan_student_id
+        )
+        WHEN plan_mode = 'walk' THEN 0 < (
+            SELECT count(*) FROM valid_walker_consents consents WHERE consents.student_id = plan_student_id
+        )
+        ELSE plan_mode = 'guardian'
+    END
+$$;
+
 -- The family's plan for one date: the first still valid of the arrangement, the weekly plan and
 -- the default mode. An emergency overrides it on the pickup itself.
+-- A route leaves before a club ends. So a club replaces a default route with a guardian, and a
+-- route that was chosen for the date replaces the club.
 CREATE FUNCTION resolve_plan(target_student_id uuid, target_date date)
 RETURNS TABLE (
     source text,
@@ -74,9 +109,9 @@ AS $$
         chosen.fetcher_id,
         chosen.guardian_id,
         CASE WHEN effective.mode IN ('bus', 'cab') AND chosen.fetcher_id IS NULL THEN students.route_id END,
-        CASE WHEN half_day.date IS NULL THEN weekly.club_name END,
+        club.name,
         (target_date + coalesce(
-            half_day.dismissal_time, weekly.club_end_time, classes.dismissal_time, schools.dismissal_time
+            half_day.dismissal_time, club.end_time, classes.dismissal_time, schools.dismissal_time
         )) AT TIME ZONE schools.timezone
     FROM students
     JOIN schools ON schools.id = students.school_id
@@ -90,33 +125,23 @@ AS $$
     LEFT JOIN LATERAL (
         SELECT candidate.*
         FROM (VALUES
-            (1, 'arrangement', arrangements.mode::text, arrangements.fetcher_id, arrangements.guardian_id),
+            (1, arrangements.source, arrangements.mode::text, arrangements.fetcher_id, arrangements.guardian_id),
             (2, 'weekly', weekly.mode::text, weekly.fetcher_id, weekly.guardian_id)
         ) candidate (precedence, source, mode, fetcher_id, guardian_id)
-        WHERE CASE
-            WHEN candidate.mode IS NULL THEN false
-            WHEN (
-                SELECT access.may_collect FROM guardian_access access
-                WHERE access.student_id = students.id AND access.guardian_id = candidate.guardian_id
-            ) IS NOT TRUE THEN false
-            WHEN candidate.fetcher_id IS NOT NULL THEN candidate.fetcher_id IN (
-                SELECT access.fetcher_id FROM fetcher_access access WHERE access.student_id = students.id
-            )
-            WHEN candidate.mode IN ('bus', 'cab') THEN students.route_id IS NOT NULL
-            WHEN candidate.mode = 'walk' THEN 0 < (
-                SELECT count(*) FROM valid_walker_consents consents WHERE consents.student_id = students.id
-            )
-            ELSE candidate.mode = 'guardian'
-        END
+        CROSS JOIN LATERAL validate_plan(students.id, candidate.mode, candidate.fetcher_id, candidate.guardian_id)
+        WHERE is_valid
         ORDER BY candidate.precedence
         LIMIT 1
     ) chosen ON true
+    LEFT JOIN LATERAL (SELECT weekly.club_name, weekly.club_end_time) club (name, end_time)
+        ON half_day.date IS NULL AND (chosen.mode IN ('bus', 'cab') AND chosen.fetcher_id IS NULL) IS NOT TRUE
     CROSS JOIN LATERAL (
-        SELECT coalesce(
-            chosen.mode,
-            CASE WHEN students.default_mode = 'bus' AND students.route_id IS NULL THEN 'guardian' END,
-            students.default_mode
-        ) AS mode
+        SELECT CASE
+            WHEN chosen.mode IS NOT NULL THEN chosen.mode
+            WHEN students.route_id IS NULL AND students.default_mode = 'bus' THEN 'guardian'
+            WHEN students.route_id IS NOT NULL AND club.name IS NOT NULL THEN 'guardian'
+            ELSE students.default_mode
+        END AS mode
     ) effective
     WHERE students.id = target_student_id
 $$;

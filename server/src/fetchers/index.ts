@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { fetcherRoutes } from './routes';
 
-export const fetchersFeature: Feature = {};
+export const fetchersFeature: Feature = { routes: fetcherRoutes };

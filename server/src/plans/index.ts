@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { planRoutes } from './routes';
 
-export const plansFeature: Feature = {};
+export const plansFeature: Feature = { routes: planRoutes };

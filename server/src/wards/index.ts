@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { wardRoutes } from './routes';
 
-export const wardsFeature: Feature = {};
+export const wardsFeature: Feature = { routes: wardRoutes };

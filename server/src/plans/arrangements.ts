@@ -1,0 +1,68 @@
+import type { PlanResult } from '../../../contract/plans';
+import type { Context } from '../context';
+import { storeFetcher } from '../fetchers/rules';
+import { applyPlanChange } from './apply-change';
+import { replaceArrangements, withdrawArrangements } from './arrangement-queries';
+import type { FamilyScope } from './authority';
+import {
+    assertChangeable,
+    assertChoiceAllowed,
+    assertNotPast,
+    assertPlannableDate,
+    type PlanChoice,
+} from './rules';
+
+type Arrangement = PlanChoice & { date: string };
+type PickerArrangement = { date: string; fetcherId: string; name: string; relation: string };
+
+async function saveArrangement(
+    transaction: Context,
+    scope: FamilyScope,
+    { date, mode, fetcherId }: Arrangement,
+): Promise<PlanResult> {
+    await assertPlannableDate(transaction, scope.actor, date);
+    await assertChangeable(transaction, scope.studentIds, date);
+    return applyPlanChange(
+        transaction,
+        scope,
+        { kind: 'pickup_arranged', date, mode, fetcherId },
+        () => replaceArrangements(transaction, scope, date, { mode, fetcherId }),
+    );
+}
+
+export async function arrangePickup(
+    transaction: Context,
+    scope: FamilyScope,
+    arrangement: Arrangement,
+): Promise<PlanResult> {
+    await assertChoiceAllowed(transaction, scope, arrangement);
+    return saveArrangement(transaction, scope, arrangement);
+}
+
+export async function arrangeOneTimePicker(
+    transaction: Context,
+    scope: FamilyScope,
+    { date, fetcherId, name, relation }: PickerArrangement,
+): Promise<PlanResult> {
+    const { studentIds } = scope;
+    await storeFetcher(transaction, scope, {
+        fetcherId,
+        name,
+        relation,
+        kind: 'one_time',
+        studentIds,
+    });
+    return saveArrangement(transaction, scope, { date, mode: 'one_time', fetcherId });
+}
+
+export async function withdrawArrangement(
+    transaction: Context,
+    scope: FamilyScope,
+    date: string,
+): Promise<PlanResult> {
+    assertNotPast(scope.actor, date);
+    await assertChangeable(transaction, scope.studentIds, date);
+    return applyPlanChange(transaction, scope, { kind: 'arrangement_withdrawn', date }, () =>
+        withdrawArrangements(transaction, scope.studentIds, date, ['arrangement']),
+    );
+}

@@ -1,0 +1,84 @@
+import type { Context } from '../context';
+import { notifyOffice } from '../notifications/send';
+import { withdrawArrangements } from './arrangement-queries';
+import type { FamilyScope } from './authority';
+import { recordAndNotify } from './change-log';
+import { insertPlanRow, isPastCutoff, listOpenPlans, type OpenPlan } from './cutoff-queries';
+
+/** A change to today's plan that waits for the office. */
+export type Deferral = { previous: OpenPlan; requested: OpenPlan };
+
+function needsApproval(previous: OpenPlan, requested: OpenPlan): boolean {
+    const changesRoute = previous.routeId !== requested.routeId;
+    const startsWalking = requested.mode === 'walk' && previous.mode !== 'walk';
+    return changesRoute || startsWalking;
+}
+
+/** A child never walks without consent, so that child waits at school for the office's answer. */
+function getInterimPlan({ previous, requested }: Deferral): OpenPlan {
+    if (previous.mode !== 'walk' || requested.hasWalkerConsent) return previous;
+    return { ...previous, source: 'default', mode: 'guardian', guardianId: null };
+}
+
+function isRepeatedRequest({ previous, requested }: Deferral): boolean {
+    return (
+        previous.pendingMode === requested.mode && previous.pendingFetcherId === requested.fetcherId
+    );
+}
+
+/** Today's plans that the cut-off protects from this actor. The office's own changes never wait. */
+export async function listPlansPastCutoff(
+    transaction: Context,
+    { actor, studentIds }: FamilyScope,
+): Promise<OpenPlan[]> {
+    const isProtected =
+        actor.role === 'guardian' && (await isPastCutoff(transaction, actor.schoolId));
+    return isProtected ? listOpenPlans(transaction, studentIds, actor.today) : [];
+}
+
+/** Restores each of `previousPlans` whose replacement needs approval, and stores that as pending. */
+export async function deferLateChanges(
+    transaction: Context,
+    { actor, studentIds }: FamilyScope,
+    previousPlans: OpenPlan[],
+): Promise<Deferral[]> {
+    if (previousPlans.length === 0) return [];
+    const deferrals: Deferral[] = [];
+    for (const requested of await listOpenPlans(transaction, studentIds, actor.today)) {
+        const previous = previousPlans.find(({ studentId }) => studentId === requested.studentId);
+        if (!previous || !needsApproval(previous, requested)) continue;
+        const interimPlan = getInterimPlan({ previous, requested });
+        await withdrawArrangements(transaction, [requested.studentId], actor.today);
+        await insertPlanRow(
+            transaction,
+            interimPlan,
+            'active',
+            previous.arrangedBy ?? actor.userId,
+        );
+        await insertPlanRow(transaction, requested, 'pending', actor.userId);
+        deferrals.push({ previous, requested });
+    }
+    return deferrals;
+}
+
+export async function requestApprovals(
+    transaction: Context,
+    scope: FamilyScope,
+    deferrals: Deferral[],
+): Promise<void> {
+    for (const deferral of deferrals) {
+        if (isRepeatedRequest(deferral)) continue;
+        const { studentId, studentName, date, mode, fetcherId } = deferral.requested;
+        await recordAndNotify(transaction, scope, [studentId], {
+            kind: 'late_change_requested',
+            date,
+            mode,
+            fetcherId,
+        });
+        await notifyOffice(transaction, scope.actor.schoolId, {
+            kind: 'approval_request',
+            studentId,
+            body: `A late change to today’s pickup of ${studentName} is waiting for your approval.`,
+        });
+    }
+}
