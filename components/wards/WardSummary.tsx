@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLocalDate } from '../../contract/school-time';
+import type { Ward } from '../../contract/wards';
+import { useIdentity } from '../../hooks/use-identity';
+import { useServerTime } from '../../hooks/use-server-time';
+import { spacing } from '../../src/theme';
+import { getFormatters } from '../../src/utils/formatting';
+import PickupStatusPill from '../pickup/PickupStatusPill';
+import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
+import Pill from '../ui/Pill';
+import WrapRow from '../ui/WrapRow';
+import PickupFacts from './PickupFacts';
+
+const DATE_CHECK_INTERVAL_MS = 15 * 60_000;
+
+type Props = { ward: Ward; trailing?: ReactNode; children?: ReactNode };
+
+/** A ward's photo, status and plan, in the time zone of the ward's own school. */
+export default function WardSummary({ ward, trailing, children }: Props): ReactNode {
+    const { account, school: actingSchool } = useIdentity();
+    const school = account.schools.find(({ id }) => id === ward.schoolId) ?? actingSchool;
+    const formatters = getFormatters(school.timezone);
+    const now = new Date(useServerTime(DATE_CHECK_INTERVAL_MS));
+    // Offline, the cache can hold an earlier day, whose status must not pass for today's.
+    const isOutdated = ward.date < getLocalDate(now, school.timezone);
+    const pickup = isOutdated ? null : ward.pickup;
+    const labels = [ward.classLabel, account.schools.length > 1 && school.name].filter(Boolean);
+
+    return (
+        <View style={styles.summary}>
+            <View style={styles.header}>
+                <Avatar name={ward.name} photoUrl={ward.photoUrl} size={56} />
+                <View style={styles.identity}>
+                    <AppText variant="heading">{ward.name}</AppText>
+                    {pickup && <PickupStatusPill pickup={pickup} />}
+                    {isOutdated && <Pill label="No update today yet" icon="sync" tone="neutral" />}
+                    {!isOutdated && !pickup && (
+                        <Pill label="No school today" icon="calendar-remove" tone="neutral" />
+                    )}
+                </View>
+                {trailing}
+            </View>
+            {pickup && <PickupFacts ward={ward} formatters={formatters} />}
+            {pickup && children}
+            <WrapRow style={styles.footer}>
+                <AppText variant="caption" style={styles.labels}>
+                    {labels.join(' · ')}
+                </AppText>
+                {pickup && (
+                    <AppText variant="caption">{`Updated ${formatters.formatTime(pickup.updatedAt)}`}</AppText>
+                )}
+            </WrapRow>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { gap: spacing.sm },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        marginBottom: spacing.xs,
+    },
+    identity: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+    footer: { justifyContent: 'space-between' },
+    labels: { flexShrink: 1 },
+});
