@@ -29,6 +29,8 @@ export type MoveRequest = {
     detail?: string;
     /** A sentence added to every guardian's notification. */
     postscript?: string;
+    /** For a `release` to a guardian, which takes the child off any other plan. */
+    collectingGuardianId?: string;
     /** Required by `cancel`, and only by it. */
     outcome?: CancelOutcome;
 };
@@ -82,6 +84,12 @@ function buildReleaseAssignments(
     return isBackWithSchool ? sql`, released_by = NULL, released_at = NULL` : emptySql;
 }
 
+function buildPlanAssignments({ collectingGuardianId }: MoveRequest): Sql {
+    if (!collectingGuardianId) return emptySql;
+    return sql`, mode = 'guardian', plan_source = 'default', fetcher_id = NULL, route_id = NULL,
+        authorised_by = ${collectingGuardianId}`;
+}
+
 function buildMoveStatement(request: MoveRequest, now: Date): Sql {
     const { move, actionId, outcome, detail } = request;
     const { from, to } = PICKUP_MOVES[move];
@@ -93,7 +101,7 @@ function buildMoveStatement(request: MoveRequest, now: Date): Sql {
 
     return sql`
         WITH movable AS (
-            SELECT pickups.id, pickups.status
+            SELECT pickups.id, pickups.status, pickups.route_id
             FROM unnest(${request.pickupIds}::uuid[]) requested (id)
             JOIN pickups USING (id)
             WHERE pickups.school_id = ${request.schoolId}
@@ -112,9 +120,11 @@ function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             SET status = ${to}, outcome = ${outcome},
                 updated_at = greatest(${now}, updated_at + interval '1 millisecond')
                 ${buildReleaseAssignments(request, now)}
+                ${buildPlanAssignments(request)}
             FROM movable
             WHERE pickups.id = movable.id
-            RETURNING pickups.id, student_id, route_id, dismissal_at, updated_at, movable.status AS from_status
+            RETURNING pickups.id, student_id, dismissal_at, updated_at, movable.route_id,
+                movable.status AS from_status
         ),
         ${voidVerifications}
         recorded AS (
@@ -125,8 +135,10 @@ function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             FROM moved
         ),
         notified AS (
-            INSERT INTO notifications (user_id, kind, pickup_id, student_id, sent_at, body)
+            INSERT INTO notifications (user_id, kind, pickup_id, student_id, sent_at,
+                is_for_collectors, body)
             SELECT access.guardian_id, ${kind}, moved.id, moved.student_id, ${now},
+                access.may_collect AND ${detail !== undefined},
                 concat_ws(' ', students.name, ${predicate}::text,
                     CASE WHEN access.may_collect THEN ${detail}::text END) || ${ending}::text
             FROM moved
