@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { passesRoutes } from './routes';
 
-export const passesFeature: Feature = {};
+export const passesFeature: Feature = { routes: passesRoutes };

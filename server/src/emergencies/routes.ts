@@ -1,0 +1,56 @@
+import { emergenciesEndpoints as endpoints } from '../../../contract/emergencies';
+import { runTransaction } from '../database/transaction';
+import { defineRoute } from '../http/route';
+import { requireWardEmergency, respondToEmergency, toWardEmergency } from './guardian-view';
+import { listTodayEmergencies, requireEmergency } from './queries';
+import { releaseEmergency } from './release';
+import { changeEmergency, raiseEmergency, withdrawEmergency } from './rules';
+
+export const emergenciesRoutes = [
+    defineRoute(endpoints.raiseEmergency, ({ context, actor, input }) =>
+        runTransaction(context, (transaction) => raiseEmergency(transaction, actor, input)),
+    ),
+
+    defineRoute(endpoints.changeEmergency, ({ context, actor, input }) =>
+        runTransaction(context, (transaction) => changeEmergency(transaction, actor, input)),
+    ),
+
+    defineRoute(endpoints.withdrawEmergency, ({ context, actor, input: { emergencyId } }) =>
+        runTransaction(context, (transaction) =>
+            withdrawEmergency(transaction, actor, emergencyId),
+        ),
+    ),
+
+    defineRoute(endpoints.releaseEmergency, ({ context, actor, input }) =>
+        runTransaction(context, (transaction) => releaseEmergency(transaction, actor, input)),
+    ),
+
+    defineRoute(endpoints.listEmergencies, ({ context, actor }) =>
+        listTodayEmergencies(context, actor),
+    ),
+
+    defineRoute(endpoints.getEmergency, ({ context, actor, input }) =>
+        requireEmergency(context, actor.schoolId, input.emergencyId),
+    ),
+
+    defineRoute(endpoints.listWardEmergencies, async ({ context, actor }) => {
+        const emergencies = await listTodayEmergencies(context, actor);
+        return emergencies.flatMap((emergency) => toWardEmergency(emergency, actor.userId) ?? []);
+    }),
+
+    defineRoute(endpoints.getWardEmergency, async ({ context, actor, input }) => {
+        const emergency = await requireEmergency(context, actor.schoolId, input.emergencyId);
+        return requireWardEmergency(emergency, actor.userId);
+    }),
+
+    defineRoute(endpoints.respondToEmergency, ({ context, actor, input }) =>
+        runTransaction(context, (transaction) =>
+            respondToEmergency(
+                transaction,
+                actor,
+                input.emergencyId,
+                input.response === 'objection',
+            ),
+        ),
+    ),
+];
