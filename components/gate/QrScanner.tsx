@@ -1,0 +1,86 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCameraPermission } from '../../hooks/use-camera-permission';
+import { useScanFilter, type ScanFilterOptions } from '../../hooks/use-scan-filter';
+import { prepareQrDecoder } from '../../src/device/qr-decoder';
+import { colors, radii } from '../../src/theme';
+import ActionButton from '../ui/ActionButton';
+import Callout from '../ui/Callout';
+import CameraDeniedNotice from './CameraDeniedNotice';
+
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
+const WINDOW_HEIGHT_FRACTION = 0.36;
+
+prepareQrDecoder();
+
+type Props = ScanFilterOptions;
+
+/** The camera runs for as long as this is mounted, so mount it only while its screen is focused. */
+export default function QrScanner(props: Props): ReactNode {
+    const { permission, requestPermission } = useCameraPermission();
+    const { handleCameraReady, handleDetection } = useScanFilter(props);
+    const [hasFailed, setHasFailed] = useState(false);
+    const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+
+    if (permission?.status === 'denied') return <CameraDeniedNotice />;
+    if (hasFailed) {
+        return (
+            <Callout
+                tone="warning"
+                icon="camera-off"
+                title="The camera did not start"
+                message="Another app may be using it."
+            >
+                <ActionButton
+                    label="Try again"
+                    variant="outline"
+                    onPress={() => setHasFailed(false)}
+                />
+            </Callout>
+        );
+    }
+    return (
+        <View style={[styles.viewfinder, { height }]}>
+            {permission?.granted && (
+                <>
+                    <CameraView
+                        testID="camera"
+                        facing="back"
+                        barcodeScannerSettings={BARCODE_SETTINGS}
+                        onBarcodeScanned={({ data }) => handleDetection(data)}
+                        onCameraReady={handleCameraReady}
+                        onMountError={() => setHasFailed(true)}
+                        style={StyleSheet.absoluteFill}
+                    />
+                    <View accessible role="img" aria-label="QR scanner" style={styles.target} />
+                </>
+            )}
+            {permission?.status === 'undetermined' && (
+                <ActionButton
+                    label="Allow camera"
+                    icon="camera"
+                    variant="outline"
+                    onPress={requestPermission}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    viewfinder: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderRadius: radii.card,
+        backgroundColor: colors.navy,
+    },
+    target: {
+        height: '72%',
+        aspectRatio: 1,
+        borderWidth: 3,
+        borderRadius: radii.tile,
+        borderColor: colors.gold,
+    },
+});
