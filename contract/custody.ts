@@ -25,7 +25,7 @@ export const custodyRestrictionSchema = custodyWarningSchema.extend({
 });
 export type CustodyRestriction = z.infer<typeof custodyRestrictionSchema>;
 
-const custodyTargetSchema = z.object({
+export const custodyTargetSchema = z.object({
     studentIds: z.array(idSchema).min(1, 'Choose at least one child.').max(20),
     /** Null for a person who is not a linked guardian. */
     guardianId: idSchema.nullable(),

@@ -63,7 +63,7 @@ const studentRecordSchema = studentSchema.extend({
     siblings: z.array(
         studentSchema.pick({ id: true, name: true, classLabel: true, photoUrl: true }),
     ),
-    /** Lifted ones included, newest first. */
+    /** Those in force, then the lifted ones. */
     restrictions: z.array(custodyRestrictionSchema),
 });
 export type StudentRecord = z.infer<typeof studentRecordSchema>;

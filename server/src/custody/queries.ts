@@ -34,7 +34,7 @@ export function listRestrictions(
         JOIN users creator ON creator.id = custody.created_by
         LEFT JOIN users lifter ON lifter.id = custody.lifted_by
         WHERE custody.student_id = ${studentId}
-        ORDER BY custody.created_at DESC
+        ORDER BY custody.lifted_at DESC NULLS FIRST, custody.created_at DESC
     `);
 }
 

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CustodyPanel from '../../components/custody/CustodyPanel';
+import TaskScreen from '../../components/layout/TaskScreen';
+import EnrolmentPanel from '../../components/students/EnrolmentPanel';
+import FamilyPanels from '../../components/students/FamilyPanels';
+import PickupLinksPanel from '../../components/students/PickupLinksPanel';
+import StudentProfilePanel from '../../components/students/StudentProfilePanel';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import RoundButton from '../../components/ui/RoundButton';
+import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
+import { useStudentRecord } from '../../hooks/use-school-records';
+import { openScreen } from '../../src/navigation/navigate';
+import type { ScreenProps } from '../../src/navigation/types';
+import { spacing } from '../../src/theme';
+
+export default function StudentScreen({ route }: ScreenProps<'Student'>): ReactNode {
+    const { studentId } = route.params;
+    const query = useStudentRecord(studentId);
+    const isDeskWidth = useIsDeskWidth();
+    const columnStyle = [styles.stack, isDeskWidth && styles.deskColumn];
+    return (
+        <TaskScreen
+            title="Student"
+            isWide={isDeskWidth}
+            headerAction={
+                <RoundButton
+                    icon="pencil"
+                    label="Edit student"
+                    onPress={() => openScreen('EditStudent', { studentId })}
+                />
+            }
+        >
+            <QueryBoundary query={query} subject="the student">
+                {(student) => (
+                    <View key={student.id} style={[styles.stack, isDeskWidth && styles.deskRow]}>
+                        <View style={columnStyle}>
+                            <StudentProfilePanel student={student} />
+                            <FamilyPanels student={student} />
+                        </View>
+                        <View style={columnStyle}>
+                            <CustodyPanel student={student} />
+                            <PickupLinksPanel student={student} />
+                            <EnrolmentPanel student={student} />
+                        </View>
+                    </View>
+                )}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    stack: { gap: spacing.md },
+    deskRow: { flexDirection: 'row' },
+    deskColumn: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import TaskScreen from '../../components/layout/TaskScreen';
+import TeamCard from '../../components/teams/TeamCard';
+import ActionButton from '../../components/ui/ActionButton';
+import Callout from '../../components/ui/Callout';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import type { Team } from '../../contract/teams';
+import { useIdentity } from '../../hooks/use-identity';
+import { useTeams } from '../../hooks/use-school-records';
+import { openScreen } from '../../src/navigation/navigate';
+
+export default function TeamsScreen(): ReactNode {
+    const { user } = useIdentity();
+    const query = useTeams();
+    const isAdmin = user.role === 'admin';
+
+    function renderTeams(teams: Team[]): ReactNode {
+        if (teams.length === 0) {
+            return (
+                <EmptyState
+                    icon="account-group"
+                    title="No teams yet"
+                    message={`Only members of a pickup team can release a child. ${isAdmin ? 'Add one for each gate.' : 'Ask the office to add one.'}`}
+                />
+            );
+        }
+        const ownTeams = teams.filter(({ memberIds }) => memberIds.includes(user.id));
+        const otherTeams = teams.filter((team) => !ownTeams.includes(team));
+        return (
+            <>
+                {ownTeams.length === 0 && (
+                    <Callout
+                        tone="info"
+                        title="You are not on a team"
+                        message={`To release children, ${isAdmin ? 'add yourself to one' : "ask a team's lead or the office to add you"}.`}
+                    />
+                )}
+                {[...ownTeams, ...otherTeams].map((team) => (
+                    <TeamCard key={team.id} team={team} />
+                ))}
+            </>
+        );
+    }
+
+    return (
+        <TaskScreen
+            title="Teams"
+            footer={
+                isAdmin && (
+                    <ActionButton
+                        label="Add team"
+                        icon="plus"
+                        onPress={() => openScreen('TeamForm')}
+                    />
+                )
+            }
+        >
+            <QueryBoundary query={query} subject="the teams">
+                {renderTeams}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}
