@@ -21,3 +21,7 @@ export function splitPage<Row extends { sequence: number }>(
     const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
     return { rows: rows.slice(0, pageSize), nextBeforeSequence: lastRow?.sequence ?? null };
 }
+
+export function sortNewestFirst<Row extends { sequence: number }>(rows: readonly Row[]): Row[] {
+    return [...rows].sort((first, second) => second.sequence - first.sequence);
+}

@@ -1,3 +1,7 @@
 import type { Feature } from '../feature';
+import { messageEventHandlers, messageRoutes } from './routes';
 
-export const messagesFeature: Feature = {};
+export const messagesFeature: Feature = {
+    routes: messageRoutes,
+    eventHandlers: messageEventHandlers,
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { noticeRoutes } from './routes';
 
-export const noticesFeature: Feature = {};
+export const noticesFeature: Feature = { routes: noticeRoutes };

@@ -1,0 +1,34 @@
+import { noticeEndpoints } from '../../../contract/notices';
+import { requireFound } from '../http/errors';
+import { defineRoute } from '../http/route';
+import { listAudienceOptions } from './audiences';
+import {
+    findReceivedNotice,
+    findSentNotice,
+    listSentNotices,
+    listUnreadRecipients,
+} from './queries';
+import { sendNotice } from './rules';
+
+export const noticeRoutes = [
+    defineRoute(noticeEndpoints.sendNotice, ({ context, actor, input }) =>
+        sendNotice(context, actor, input),
+    ),
+
+    defineRoute(noticeEndpoints.listSentNotices, ({ context, actor }) =>
+        listSentNotices(context, actor),
+    ),
+
+    defineRoute(noticeEndpoints.getSentNotice, async ({ context, actor, input }) => {
+        const notice = requireFound(await findSentNotice(context, actor, input.noticeId), 'notice');
+        return { ...notice, unreadRecipients: await listUnreadRecipients(context, notice.id) };
+    }),
+
+    defineRoute(noticeEndpoints.listAudienceOptions, ({ context, actor }) =>
+        listAudienceOptions(context, actor.schoolId),
+    ),
+
+    defineRoute(noticeEndpoints.getReceivedNotice, async ({ context, actor, input }) =>
+        requireFound(await findReceivedNotice(context, actor.userId, input.noticeId), 'notice'),
+    ),
+];
