@@ -4,6 +4,7 @@ import {
     type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { NotificationPage, UserNotification } from '../contract/notification';
+import { sortNewestFirst } from '../contract/paging';
 import { presentMissedNotifications } from '../src/services/notificationPresenter';
 import { listNotifications } from '../src/services/notificationsApi';
 import { PAGING_OPTIONS, updatePages } from '../src/services/pagedQuery';
@@ -33,8 +34,7 @@ export function addToFeed(notification: UserNotification): Promise<void> {
     return updatePages<NotificationPage>(FEED_QUERY_KEY, (page, pageIndex) => {
         const isListed = page.notifications.some(({ id }) => id === notification.id);
         if (pageIndex > 0 || isListed) return page;
-        const notifications = [notification, ...page.notifications];
-        notifications.sort((first, second) => second.sequence - first.sequence);
+        const notifications = sortNewestFirst([notification, ...page.notifications]);
         return { ...page, notifications, unreadCount: page.unreadCount + 1 };
     });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UserNotification } from '../../contract/notification';
 import { useIdentity } from '../../hooks/use-identity';
-import { useTimestampLabel } from '../../hooks/use-timestamp-label';
+import { useTimestampFormatter } from '../../hooks/use-timestamp-formatter';
 import { colors, radii, spacing } from '../../src/theme';
 import { NOTIFICATION_LABELS } from '../../src/utils/notificationLabels';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
@@ -15,7 +15,7 @@ export default function NotificationRow({ notification }: Props): ReactNode {
     const { account } = useIdentity();
     const recipient = account.users.find(({ id }) => id === notification.userId);
     const school = account.schools.find(({ id }) => id === recipient?.schoolId);
-    const timeLabel = useTimestampLabel(notification.sentAt, school?.timezone);
+    const formatTimestamp = useTimestampFormatter(notification.userId);
     const { title, icon, tone } = NOTIFICATION_LABELS[notification.kind];
     const recipientLabel =
         account.users.length > 1 && recipient && school
@@ -29,7 +29,9 @@ export default function NotificationRow({ notification }: Props): ReactNode {
                 <AppText numberOfLines={notification.kind === 'notice' ? 3 : undefined}>
                     {notification.body}
                 </AppText>
-                <AppText variant="caption">{timeLabel + recipientLabel}</AppText>
+                <AppText variant="caption">
+                    {formatTimestamp(notification.sentAt) + recipientLabel}
+                </AppText>
             </View>
             {!notification.readAt && (
                 <View role="img" aria-label="Unread" style={styles.unreadDot} />

@@ -1,4 +1,5 @@
 import type { UserNotification } from '../../contract/notification';
+import { sortNewestFirst } from '../../contract/paging';
 import { isHighPriority } from './notificationLabels';
 
 const MINUTE_MS = 60_000;
@@ -27,7 +28,7 @@ export function selectMissedBanners(
     missed: readonly UserNotification[],
     now: Date,
 ): UserNotification[] {
-    const newestFirst = [...missed].sort((first, second) => second.sequence - first.sequence);
+    const newestFirst = sortNewestFirst(missed);
     const highPriority = newestFirst.filter(({ kind }) => isHighPriority(kind));
     const normalPriority = newestFirst.filter(({ kind }) => !isHighPriority(kind));
     return [

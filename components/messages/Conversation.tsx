@@ -1,0 +1,60 @@
+import { useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
+import type { Message, Thread } from '../../contract/messages';
+import { useIdentity } from '../../hooks/use-identity';
+import { openDialer } from '../../src/services/dialer';
+import { sendMessage } from '../../src/services/messageOutbox';
+import { describeThread, listQuickReplies } from '../../src/utils/threadLabels';
+import TaskScreen from '../layout/TaskScreen';
+import Callout from '../ui/Callout';
+import RoundButton from '../ui/RoundButton';
+import Composer from './Composer';
+import MessageList from './MessageList';
+
+type Props = { thread: Thread };
+
+export default function Conversation({ thread }: Props): ReactNode {
+    const { role } = useIdentity().user;
+    const listRef = useRef<FlatList<Message>>(null);
+    const { callTarget, canSend } = thread;
+
+    function handleSend(body: string): void {
+        void sendMessage(thread, body);
+        listRef.current?.scrollToOffset({ offset: 0 });
+    }
+
+    return (
+        <TaskScreen
+            title={thread.title}
+            overline={describeThread(thread, role)}
+            hasOwnScroll
+            headerAction={
+                callTarget && (
+                    <RoundButton
+                        icon="phone"
+                        label={`Call ${callTarget.name}`}
+                        onPress={() => openDialer(callTarget.phone)}
+                    />
+                )
+            }
+            footer={
+                !canSend && (
+                    <Callout
+                        tone="neutral"
+                        icon="lock"
+                        message="This conversation is closed. You can still read it."
+                    />
+                )
+            }
+        >
+            <MessageList ref={listRef} thread={thread} />
+            {canSend && (
+                <Composer
+                    draftKey={`${thread.viewerId}:${thread.id}`}
+                    quickReplies={listQuickReplies(thread, role)}
+                    onSend={handleSend}
+                />
+            )}
+        </TaskScreen>
+    );
+}
