@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { attendanceEndpoints } from '../../contract/attendance';
 import { correctionEndpoints } from '../../contract/corrections';
+import { plansEndpoints } from '../../contract/plans';
 import type { BuiltStudent, Person, SchoolBuilder } from '../../dev/support/school-builder';
+import { listPickupEvents } from '../../server/src/pickups/queries';
 
 /** A teacher on the Front gate's team, their class, and one student with a guardian. */
 export async function addClassroom(school: SchoolBuilder) {
@@ -46,4 +48,23 @@ export async function undoLastMove(person: Person, pickupId: string) {
         reason: 'Tapped by mistake',
     });
     return true;
+}
+
+/** Gives consent and plans today's walk home. */
+export async function arrangeWalk(school: SchoolBuilder, guardian: Person, student: BuiltStudent) {
+    await guardian.call(plansEndpoints.giveWalkerConsent, { studentId: student.id });
+    await guardian.call(plansEndpoints.arrangePickup, {
+        studentIds: [student.id],
+        date: school.getToday(),
+        mode: 'walk',
+    });
+}
+
+export function signOutWalker(staff: Person, pickupId: string) {
+    return staff.call(attendanceEndpoints.signOutWalker, { pickupId, actionId: randomUUID() });
+}
+
+export async function listMoves(school: SchoolBuilder, pickupId: string) {
+    const events = await listPickupEvents(school.context, [pickupId]);
+    return events.map(({ move }) => move);
 }

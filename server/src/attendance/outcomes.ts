@@ -8,14 +8,10 @@ import { advanceToAwaiting, movePickups, type MoveRequest } from '../pickups/mov
 import { lockPickups, type NamedPickup } from '../pickups/queries';
 import { syncPickups } from '../pickups/sync';
 import type { Actor } from '../session/authenticate';
+import { listOwnGates } from '../verification/queries';
 import { dismissDuePickups } from './clock-in';
 import { describeConflict } from './conflicts';
-import {
-    deleteReportedAbsence,
-    hasWalkerConsent,
-    isTeamMember,
-    listReplayedPickupIds,
-} from './queries';
+import { deleteReportedAbsence, hasWalkerConsent, listReplayedPickupIds } from './queries';
 
 type PickupAction = { pickupId: string; actionId: string; reason?: string };
 
@@ -99,7 +95,8 @@ async function findWalkerProblem(
 export function signOutWalker(context: Context, actor: Actor, action: PickupAction): Promise<void> {
     const signOut = { ...action, move: 'cancel' } as const;
     return runPickupAction(context, actor, signOut, async (transaction, request, pickup) => {
-        if (!(await isTeamMember(transaction, actor.userId))) {
+        const ownGates = await listOwnGates(transaction, actor.userId);
+        if (ownGates.length === 0) {
             throw new ApiError('forbidden', 'Only a member of a pickup team can sign a child out.');
         }
         const problem = await findWalkerProblem(transaction, pickup);

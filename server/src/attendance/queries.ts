@@ -32,11 +32,6 @@ export async function listRecentlyMovedPickupIds(
     return pickups.map(({ id }) => id);
 }
 
-export async function isTeamMember({ database }: Context, userId: string): Promise<boolean> {
-    const rows = await database.query(sql`SELECT FROM team_members WHERE user_id = ${userId}`);
-    return rows.length > 0;
-}
-
 export async function hasWalkerConsent({ database }: Context, studentId: string): Promise<boolean> {
     const rows = await database.query(
         sql`SELECT FROM valid_walker_consents WHERE student_id = ${studentId}`,

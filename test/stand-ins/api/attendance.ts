@@ -3,9 +3,12 @@ import {
     type ClockInResult,
     type RosterRow,
 } from '../../../contract/attendance';
+import { carLineEndpoints } from '../../../contract/car-line';
+import { classroomEndpoints } from '../../../contract/classroom';
 import { correctionEndpoints } from '../../../contract/corrections';
 import { ApiError } from '../../../contract/errors';
 import { getLocalDate } from '../../../contract/school-time';
+import { studentDayEndpoints } from '../../../contract/student-day';
 import type { MemoryApi } from './memory-api';
 import type { MemoryState } from './state';
 
@@ -71,10 +74,31 @@ function registerClockInHandler(api: MemoryApi) {
     });
 }
 
+function registerStudentDayHandler(api: MemoryApi) {
+    api.handle(studentDayEndpoints.getStudentDay, ({ studentId }) => {
+        const student = api.state.students.find(({ id }) => id === studentId);
+        if (!student) throw new ApiError('not_found', 'This student was not found.');
+        const guardians = [{ ...api.state.people.guardian.user, relation: 'Parent' }];
+        const { name: studentName, events } = student;
+        return { studentName, events, guardians, collectors: guardians, custodyWarnings: [] };
+    });
+}
+
+/** An empty car line. A test that needs cars replaces these handlers. */
+function registerCarLineHandlers(api: MemoryApi) {
+    const gates = ['Front gate'];
+    const clubsStartAt = api.state.students[0].pickup.dismissalAt;
+    api.handle(carLineEndpoints.getOwnLineStatus, () => ({ gates, children: [], entry: null }));
+    api.handle(carLineEndpoints.getCarLine, () => ({ gates, entries: [] }));
+    api.handle(classroomEndpoints.getClassroomBoard, () => ({ clubsStartAt, entries: [] }));
+}
+
 export function registerAttendanceHandlers(api: MemoryApi) {
     const { movePickup } = api.state;
     registerRosterHandlers(api);
     registerClockInHandler(api);
+    registerStudentDayHandler(api);
+    registerCarLineHandlers(api);
     api.handle(attendanceEndpoints.cancelPickup, ({ pickupId, outcome }) => {
         movePickup(pickupId, 'cancel', { outcome });
     });
