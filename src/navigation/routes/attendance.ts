@@ -1,11 +1,49 @@
+import CarLineScreen from '../../../app/staff/car-line';
+import ClassroomBoardScreen from '../../../app/staff/classroom-board';
+import RosterScreen from '../../../app/staff/roster';
+import StudentDayScreen from '../../../app/staff/student-day';
 import AttendanceEffect from '../../../components/roster/AttendanceEffect';
+import { STAFF_ROLES } from '../../../contract/roles';
 import type { RouteGroup } from '../types';
 
 export type AttendanceParams = {
+    /** `status` is a comma-separated list of statuses and cancellation outcomes. */
     Roster: { status?: string } | undefined;
     StudentDay: { studentId: string };
-    CarLine: undefined;
-    ClassroomBoard: undefined;
+    CarLine: { gate?: string } | undefined;
+    ClassroomBoard: { classLabel?: string; view?: 'projector' } | undefined;
 };
 
-export const attendanceRoutes: RouteGroup = { screens: [], SessionEffect: AttendanceEffect };
+export const attendanceRoutes: RouteGroup = {
+    screens: [
+        {
+            name: 'Roster',
+            title: 'Roster',
+            path: 'roster',
+            roles: STAFF_ROLES,
+            component: RosterScreen,
+        },
+        {
+            name: 'StudentDay',
+            title: "Student's day",
+            path: 'roster/:studentId',
+            roles: STAFF_ROLES,
+            component: StudentDayScreen,
+        },
+        {
+            name: 'CarLine',
+            title: 'Car line',
+            path: 'car-line',
+            roles: STAFF_ROLES,
+            component: CarLineScreen,
+        },
+        {
+            name: 'ClassroomBoard',
+            title: 'Classroom board',
+            path: 'classroom-board',
+            roles: STAFF_ROLES,
+            component: ClassroomBoardScreen,
+        },
+    ],
+    SessionEffect: AttendanceEffect,
+};

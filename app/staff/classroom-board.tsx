@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import ClassBoard from '../../components/classroom/ClassBoard';
+import TaskScreen from '../../components/layout/TaskScreen';
+import ChooserChip from '../../components/roster/ChooserChip';
+import ActionButton from '../../components/ui/ActionButton';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import WrapRow from '../../components/ui/WrapRow';
+import type { Roster } from '../../contract/attendance';
+import { useRoster } from '../../hooks/use-roster';
+import { openScreen } from '../../src/navigation/navigate';
+import type { ScreenProps } from '../../src/navigation/types';
+import { listClassLabels } from '../../src/utils/rosterFilters';
+
+export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBoard'>): ReactNode {
+    const query = useRoster();
+
+    function renderBoard({ date, rows, ownClassLabels }: Roster): ReactNode {
+        const classLabels = listClassLabels(rows, ownClassLabels);
+        const classLabel =
+            classLabels.find((label) => label === route.params?.classLabel) ?? classLabels[0];
+        if (!classLabel) {
+            return (
+                <EmptyState
+                    icon="human-male-board"
+                    title="No class today"
+                    message="A class's board appears here on school days, once it has students."
+                />
+            );
+        }
+        return (
+            <>
+                <WrapRow>
+                    <ChooserChip
+                        label="Class"
+                        value={classLabel}
+                        listChoices={() =>
+                            classLabels.map((label) => ({ value: label, title: label }))
+                        }
+                        onChange={(label) =>
+                            openScreen('ClassroomBoard', { classLabel: label ?? classLabel })
+                        }
+                    />
+                    <ActionButton
+                        label="Projector"
+                        icon="projector-screen"
+                        variant="outline"
+                        size="compact"
+                        onPress={() =>
+                            openScreen('ClassroomBoard', { classLabel, view: 'projector' })
+                        }
+                    />
+                </WrapRow>
+                <ClassBoard
+                    key={date}
+                    classLabel={classLabel}
+                    rows={rows.filter((row) => row.classLabel === classLabel)}
+                    isProjected={route.params?.view === 'projector'}
+                    onExitProjector={() => openScreen('ClassroomBoard', { classLabel })}
+                />
+            </>
+        );
+    }
+
+    return (
+        <TaskScreen title="Classroom board">
+            <QueryBoundary query={query} subject="the class">
+                {renderBoard}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}

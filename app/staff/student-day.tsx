@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import CustodyWarning from '../../components/custody/CustodyWarning';
+import TaskScreen from '../../components/layout/TaskScreen';
+import PickupTimeline from '../../components/pickup/PickupTimeline';
+import StudentActions from '../../components/student-day/StudentActions';
+import StudentAdults from '../../components/student-day/StudentAdults';
+import StudentExceptions from '../../components/student-day/StudentExceptions';
+import StudentSummary from '../../components/student-day/StudentSummary';
+import EmptyState from '../../components/ui/EmptyState';
+import Panel from '../../components/ui/Panel';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { useRoster } from '../../hooks/use-roster';
+import type { ScreenProps } from '../../src/navigation/types';
+import { getStudentDay } from '../../src/services/attendanceApi';
+
+/** The summary and its actions come from the roster, so they stay usable offline. */
+export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): ReactNode {
+    const { studentId } = route.params;
+    const { data: roster } = useRoster();
+    const dayQuery = useApiQuery(
+        getStudentDay,
+        { studentId },
+        { topics: ['pickup_status', 'pickups', 'people', 'plans', 'emergencies'] },
+    );
+    const row = roster?.rows.find((candidate) => candidate.studentId === studentId);
+    const day = dayQuery.data;
+
+    return (
+        <TaskScreen title="Student's day">
+            {row && (
+                <Panel>
+                    <StudentSummary row={row} />
+                    <CustodyWarning warnings={day?.custodyWarnings ?? []} />
+                    <StudentActions row={row} />
+                </Panel>
+            )}
+            {roster && day && !row && (
+                <EmptyState
+                    icon="calendar-blank"
+                    title={day.studentName}
+                    message="This student has no pickup today."
+                />
+            )}
+            {row && <StudentExceptions row={row} />}
+            <QueryBoundary query={dayQuery} subject="this student's details">
+                {({ collectors, guardians, events }) => (
+                    <>
+                        <StudentAdults
+                            studentId={studentId}
+                            collectors={row ? collectors : null}
+                            guardians={guardians}
+                        />
+                        <Panel title="Timeline">
+                            <PickupTimeline events={events} />
+                        </Panel>
+                    </>
+                )}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}

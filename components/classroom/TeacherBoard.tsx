@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import type { BoardSections, BoardStudent } from '../../src/utils/classroomCalls';
+import { formatPlan } from '../../src/utils/pickupLabels';
+import CustodyPill from '../custody/CustodyPill';
+import RosterMarks from '../roster/RosterMarks';
+import RosterStudent from '../roster/RosterStudent';
+import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
+import ListRow from '../ui/ListRow';
+import Panel from '../ui/Panel';
+import Pill from '../ui/Pill';
+import PlanChangeCallout from './PlanChangeCallout';
+import SentButton from './SentButton';
+
+type Props = { sections: BoardSections };
+
+function renderChanged({ row, unseenChangeAt }: BoardStudent): ReactNode {
+    return (
+        unseenChangeAt && (
+            <PlanChangeCallout key={row.id} row={row} planChangedAt={unseenChangeAt} />
+        )
+    );
+}
+
+function renderCalled({ row, call, sentTo }: BoardStudent): ReactNode {
+    if (!call) return null;
+    return (
+        <ListRow
+            key={row.id}
+            title={row.studentName}
+            subtitle={sentTo && `Was sent to ${sentTo}`}
+            leading={<Avatar name={row.studentName} photoUrl={row.photoUrl} />}
+            trailing={<SentButton row={row} destination={call.destination} />}
+        >
+            <Pill label={call.destination} icon={call.icon} tone="info" />
+            {row.hasCustodyWarning && <CustodyPill />}
+        </ListRow>
+    );
+}
+
+function renderSent({ row, sentTo }: BoardStudent): ReactNode {
+    return (
+        <ListRow
+            key={row.id}
+            title={row.studentName}
+            subtitle={`Sent to ${sentTo}`}
+            leading={<Avatar name={row.studentName} photoUrl={row.photoUrl} />}
+            trailing={<SentButton row={row} destination={null} />}
+        />
+    );
+}
+
+function renderUncalled({ row }: BoardStudent): ReactNode {
+    return (
+        <RosterStudent key={row.id} row={row} subtitle={formatPlan(row)}>
+            <RosterMarks row={row} />
+        </RosterStudent>
+    );
+}
+
+export default function TeacherBoard({
+    sections: { changed, called, sent, inRoom, gone },
+}: Props): ReactNode {
+    return (
+        <>
+            {changed.length > 0 && (
+                <Panel title="Changes of plan">{changed.map(renderChanged)}</Panel>
+            )}
+            <Panel title={`Called · ${called.length}`} aria-live="polite">
+                {called.map(renderCalled)}
+                {called.length === 0 && (
+                    <AppText>A child appears here when their car, bus or club is ready.</AppText>
+                )}
+            </Panel>
+            {sent.length > 0 && (
+                <Panel title={`On the way · ${sent.length}`}>{sent.map(renderSent)}</Panel>
+            )}
+            {inRoom.length > 0 && (
+                <Panel title={`Not called yet · ${inRoom.length}`}>
+                    {inRoom.map(renderUncalled)}
+                </Panel>
+            )}
+            {gone.length > 0 && (
+                <Panel title={`Left or away · ${gone.length}`}>{gone.map(renderUncalled)}</Panel>
+            )}
+        </>
+    );
+}

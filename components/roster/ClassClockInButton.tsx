@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import type { Roster, RosterRow } from '../../contract/attendance';
+import { formatCount } from '../../contract/text';
+import { useWaitingKinds } from '../../hooks/use-offline-queue';
+import { enqueueClockIn } from '../../src/services/clockIn';
+import { listClassLabels } from '../../src/utils/rosterFilters';
+import ActionButton from '../ui/ActionButton';
+import type { Choice } from '../ui/ChoiceList';
+import ChooserDialog from '../ui/ChooserDialog';
+
+type Props = { roster: Roster };
+
+/** Clocks in everyone in a class who is still scheduled, so absences are marked before it. */
+export default function ClassClockInButton({ roster }: Props): ReactNode {
+    const [isChoosing, setIsChoosing] = useState(false);
+    const waitingKinds = useWaitingKinds();
+    const scheduledRows = roster.rows.filter(
+        ({ id, status }) => status === 'scheduled' && !waitingKinds.has(id),
+    );
+
+    function listClassRows(classLabel: string): RosterRow[] {
+        return scheduledRows.filter((row) => row.classLabel === classLabel);
+    }
+
+    function buildChoice(classLabel: string): Choice {
+        return {
+            value: classLabel,
+            title: classLabel,
+            subtitle: `Clock in ${formatCount(listClassRows(classLabel).length, 'student')}`,
+            icon: roster.ownClassLabels.includes(classLabel) ? 'star' : 'account-group',
+        };
+    }
+
+    return (
+        <>
+            <ActionButton
+                label="Clock in a class"
+                icon="account-multiple-check"
+                isDisabled={!scheduledRows.some(({ classLabel }) => classLabel)}
+                onPress={() => setIsChoosing(true)}
+            />
+            {isChoosing && (
+                <ChooserDialog
+                    title="Which class is here?"
+                    choices={listClassLabels(scheduledRows, roster.ownClassLabels).map(buildChoice)}
+                    onChoose={(classLabel) => enqueueClockIn(listClassRows(classLabel))}
+                    onClose={() => setIsChoosing(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { RosterRow } from '../../contract/attendance';
+import { useWaitingKind } from '../../hooks/use-offline-queue';
+import { enqueueClockIn } from '../../src/services/clockIn';
+import ActionButton from '../ui/ActionButton';
+
+type Props = { row: RosterRow; size?: 'compact' | 'regular' };
+
+/** Draws nothing once the child is clocked in, on the server or in the offline queue. */
+export default function ClockInButton({ row, size = 'compact' }: Props): ReactNode {
+    const waitingKind = useWaitingKind(row.id);
+    if (row.status !== 'scheduled' || waitingKind) return null;
+    return (
+        <ActionButton
+            label="Clock in"
+            accessibilityLabel={`Clock in ${row.studentName}`}
+            size={size}
+            onPress={() => enqueueClockIn([row])}
+        />
+    );
+}

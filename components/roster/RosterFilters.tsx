@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import type { Roster } from '../../contract/attendance';
+import {
+    listClassLabels,
+    listLabels,
+    STATE_GROUPS,
+    STATE_OPTIONS,
+    type PickupState,
+    type RosterScope,
+} from '../../src/utils/rosterFilters';
+import type { Choice } from '../ui/ChoiceList';
+import SearchField from '../ui/SearchField';
+import WrapRow from '../ui/WrapRow';
+import ChooserChip from './ChooserChip';
+
+export type RosterFiltersProps = {
+    roster: Roster;
+    scope: RosterScope;
+    states: PickupState[];
+    onScopeChange: (scope: RosterScope) => void;
+    onStatusChange: (statusFilter: string | null) => void;
+};
+
+function buildChoices(labels: string[]): Choice[] {
+    return labels.map((label) => ({ value: label, title: label }));
+}
+
+function listStateChoices(): Choice[] {
+    return STATE_OPTIONS.map(({ state, label, icon }) => ({ value: state, title: label, icon }));
+}
+
+function formatStates(states: PickupState[]): string {
+    const group = STATE_GROUPS.find((candidate) => candidate.states.join() === states.join());
+    const options = STATE_OPTIONS.filter(({ state }) => states.includes(state));
+    return group?.label ?? options.map(({ label }) => label).join(', ');
+}
+
+export default function RosterFilters({
+    roster: { rows, ownClassLabels },
+    scope,
+    states,
+    onScopeChange,
+    onStatusChange,
+}: RosterFiltersProps): ReactNode {
+    return (
+        <>
+            <SearchField
+                label="Search students"
+                value={scope.searchText}
+                onChange={(searchText) => onScopeChange({ ...scope, searchText })}
+            />
+            <WrapRow>
+                <ChooserChip
+                    label="Class"
+                    allTitle="All classes"
+                    value={scope.classLabel}
+                    listChoices={() => buildChoices(listClassLabels(rows, ownClassLabels))}
+                    onChange={(classLabel) => onScopeChange({ ...scope, classLabel })}
+                />
+                <ChooserChip
+                    label="Team"
+                    allTitle="All teams"
+                    value={scope.teamName}
+                    listChoices={() => buildChoices(listLabels(rows, 'teamName'))}
+                    onChange={(teamName) => onScopeChange({ ...scope, teamName })}
+                />
+                <ChooserChip
+                    label="Status"
+                    allTitle="Any status"
+                    value={states.join() || null}
+                    valueText={formatStates(states)}
+                    listChoices={listStateChoices}
+                    onChange={onStatusChange}
+                />
+            </WrapRow>
+        </>
+    );
+}
