@@ -156,11 +156,4 @@ export const busRouteEndpoints = {
         input: routeInputSchema.extend(substitutionFieldsSchema.shape),
         output: z.void(),
     }),
-    listDrivers: defineEndpoint({
-        method: 'GET',
-        path: '/drivers',
-        access: ['admin'],
-        input: emptySchema,
-        output: z.array(z.object({ id: idSchema, name: z.string() })),
-    }),
 };

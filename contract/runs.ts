@@ -152,7 +152,7 @@ export const runEndpoints = {
         method: 'POST',
         path: '/runs/:runId/riders/:pickupId/unmet',
         access: ['driver'],
-        input: riderInputSchema,
+        input: riderActionSchema,
         output: z.void(),
     }),
     /** Staff take a child off the vehicle at school. */

@@ -30,6 +30,8 @@ CREATE TABLE runs (
     started_by uuid REFERENCES users,
     started_at timestamptz,
     ended_at timestamptz,
+    -- When an ended run last became active again.
+    resumed_at timestamptz,
     substitute_driver_id uuid REFERENCES users,
     substitute_vehicle text,
     delay_minutes integer,

@@ -1,3 +1,5 @@
+CREATE INDEX ON pickups (route_id, date) WHERE route_id IS NOT NULL;
+
 -- The latest boarding of a pickup. The stop is copied, so that a reassignment applies from the next run.
 CREATE TABLE boardings (
     pickup_id uuid PRIMARY KEY REFERENCES pickups,
@@ -27,9 +29,9 @@ CREATE INDEX ON location_pings (at);
 -- The newest ping of an active run, with the predictor's state and output for it.
 CREATE TABLE run_locations (
     run_id uuid PRIMARY KEY REFERENCES runs,
-    location json NOT NULL,
-    -- Null after the route's stops have changed.
-    progress json
+    -- Null from a denied permission or a change of driver until the next ping.
+    location json,
+    progress json NOT NULL
 );
 
 -- What the predictor has learned. Its size depends on the route's length, not on its run count.

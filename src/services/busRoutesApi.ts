@@ -8,4 +8,3 @@ export const deleteRoute = bindEndpoint(busRouteEndpoints.deleteRoute);
 export const assignRiders = bindEndpoint(busRouteEndpoints.assignRiders);
 export const removeRider = bindEndpoint(busRouteEndpoints.removeRider);
 export const setSubstitution = bindEndpoint(busRouteEndpoints.setSubstitution);
-export const listDrivers = bindEndpoint(busRouteEndpoints.listDrivers);

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { busRouteRoutes } from './routes';
 
-export const busRoutesFeature: Feature = {};
+export const busRoutesFeature: Feature = { routes: busRouteRoutes };

@@ -1,0 +1,155 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AssignedRider, BusRoute } from '../../../contract/bus-routes';
+import { ApiError } from '../../../contract/errors';
+import type { Coordinates } from '../../../contract/geo';
+import { invalidateStudents } from '../access/guardians';
+import { requireSchoolRecords, requireSchoolUsers } from '../access/school-records';
+import type { Context } from '../context';
+import { runTransaction } from '../database/transaction';
+import { requireFound } from '../http/errors';
+import { notifyGuardians, notifyUsers } from '../notifications/send';
+import { syncPickups } from '../pickups/sync';
+import { rooms } from '../realtime/commands';
+import type { Actor } from '../session/authenticate';
+import {
+    deleteRunLocations,
+    isRunActive,
+    lockRoute,
+    markRouteDeleted,
+    replaceStops,
+    upsertRoute,
+    type RouteFields,
+} from './queries';
+import {
+    clearAssignments,
+    listAssignedRiders,
+    listRouteGuardianIds,
+    updateAssignments,
+    updateDefaultModes,
+    type Assignment,
+} from './rider-queries';
+
+/** Runs `work` under the lock of one of the actor's school's routes. */
+export function withRoute(
+    { context, actor, input }: { context: Context; actor: Actor; input: { routeId: string } },
+    work: (transaction: Context, route: BusRoute) => Promise<void>,
+): Promise<void> {
+    return runTransaction(context, async (transaction) => {
+        const route = await lockRoute(transaction, actor.schoolId, input.routeId);
+        await work(transaction, requireFound(route, 'route'));
+    });
+}
+
+async function publishRouteChange(
+    transaction: Context,
+    schoolId: string,
+    studentIds: readonly string[],
+): Promise<void> {
+    await syncPickups(transaction, schoolId, studentIds);
+    await invalidateStudents(transaction, schoolId, studentIds, [
+        'pickups',
+        'plans',
+        'people',
+        'runs',
+    ]);
+    transaction.realtime.invalidate(
+        [rooms.forStaff(schoolId), rooms.forDrivers(schoolId)],
+        ['runs'],
+    );
+}
+
+function assertRemovedStopsUnused(
+    route: BusRoute,
+    fields: RouteFields,
+    riders: readonly AssignedRider[],
+): void {
+    const usedStop = route.stops
+        .filter(({ id }) => !fields.stops.some(({ stopId }) => stopId === id))
+        .find(({ id }) => riders.some(({ stopId }) => stopId === id));
+    if (usedStop) {
+        throw new ApiError(
+            'conflict',
+            `${usedStop.label} still has riders. Move them to another stop before you remove it.`,
+        );
+    }
+}
+
+function listPositions(stops: readonly Coordinates[]): Coordinates[] {
+    return stops.map(({ lat, lng }) => ({ lat, lng }));
+}
+
+export function saveRoute(context: Context, schoolId: string, fields: RouteFields): Promise<void> {
+    return runTransaction(context, async (transaction) => {
+        const previous = await lockRoute(transaction, schoolId, fields.routeId);
+        await requireSchoolUsers(transaction, schoolId, ['driver'], [fields.driverId]);
+        if (!(await upsertRoute(transaction, schoolId, fields))) {
+            throw new ApiError('not_found', 'This route was not found.');
+        }
+        const riders = await listAssignedRiders(transaction, fields.routeId);
+        if (previous) assertRemovedStopsUnused(previous, fields, riders);
+        if (!(await replaceStops(transaction, fields))) {
+            throw new ApiError('not_found', 'This stop was not found.');
+        }
+        if (
+            previous &&
+            !isDeepStrictEqual(listPositions(previous.stops), listPositions(fields.stops))
+        ) {
+            await deleteRunLocations(transaction, fields.routeId);
+        }
+        await updateDefaultModes(transaction, fields.routeId, fields.kind);
+        const studentIds = riders.map(({ studentId }) => studentId);
+        await publishRouteChange(transaction, schoolId, studentIds);
+    });
+}
+
+export async function deleteRoute(
+    transaction: Context,
+    route: BusRoute,
+    today: string,
+): Promise<void> {
+    if (await isRunActive(transaction, route.id, today)) {
+        throw new ApiError(
+            'conflict',
+            `${route.name} is under way. Delete it after the run has ended.`,
+        );
+    }
+    await notifyUsers(transaction, await listRouteGuardianIds(transaction, route.id), {
+        kind: 'bus_change',
+        body: `${route.name} no longer runs. Please collect your child, or arrange another way home.`,
+    });
+    const studentIds = await clearAssignments(transaction, route.id);
+    await markRouteDeleted(transaction, route.id);
+    await publishRouteChange(transaction, route.schoolId, studentIds);
+}
+
+export async function assignRiders(
+    transaction: Context,
+    route: BusRoute,
+    assignment: Assignment,
+): Promise<void> {
+    requireFound(
+        route.stops.find(({ id }) => id === assignment.stopId),
+        'stop',
+    );
+    await requireSchoolRecords(transaction, route.schoolId, 'students', assignment.studentIds);
+    await updateAssignments(transaction, route, assignment);
+    await publishRouteChange(transaction, route.schoolId, assignment.studentIds);
+}
+
+export async function removeRider(
+    transaction: Context,
+    route: BusRoute,
+    studentId: string,
+): Promise<void> {
+    await requireSchoolRecords(transaction, route.schoolId, 'students', [studentId]);
+    const riders = await listAssignedRiders(transaction, route.id);
+    const rider = riders.find((candidate) => candidate.studentId === studentId);
+    if (!rider) return;
+    await clearAssignments(transaction, route.id, studentId);
+    await notifyGuardians(transaction, {
+        kind: 'bus_change',
+        body: `${rider.name} no longer rides ${route.name}. Please collect them, or arrange another way home.`,
+        studentId,
+    });
+    await publishRouteChange(transaction, route.schoolId, [studentId]);
+}
