@@ -4,7 +4,7 @@ import { createTextSchema, dateSchema, emptySchema, idSchema, nameSchema } from 
 import { coordinatesSchema } from './geo';
 import { STAFF_ROLES } from './roles';
 
-export const MAX_STOP_COUNT = 60;
+const MAX_STOP_COUNT = 60;
 const MAX_ASSIGNED_COUNT = 200;
 
 /** A contracted cab with a driver account is a route too. */
@@ -64,19 +64,16 @@ const routeInputSchema = z.object({ routeId: idSchema });
 const riderInputSchema = routeInputSchema.extend({ studentId: idSchema });
 
 export const stopFieldsSchema = coordinatesSchema.extend({ stopId: idSchema, label: nameSchema });
+export type StopFields = z.infer<typeof stopFieldsSchema>;
 
-export function createStopListSchema<Item extends z.ZodType<{ stopId: string }>>(
-    itemSchema: Item,
-): z.ZodArray<Item> {
-    return z
-        .array(itemSchema)
-        .min(1, 'Add at least one stop.')
-        .max(MAX_STOP_COUNT, `A route can have at most ${MAX_STOP_COUNT} stops.`)
-        .refine(
-            (stops) => new Set(stops.map(({ stopId }) => stopId)).size === stops.length,
-            'A stop is listed twice.',
-        );
-}
+const stopListSchema = z
+    .array(stopFieldsSchema)
+    .min(1, 'Add at least one stop.')
+    .max(MAX_STOP_COUNT, `A route can have at most ${MAX_STOP_COUNT} stops.`)
+    .refine(
+        (stops) => new Set(stops.map(({ stopId }) => stopId)).size === stops.length,
+        'A stop is listed twice.',
+    );
 
 export const routeFieldsSchema = z.object({
     name: nameSchema,
@@ -84,7 +81,7 @@ export const routeFieldsSchema = z.object({
     driverId: z.uuid('Choose a driver.').toLowerCase(),
     vehicle: vehicleSchema,
     /** In driving order. */
-    stops: createStopListSchema(stopFieldsSchema),
+    stops: stopListSchema,
 });
 
 export const assignmentFieldsSchema = z.object({

@@ -69,6 +69,8 @@ export function isAboard({ state }: Pick<Rider, 'state'>): boolean {
 
 const runDetailSchema = runSchema.extend({
     driverPhone: z.string().nullable(),
+    /** Only the device on which the driver last started the run or marked a rider shares its position. */
+    isOnOtherDevice: z.boolean(),
     riders: z.array(riderSchema),
 });
 export type RunDetail = z.infer<typeof runDetailSchema>;
@@ -114,7 +116,7 @@ export const runEndpoints = {
         input: emptySchema,
         output: z.array(runDetailSchema),
     }),
-    /** Also starts an ended run again, for a second trip. */
+    /** Also starts an ended run again, and moves an active one to the calling device. */
     startRun: defineEndpoint({
         method: 'POST',
         path: '/runs/:runId/start',

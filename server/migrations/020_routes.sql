@@ -35,6 +35,8 @@ CREATE TABLE runs (
     substitute_driver_id uuid REFERENCES users,
     substitute_vehicle text,
     delay_minutes integer,
+    -- The device on which the driver last acted. Another of theirs may not be in the vehicle.
+    driver_session_id uuid,
     is_location_denied boolean NOT NULL DEFAULT false,
     is_silence_reported boolean NOT NULL DEFAULT false,
     is_overdue_reported boolean NOT NULL DEFAULT false,

@@ -10,6 +10,8 @@ import {
 
 /** Arriving is entering this radius. The closest fix may be any moment of the wait at the stop. */
 const ARRIVAL_RADIUS_METERS = 50;
+/** Of two passes of one stop whose costs differ only by noise, the first counts. */
+const COST_TOLERANCE = 10;
 const CHECKPOINT_SPACING_METERS = 50;
 const MAX_CHECKPOINT_COUNT = 60;
 
@@ -43,8 +45,9 @@ export function findArrivals(stops: readonly Coordinates[], fixes: readonly Fix[
 
     const arrivals: (Fix | null)[] = stops.map(() => null);
     for (const [stopIndex, stop] of [...stops.entries()].reverse()) {
-        const lowestCost = steps.at(-1)?.passCosts[stopIndex];
-        const stepIndex = steps.findIndex((step) => step.passCosts[stopIndex] === lowestCost);
+        const costs = steps.map((step) => step.passCosts[stopIndex] ?? Infinity);
+        const lowestCost = costs.at(-1) ?? Infinity;
+        const stepIndex = costs.findIndex((cost) => cost <= lowestCost + COST_TOLERANCE);
         const step = steps[stepIndex];
         steps = steps.slice(0, stepIndex + 1);
         if (!step || getMissMeters(step.from, step.to, stop) >= MAX_MISS_METERS) continue;

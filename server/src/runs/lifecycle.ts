@@ -7,6 +7,7 @@ import { learnFromRun } from '../eta/learn';
 import { toFix } from '../eta/legs';
 import { requireFound } from '../http/errors';
 import { notifyUsers } from '../notifications/send';
+import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
 import { invalidateRun } from './audience';
 import { getRouteModel, listPings, upsertRouteModel } from './location-queries';
@@ -17,6 +18,7 @@ import {
     markRunStarted,
     reopenRun,
     updateDelay,
+    updateDriverSession,
     type RunRow,
 } from './run-queries';
 
@@ -32,6 +34,20 @@ export function withDriverRun<Result>(
             throw new ApiError('conflict', 'This run is for another day.');
         return work(transaction, run);
     });
+}
+
+export function isOnOtherDevice({ driverSessionId }: RunRow, { sessionId }: Actor): boolean {
+    return driverSessionId !== null && driverSessionId !== sessionId;
+}
+
+export async function moveRunToDevice(
+    transaction: Context,
+    run: RunRow,
+    actor: Actor,
+): Promise<void> {
+    if (run.driverSessionId === actor.sessionId) return;
+    await updateDriverSession(transaction, run.id, actor.sessionId);
+    transaction.realtime.invalidate([rooms.forUser(actor.userId)], ['runs']);
 }
 
 export async function startRun(transaction: Context, run: RunRow): Promise<void> {

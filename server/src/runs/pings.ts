@@ -71,6 +71,7 @@ export async function recordPing(
     );
     const location: RunLocation = { lat: fix.lat, lng: fix.lng, at: toTimestamp(fix.time), etas };
     await storeLocation(transaction, run.id, location, prediction.progress);
+    if (run.isLocationDenied) await invalidateRun(transaction, run);
 
     const guardians = await listAboardGuardians(transaction, run);
     transaction.realtime.emit(

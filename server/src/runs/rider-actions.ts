@@ -8,6 +8,7 @@ import { requireFound } from '../http/errors';
 import { notifyOffice } from '../notifications/send';
 import { lockPickups, type NamedPickup } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
+import { moveRunToDevice } from './lifecycle';
 import { insertRefusal, isActionRecorded, isAssignedToRoute } from './rider-queries';
 import { lockRun, type RunRow } from './run-queries';
 
@@ -85,6 +86,7 @@ async function attemptAction(
             `${pickup.studentName} ${PREDICATE_BY_STATUS[pickup.status]}.`,
         );
     }
+    await moveRunToDevice(transaction, request.run, request.actor);
     await rule.apply(transaction, request);
     return null;
 }

@@ -1,9 +1,17 @@
+import { ApiError } from '../../../contract/errors';
 import { locationPingEvent, runEndpoints, type LocationPing } from '../../../contract/runs';
 import type { Context } from '../context';
 import { defineRoute } from '../http/route';
 import { defineEventHandler } from '../realtime/event-handler';
 import type { Actor } from '../session/authenticate';
-import { endRun, reportDelay, startRun, withDriverRun } from './lifecycle';
+import {
+    endRun,
+    isOnOtherDevice,
+    moveRunToDevice,
+    reportDelay,
+    startRun,
+    withDriverRun,
+} from './lifecycle';
 import { recordLocationDenial, recordPing } from './pings';
 import { performRiderAction } from './rider-actions';
 import { boardRule, dropRule, takeBackRider, unmetRule } from './rider-rules';
@@ -14,9 +22,12 @@ function handlePing(request: {
     actor: Actor;
     input: LocationPing;
 }): Promise<{ isAccepted: boolean }> {
-    return withDriverRun(request, async (transaction, run) => ({
-        isAccepted: await recordPing(transaction, run, request.input),
-    }));
+    return withDriverRun(request, async (transaction, run) => {
+        if (isOnOtherDevice(run, request.actor)) {
+            throw new ApiError('conflict', 'This run is on another device.');
+        }
+        return { isAccepted: await recordPing(transaction, run, request.input) };
+    });
 }
 
 export const runEventHandlers = [defineEventHandler(locationPingEvent, handlePing)];
@@ -28,7 +39,12 @@ export const runRoutes = [
         ride: await findWardRide(context, actor, input.studentId),
     })),
 
-    defineRoute(runEndpoints.startRun, (request) => withDriverRun(request, startRun)),
+    defineRoute(runEndpoints.startRun, (request) =>
+        withDriverRun(request, async (transaction, run) => {
+            await moveRunToDevice(transaction, run, request.actor);
+            await startRun(transaction, run);
+        }),
+    ),
     defineRoute(runEndpoints.endRun, (request) => withDriverRun(request, endRun)),
     defineRoute(runEndpoints.reportDelay, (request) =>
         withDriverRun(request, (transaction, run) =>

@@ -8,6 +8,7 @@ export type RunRow = Run & {
     schoolId: string;
     driverPhone: string | null;
     usualDriverId: string;
+    driverSessionId: string | null;
     substituteVehicle: string | null;
     startedBy: string | null;
     resumedAt: string | null;
@@ -27,6 +28,9 @@ export function listRuns({ database, clock }: Context, filter: Sql): Promise<Run
             runs.is_silence_reported, runs.is_overdue_reported, run_locations.location,
             routes.school_id, routes.name AS route_name, routes.kind, ${ROUTE_STOPS} AS stops,
             routes.driver_id AS usual_driver_id, runs.substitute_vehicle,
+            (
+                SELECT id FROM sessions WHERE id = runs.driver_session_id AND auth_id = drivers.auth_id
+            ) AS driver_session_id,
             drivers.id AS driver_id, drivers.name AS driver_name, drivers.phone AS driver_phone,
             coalesce(runs.substitute_vehicle, routes.vehicle) AS vehicle,
             (
@@ -107,6 +111,14 @@ export async function markRunEnded({ database, clock }: Context, runId: string):
         WITH deleted AS (DELETE FROM run_locations WHERE run_id = ${runId})
         UPDATE runs SET status = 'ended', ended_at = ${clock.now()} WHERE id = ${runId}
     `);
+}
+
+export async function updateDriverSession(
+    { database }: Context,
+    runId: string,
+    sessionId: string,
+): Promise<void> {
+    await database.query(sql`UPDATE runs SET driver_session_id = ${sessionId} WHERE id = ${runId}`);
 }
 
 export async function updateDelay(

@@ -4,6 +4,7 @@ import { requireGuardianAccess } from '../access/guardians';
 import type { Context } from '../context';
 import { emptySql, sql } from '../database/database';
 import type { Actor } from '../session/authenticate';
+import { isOnOtherDevice } from './lifecycle';
 import { findBoarding, listRiders } from './rider-queries';
 import { insertMissingRuns, listRuns } from './run-queries';
 
@@ -21,7 +22,11 @@ export async function listTodayRuns(context: Context, actor: Actor): Promise<Run
         await listRiders(context, routeIds, today),
         ({ routeId }) => routeId,
     );
-    return runs.map((run) => ({ ...run, riders: ridersByRouteId.get(run.routeId) ?? [] }));
+    return runs.map((run) => ({
+        ...run,
+        isOnOtherDevice: isOnOtherDevice(run, actor),
+        riders: ridersByRouteId.get(run.routeId) ?? [],
+    }));
 }
 
 export async function findWardRide(

@@ -1,3 +1,54 @@
-import type { LocationService } from './types';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { colors } from '../../theme';
+import type { FixListener, LocationService } from './types';
 
-export const location: LocationService = {};
+const TASK_NAME = 'run-location';
+
+const TASK_OPTIONS: Location.LocationTaskOptions = {
+    accuracy: Location.Accuracy.High,
+    // iOS ignores `timeInterval` and delivers about one fix a second.
+    timeInterval: 5000,
+    distanceInterval: 0,
+    activityType: Location.ActivityType.AutomotiveNavigation,
+    // iOS would otherwise pause during a long wait, and not resume in the background.
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    // With a foreground service, Android needs only the while-in-use permission.
+    foregroundService: {
+        notificationTitle: 'Run under way',
+        notificationBody: 'Families can see where the vehicle is until you end the run.',
+        notificationColor: colors.navy,
+    },
+};
+
+let fixListener: FixListener | undefined;
+
+TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
+    TASK_NAME,
+    async ({ data }) => {
+        const newest = data?.locations?.at(-1);
+        if (!newest) return;
+        const { coords, timestamp } = newest;
+        await fixListener?.({ lat: coords.latitude, lng: coords.longitude, timestamp });
+    },
+);
+
+export const location: LocationService = {
+    setFixListener: (listener) => {
+        fixListener = listener;
+    },
+    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+    startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+    stopUpdates: async () => {
+        if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
+            await Location.stopLocationUpdatesAsync(TASK_NAME);
+        }
+    },
+    getCurrentPosition: async () => {
+        const { coords } = await Location.getCurrentPositionAsync({
+            accuracy: Location.Accuracy.High,
+        });
+        return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy };
+    },
+};
