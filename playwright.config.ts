@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/support/chromium';
+import { VIEWPORTS } from './test/e2e/support/fixtures';
 
 export default defineConfig({
     testDir: 'test/e2e',
@@ -12,7 +13,7 @@ export default defineConfig({
     use: {
         launchOptions: getLaunchOptions(),
         actionTimeout: 15_000,
-        viewport: { width: 390, height: 844 },
+        viewport: VIEWPORTS[(process.env.VIEWPORT ?? 'phone') as keyof typeof VIEWPORTS],
         locale: 'en-US',
         // Far from the school's zone, so that a time shown in the device's zone fails a test.
         timezoneId: 'Asia/Tokyo',

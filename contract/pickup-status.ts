@@ -44,6 +44,10 @@ export const PICKUP_MOVES = {
 export type PickupMove = keyof typeof PICKUP_MOVES;
 export const pickupMoveSchema = z.enum(Object.keys(PICKUP_MOVES) as PickupMove[]);
 
+export const CORRECTION_MOVES = pickupMoveSchema.options.filter(
+    (move) => move.startsWith('undo_') || move === 'reinstate',
+);
+
 export function canMove(status: PickupStatus, move: PickupMove): boolean {
     const transition: StatusTransition = PICKUP_MOVES[move];
     return transition.from.includes(status);

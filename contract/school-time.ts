@@ -1,26 +1,33 @@
 import { DateTime } from 'luxon';
 
-const dateFormatsByTimezone = new Map<string, Intl.DateTimeFormat>();
+/** Caches one format for each zone, because every request needs its school's date. */
+function createZonedFormatter(
+    parts: Intl.DateTimeFormatOptions,
+): (instant: Date, timeZone: string) => string {
+    const formatsByTimezone = new Map<string, Intl.DateTimeFormat>();
+    return (instant, timeZone) => {
+        const format =
+            formatsByTimezone.get(timeZone) ??
+            new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
+        formatsByTimezone.set(timeZone, format);
+        return format.format(instant);
+    };
+}
 
-/** The calendar date in `timezone` at `instant`. Runs on every request, hence the cached format. */
+const formatZonedDate = createZonedFormatter({ year: 'numeric', month: '2-digit', day: '2-digit' });
+
+/** The calendar date in `timezone` at `instant`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-    const format =
-        dateFormatsByTimezone.get(timezone) ??
-        new Intl.DateTimeFormat('en-US', {
-            timeZone: timezone,
-            year: 'numeric',
-            month: '2-digit',
-            day: '2-digit',
-        });
-    dateFormatsByTimezone.set(timezone, format);
-    const [month, day, year] = format.format(instant).split('/');
+    const [month, day, year] = formatZonedDate(instant, timezone).split('/');
     return `${year}-${month}-${day}`;
 }
 
-/** The wall-clock time in `timezone` at `instant`, as `HH:mm`. */
-export function getLocalTime(instant: Date, timezone: string): string {
-    return DateTime.fromJSDate(instant, { zone: timezone }).toFormat('HH:mm', { locale: 'en-US' });
-}
+/** The wall-clock time in a time zone at an instant, as `HH:mm`. */
+export const getLocalTime = createZonedFormatter({
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+});
 
 export function toInstant(date: string, timeOfDay: string, timezone: string): Date {
     return DateTime.fromISO(`${date}T${timeOfDay}`, { zone: timezone }).toJSDate();

@@ -8,3 +8,8 @@ export function formatList(items: readonly string[]): string {
         ? items.join('')
         : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Joins the parts of a subtitle, skipping those that do not apply. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ');
+}

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { colors } from '../../src/theme';
 import { createSearchMatcher } from '../../src/utils/search';
+import ActionButton from './ActionButton';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import ListRow from './ListRow';
 import SearchField from './SearchField';
 
 const MIN_SEARCHABLE_COUNT = 8;
-const MAX_SHOWN_COUNT = 40;
+const PAGE_SIZE = 40;
 
 export type Choice<Value extends string = string> = {
     value: Value;
@@ -24,7 +25,7 @@ type Props<Value extends string> = {
     onPress: (value: Value) => void;
 };
 
-/** A dialog's rows. A long list is narrowed by search, so that 1,500 students open at once. */
+/** A dialog's rows. A long list is searched and paged, so that 1,500 students open at once. */
 export default function ChoiceList<Value extends string>({
     choices,
     selectedValues,
@@ -32,6 +33,7 @@ export default function ChoiceList<Value extends string>({
     onPress,
 }: Props<Value>): ReactNode {
     const [searchText, setSearchText] = useState('');
+    const [shownCount, setShownCount] = useState(PAGE_SIZE);
     const isMatch = createSearchMatcher(searchText);
     const matches = choices.filter(({ title, subtitle }) => isMatch(`${title} ${subtitle ?? ''}`));
 
@@ -60,11 +62,14 @@ export default function ChoiceList<Value extends string>({
             {choices.length >= MIN_SEARCHABLE_COUNT && (
                 <SearchField label="Search" value={searchText} onChange={setSearchText} />
             )}
-            {matches.slice(0, MAX_SHOWN_COUNT).map(renderChoice)}
-            {matches.length > MAX_SHOWN_COUNT && (
-                <AppText variant="caption" isCentered>
-                    {`${matches.length - MAX_SHOWN_COUNT} more. Search to find them.`}
-                </AppText>
+            {matches.slice(0, shownCount).map(renderChoice)}
+            {matches.length > shownCount && (
+                <ActionButton
+                    label={`Show more (${matches.length - shownCount})`}
+                    variant="outline"
+                    size="compact"
+                    onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+                />
             )}
             {matches.length === 0 && (
                 <AppText isCentered>

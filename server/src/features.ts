@@ -5,6 +5,7 @@ import { busRoutesFeature } from './bus-routes';
 import { carLineFeature } from './car-line';
 import { classesFeature } from './classes';
 import { custodyFeature } from './custody';
+import { dayClosingFeature } from './day-closing';
 import { emergenciesFeature } from './emergencies';
 import { erasureFeature } from './erasure';
 import { fetchersFeature } from './fetchers';
@@ -14,7 +15,7 @@ import { mailFeature } from './mail';
 import { messagesFeature } from './messages';
 import { noticesFeature } from './notices';
 import { notificationsFeature } from './notifications';
-import { overviewFeature } from './overview';
+import { paperFeature } from './paper';
 import { passesFeature } from './passes';
 import { peopleFeature } from './people';
 import { photosFeature } from './photos';
@@ -64,6 +65,7 @@ export const features: Feature[] = [
     notificationsFeature,
     messagesFeature,
     noticesFeature,
-    overviewFeature,
+    dayClosingFeature,
+    paperFeature,
     recordFeature,
 ];

@@ -14,7 +14,10 @@ function serializeError(error: unknown): LoggedError {
 }
 
 /** Log an error under the key `error`. Only the `debug` level writes its message. */
-export function createLogger(settings: Settings, destination?: DestinationStream): Logger {
+export function createLogger(
+    settings: Pick<Settings, 'LOG_LEVEL'>,
+    destination?: DestinationStream,
+): Logger {
     const error = settings.LOG_LEVEL === 'debug' ? pino.stdSerializers.err : serializeError;
     return pino({ level: settings.LOG_LEVEL, serializers: { error } }, destination);
 }

@@ -6,6 +6,8 @@ export type Formatters = {
     formatTime: (timestamp: string) => string;
     /** An ISO timestamp as "Feb 3, 3:05 PM". */
     formatDateTime: (timestamp: string) => string;
+    /** `YYYY-MM-DD` as "Feb 3". */
+    formatShortDate: (date: string) => string;
     /** `YYYY-MM-DD` as "Wed, Feb 3". */
     formatDate: (date: string) => string;
     /** `YYYY-MM-DD` as "Wednesday, February 3, 2027". */
@@ -38,6 +40,7 @@ function createFormatters(timezone: string): Formatters {
     return {
         formatTime: createFormatter(timezone, TIME_PARTS),
         formatDateTime: createFormatter(timezone, { ...DAY_PARTS, ...TIME_PARTS }),
+        formatShortDate: createFormatter('UTC', DAY_PARTS),
         formatDate: createFormatter('UTC', { ...DAY_PARTS, weekday: 'short' }),
         formatLongDate: createFormatter('UTC', { dateStyle: 'full' }),
         formatMonth: createFormatter('UTC', { month: 'long', year: 'numeric' }),

@@ -1,47 +1,32 @@
 import type { IconName } from '../../components/ui/Icon';
-import type { CancelOutcome, PickupMove, PickupStatus } from '../../contract/pickup-status';
+import type { CancelOutcome, PickupStatus } from '../../contract/pickup-status';
 import {
     PAPER_RELEASE_REASON,
     type Pickup,
     type PickupEvent,
     type PickupMode,
 } from '../../contract/pickups';
+import { getEventLabel, getStatusLabel } from '../../contract/status-labels';
 import type { Tone } from '../theme';
 
-export type StatusAppearance = { label: string; icon: IconName; tone: Tone };
+type StatusStyle = { icon: IconName; tone: Tone };
+export type StatusAppearance = StatusStyle & { label: string };
 
-const APPEARANCE_BY_STATUS: Record<PickupStatus, StatusAppearance> = {
-    scheduled: { label: 'Scheduled', icon: 'calendar-clock', tone: 'neutral' },
-    clocked_in: { label: 'Clocked in', icon: 'school', tone: 'info' },
-    awaiting: { label: 'Awaiting pickup', icon: 'bell-ring', tone: 'warning' },
-    verified: { label: 'Verified', icon: 'shield-check', tone: 'info' },
-    released: { label: 'Released', icon: 'check-circle', tone: 'success' },
-    on_bus: { label: 'On the bus', icon: 'bus-school', tone: 'info' },
-    arrived_home: { label: 'Arrived home', icon: 'home-heart', tone: 'success' },
-    cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'neutral' },
+const STYLE_BY_STATUS: Record<PickupStatus, StatusStyle> = {
+    scheduled: { icon: 'calendar-clock', tone: 'neutral' },
+    clocked_in: { icon: 'school', tone: 'info' },
+    awaiting: { icon: 'bell-ring', tone: 'warning' },
+    verified: { icon: 'shield-check', tone: 'info' },
+    released: { icon: 'check-circle', tone: 'success' },
+    on_bus: { icon: 'bus-school', tone: 'info' },
+    arrived_home: { icon: 'home-heart', tone: 'success' },
+    cancelled: { icon: 'close-circle', tone: 'neutral' },
 };
 
-const APPEARANCE_BY_OUTCOME: Record<CancelOutcome, StatusAppearance> = {
-    absent: { label: 'Absent', icon: 'account-off', tone: 'neutral' },
-    walked_home: { label: 'Walked home', icon: 'walk', tone: 'success' },
-    other: APPEARANCE_BY_STATUS.cancelled,
-};
-
-/** Moves that the name of their new status would not explain. */
-const LABEL_BY_MOVE: Partial<Record<PickupMove, string>> = {
-    revoke_verification: 'Not released',
-    emergency_release: 'Released without a code',
-    drop: 'Dropped off',
-    return_to_school: 'Taken back to school',
-    reinstate: 'Found at school',
-    undo_clock_in: 'Clock-in undone',
-    undo_release: 'Release undone',
-    undo_arrival: 'Arrival undone',
-    undo_board: 'Boarding undone',
-    undo_drop: 'Drop-off undone',
-    undo_cancel_to_scheduled: 'Cancellation undone',
-    undo_cancel_to_clocked_in: 'Cancellation undone',
-    undo_cancel_to_awaiting: 'Cancellation undone',
+const STYLE_BY_OUTCOME: Record<CancelOutcome, StatusStyle> = {
+    absent: { icon: 'account-off', tone: 'neutral' },
+    walked_home: { icon: 'walk', tone: 'success' },
+    other: STYLE_BY_STATUS.cancelled,
 };
 
 export const MODE_APPEARANCES: Record<PickupMode, { label: string; icon: IconName }> = {
@@ -57,14 +42,15 @@ export function getStatusAppearance(
     status: PickupStatus,
     outcome: CancelOutcome | null = null,
 ): StatusAppearance {
-    return outcome ? APPEARANCE_BY_OUTCOME[outcome] : APPEARANCE_BY_STATUS[status];
+    const style = outcome ? STYLE_BY_OUTCOME[outcome] : STYLE_BY_STATUS[status];
+    return { ...style, label: getStatusLabel(status, outcome) };
 }
 
 export function getEventAppearance(
     event: Pick<PickupEvent, 'move' | 'toStatus' | 'outcome'>,
 ): StatusAppearance {
     const appearance = getStatusAppearance(event.toStatus, event.outcome);
-    return { ...appearance, label: LABEL_BY_MOVE[event.move] ?? appearance.label };
+    return { ...appearance, label: getEventLabel(event) };
 }
 
 type PlanSummary = Pick<Pickup, 'mode' | 'collectorName'> &

@@ -1,3 +1,4 @@
+import { pickupMoveSchema, type PickupMove } from '../../../contract/pickup-status';
 import { CODE_VALIDITY_HOURS, type Pickup, type PickupEvent } from '../../../contract/pickups';
 import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
@@ -53,6 +54,7 @@ export async function lockPickups(
 export function listPickupEvents(
     { database }: Context,
     pickupIds: readonly string[],
+    moves: readonly PickupMove[] = pickupMoveSchema.options,
 ): Promise<PickupEvent[]> {
     return database.query(sql`
         SELECT events.id, events.pickup_id, events.move, events.from_status, events.to_status,
@@ -60,7 +62,7 @@ export function listPickupEvents(
             events.device_time, events.server_time
         FROM pickup_events events
         LEFT JOIN users ON users.id = events.actor_id
-        WHERE events.pickup_id = ANY (${pickupIds})
+        WHERE events.pickup_id = ANY (${pickupIds}) AND events.move = ANY (${moves})
         ORDER BY events.id
     `);
 }

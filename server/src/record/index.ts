@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { recordRoutes } from './routes';
 
-export const recordFeature: Feature = {};
+export const recordFeature: Feature = { routes: recordRoutes };

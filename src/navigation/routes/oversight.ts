@@ -1,4 +1,11 @@
+import CloseDayScreen from '../../../app/admin/close-day';
 import OfficeScreen from '../../../app/admin/office';
+import PaperReleaseScreen from '../../../app/admin/paper-release';
+import PaperSheetScreen from '../../../app/admin/paper-sheet';
+import PickupRecordScreen from '../../../app/admin/pickup-record';
+import ReportsScreen from '../../../app/admin/reports';
+import StillHereScreen from '../../../app/admin/still-here';
+import StudentRecordScreen from '../../../app/admin/student-record';
 import StaffHomeScreen from '../../../app/staff/home';
 import { STAFF_ROLES } from '../../../contract/roles';
 import type { RouteGroup } from '../types';
@@ -9,9 +16,13 @@ export type OversightParams = {
     StillHere: undefined;
     CloseDay: { date?: string } | undefined;
     PickupRecord: { studentId?: string; date?: string } | undefined;
-    Reports: undefined;
+    StudentRecord: { studentId: string; date?: string };
+    Reports: { date?: string } | undefined;
     PaperSheet: undefined;
+    PaperRelease: { pickupId: string };
 };
+
+const roles = ['admin'] as const;
 
 export const oversightRoutes: RouteGroup = {
     screens: [
@@ -22,12 +33,49 @@ export const oversightRoutes: RouteGroup = {
             roles: STAFF_ROLES,
             component: StaffHomeScreen,
         },
+        { name: 'Office', title: 'Office', path: 'office', roles, component: OfficeScreen },
         {
-            name: 'Office',
-            title: 'Office',
-            path: 'office',
-            roles: ['admin'],
-            component: OfficeScreen,
+            name: 'StillHere',
+            title: 'Who is still here',
+            path: 'still-here',
+            roles,
+            component: StillHereScreen,
+        },
+        {
+            name: 'CloseDay',
+            title: 'Close the day',
+            path: 'close-day',
+            roles,
+            component: CloseDayScreen,
+        },
+        {
+            name: 'PickupRecord',
+            title: 'Pickup record',
+            path: 'record',
+            roles,
+            component: PickupRecordScreen,
+        },
+        {
+            name: 'StudentRecord',
+            title: 'Pickup record',
+            path: 'record/:studentId',
+            roles,
+            component: StudentRecordScreen,
+        },
+        { name: 'Reports', title: 'Reports', path: 'reports', roles, component: ReportsScreen },
+        {
+            name: 'PaperSheet',
+            title: 'Paper sheet',
+            path: 'paper',
+            roles,
+            component: PaperSheetScreen,
+        },
+        {
+            name: 'PaperRelease',
+            title: 'Record from paper',
+            path: 'paper/:pickupId',
+            roles,
+            component: PaperReleaseScreen,
         },
     ],
 };

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import TaskScreen from '../../components/layout/TaskScreen';
+import PickupStatusPill from '../../components/pickup/PickupStatusPill';
+import ExportRecordButton from '../../components/record/ExportRecordButton';
+import UnattributedAttempts from '../../components/record/UnattributedAttempts';
+import AppText from '../../components/ui/AppText';
+import DataList from '../../components/ui/DataList';
+import DateField from '../../components/ui/DateField';
+import EmptyState from '../../components/ui/EmptyState';
+import ListRow from '../../components/ui/ListRow';
+import Panel from '../../components/ui/Panel';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import SearchField from '../../components/ui/SearchField';
+import { HAND_OVER_METHOD_LABELS, type RecordRow } from '../../contract/record';
+import { joinDetails } from '../../contract/text';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { useDateParam } from '../../hooks/use-date-param';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useToday } from '../../hooks/use-server-time';
+import { openScreen } from '../../src/navigation/navigate';
+import { getDayRecord } from '../../src/services/oversightApi';
+import { createSearchMatcher } from '../../src/utils/search';
+
+export default function PickupRecordScreen(): ReactNode {
+    const today = useToday();
+    const [date, setDate] = useDateParam();
+    const { formatTime } = useFormatters();
+    const [searchText, setSearchText] = useState('');
+    const dayRecord = useApiQuery(
+        getDayRecord,
+        { date },
+        { topics: date === today ? ['pickup_status'] : [] },
+    );
+    const isMatch = createSearchMatcher(searchText);
+    const formatReleaseTime = ({ releasedAt }: RecordRow): string | null =>
+        releasedAt && formatTime(releasedAt);
+
+    return (
+        <TaskScreen
+            title="Pickup record"
+            isWide
+            hasOwnScroll
+            headerAction={<ExportRecordButton date={date} />}
+        >
+            <QueryBoundary query={dayRecord} subject="the record">
+                {({ rows, unattributedAttempts }) => (
+                    <DataList
+                        items={rows.filter((row) =>
+                            isMatch(
+                                joinDetails(row.studentName, row.classLabel, row.collectorName),
+                            ),
+                        )}
+                        getKey={({ id }) => id}
+                        columns={[
+                            {
+                                title: 'Student',
+                                flex: 1.3,
+                                renderCell: (row) => (
+                                    <AppText variant="strong">{row.studentName}</AppText>
+                                ),
+                            },
+                            { title: 'Class', flex: 0.7, renderCell: (row) => row.classLabel },
+                            {
+                                title: 'Status',
+                                flex: 1.1,
+                                renderCell: (row) => <PickupStatusPill pickup={row} />,
+                            },
+                            {
+                                title: 'Collected by',
+                                flex: 1.3,
+                                renderCell: (row) => row.collectorName,
+                            },
+                            {
+                                title: 'Method',
+                                renderCell: (row) =>
+                                    row.method && HAND_OVER_METHOD_LABELS[row.method],
+                            },
+                            { title: 'Time', flex: 0.6, renderCell: formatReleaseTime },
+                        ]}
+                        renderRow={(row) => (
+                            <ListRow
+                                title={row.studentName}
+                                subtitle={joinDetails(
+                                    row.classLabel,
+                                    row.collectorName && `with ${row.collectorName}`,
+                                    formatReleaseTime(row),
+                                )}
+                            >
+                                <PickupStatusPill pickup={row} />
+                            </ListRow>
+                        )}
+                        onPressItem={({ studentId }) =>
+                            openScreen('StudentRecord', { studentId, date })
+                        }
+                        header={
+                            <Panel>
+                                <DateField
+                                    label="Date"
+                                    value={date}
+                                    onChange={setDate}
+                                    isDateDisabled={(day) => day > today}
+                                />
+                                <SearchField
+                                    label="Search child or collector"
+                                    value={searchText}
+                                    onChange={setSearchText}
+                                />
+                                <UnattributedAttempts attempts={unattributedAttempts} />
+                            </Panel>
+                        }
+                        emptyState={
+                            <EmptyState
+                                icon="book-search"
+                                title={
+                                    rows.length > 0 ? 'Nobody matches' : 'No dismissal on this day'
+                                }
+                                message="Try another name or date."
+                            />
+                        }
+                    />
+                )}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}

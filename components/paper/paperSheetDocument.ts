@@ -1,0 +1,92 @@
+import { groupBy } from '../../contract/collections';
+import type { PaperRow } from '../../contract/paper';
+import { OPEN_STATUSES } from '../../contract/pickup-status';
+import { getStatusLabel } from '../../contract/status-labels';
+import { formatList, joinDetails } from '../../contract/text';
+import type { Formatters } from '../../src/utils/formatting';
+import { html, type Html } from '../../src/utils/html';
+import { formatPlan } from '../../src/utils/pickupLabels';
+
+const HEAD = html`<title>Dismissal sheet</title>
+    <style>
+        @page {
+            size: landscape;
+            margin: 12mm;
+        }
+        body {
+            font:
+                10pt system-ui,
+                sans-serif;
+        }
+        section + section {
+            break-before: page;
+        }
+        h1 {
+            font-size: 16pt;
+            margin: 0;
+        }
+        table {
+            width: 100%;
+            border-collapse: collapse;
+        }
+        th,
+        td {
+            border: 1px solid;
+            padding: 5pt;
+            text-align: left;
+            vertical-align: top;
+        }
+        tr {
+            break-inside: avoid;
+        }
+    </style>`;
+
+function renderRow(row: PaperRow, { formatTime }: Formatters): Html {
+    const restriction =
+        row.restrictedNames.length > 0 ? `NEVER RELEASE TO ${formatList(row.restrictedNames)}` : '';
+    return html`<tr>
+        <th>${row.studentName}</th>
+        <td>${joinDetails(formatPlan(row), row.clubName, formatTime(row.dismissalAt))}</td>
+        <td>
+            ${row.collectors.map(({ name, relation, phone }) => html`<div>${joinDetails(name, relation, phone)}</div>`)}
+            <strong>${restriction}</strong>
+        </td>
+        <td>
+            ${OPEN_STATUSES.includes(row.status) ? '' : getStatusLabel(row.status, row.outcome)}
+        </td>
+        <td></td>
+        <td></td>
+    </tr>`;
+}
+
+/** One page for each class, with blank columns to fill in at the gate. */
+export function buildPaperSheetDocument(
+    rows: PaperRow[],
+    caption: string,
+    formatters: Formatters,
+): Html {
+    const sections = [...groupBy(rows, ({ classLabel }) => classLabel ?? 'No class')].map(
+        ([classLabel, classRows]) =>
+            html`<section>
+                <h1>${classLabel}</h1>
+                <p>${caption}. Check ID for anyone you do not know. Shred after use.</p>
+                <table>
+                    <thead>
+                        <tr>
+                            <th>Student</th>
+                            <th>Plan</th>
+                            <th>Who may collect</th>
+                            <th width="20%">Collected by</th>
+                            <th width="7%">Time</th>
+                            <th width="9%">Staff</th>
+                        </tr>
+                    </thead>
+                    ${classRows.map((row) => renderRow(row, formatters))}
+                </table>
+            </section>`,
+    );
+    return html`<!doctype html>
+        <html lang="en">
+            <meta charset="utf-8" />${HEAD}${sections}
+        </html>`;
+}

@@ -1,0 +1,70 @@
+import type { DayClosing, dayClosingEndpoints, Resolution } from '../../../contract/day-closing';
+import type { EndpointInput } from '../../../contract/endpoint';
+import { ApiError } from '../../../contract/errors';
+import { formatCount } from '../../../contract/text';
+import { requireSchoolRecords } from '../access/school-records';
+import type { Context } from '../context';
+import { movePickups, type MoveRequest } from '../pickups/move';
+import { buildLateEntryPostscript } from '../pickups/move-notification';
+import { rooms } from '../realtime/commands';
+import type { Actor } from '../session/authenticate';
+import { getDaySummary, listUnresolvedPickups, markDayClosed } from './queries';
+
+const MOVE_BY_RESOLUTION: Record<Resolution, Pick<MoveRequest, 'move' | 'outcome'>> = {
+    absent: { move: 'cancel', outcome: 'absent' },
+    walked_home: { move: 'cancel', outcome: 'walked_home' },
+    other: { move: 'cancel', outcome: 'other' },
+    dropped_off: { move: 'drop' },
+    returned_to_school: { move: 'return_to_school' },
+};
+
+export async function getDayClosing(
+    context: Context,
+    schoolId: string,
+    date: string,
+): Promise<DayClosing> {
+    const summary = await getDaySummary(context, schoolId, date);
+    return {
+        ...summary,
+        date,
+        unresolvedPickups: await listUnresolvedPickups(context, schoolId, date),
+    };
+}
+
+export async function resolvePickups(
+    context: Context,
+    actor: Actor,
+    {
+        date,
+        pickupIds,
+        resolution,
+        reason,
+    }: EndpointInput<typeof dayClosingEndpoints.resolvePickups>,
+): Promise<{ resolvedCount: number }> {
+    await requireSchoolRecords(context, actor.schoolId, 'pickups', pickupIds);
+    const moved = await movePickups(context, {
+        ...MOVE_BY_RESOLUTION[resolution],
+        schoolId: actor.schoolId,
+        date,
+        pickupIds,
+        actorId: actor.userId,
+        reason,
+        postscript: buildLateEntryPostscript(date),
+    });
+    return { resolvedCount: moved.length };
+}
+
+export async function closeDay(context: Context, actor: Actor, date: string): Promise<void> {
+    const { pickupCount, unresolvedPickups } = await getDayClosing(context, actor.schoolId, date);
+    if (pickupCount === 0) throw new ApiError('conflict', 'There was no dismissal on that date.');
+    if (unresolvedPickups.length > 0) {
+        const subject = formatCount(
+            unresolvedPickups.length,
+            'child still needs',
+            'children still need',
+        );
+        throw new ApiError('conflict', `${subject} an answer.`);
+    }
+    await markDayClosed(context, actor, date);
+    context.realtime.invalidate([rooms.forAdmins(actor.schoolId)], ['school']);
+}

@@ -1,0 +1,108 @@
+import { ApiError } from '../../../contract/errors';
+import type { PaperRelease } from '../../../contract/paper';
+import { OPEN_STATUSES } from '../../../contract/pickup-status';
+import { PAPER_RELEASE_REASON } from '../../../contract/pickups';
+import { toInstant } from '../../../contract/school-time';
+import { invalidateStudents } from '../access/guardians';
+import type { Context } from '../context';
+import { insertEmergencyFetcher } from '../emergencies/writes';
+import { requireFound } from '../http/errors';
+import { advanceToAwaiting, movePickups } from '../pickups/move';
+import { buildLateEntryPostscript } from '../pickups/move-notification';
+import { lockPickups, type NamedPickup } from '../pickups/queries';
+import { replanPickups } from '../pickups/sync';
+import type { Actor } from '../session/authenticate';
+import {
+    insertPaperEmergency,
+    insertPaperRelease,
+    listTeamMembers,
+    withdrawOpenEmergency,
+} from './queries';
+
+/** Makes the collector the pickup's emergency fetcher, with no alert. */
+async function nameCollector(
+    transaction: Context,
+    actor: Actor,
+    pickup: NamedPickup,
+    release: PaperRelease,
+): Promise<void> {
+    const { schoolId, userId } = actor;
+    const fetcherId = await insertEmergencyFetcher(transaction, actor, pickup.studentId, {
+        fetcherName: release.collectorName,
+        fetcherRelation: release.collectorRelation,
+        reason: PAPER_RELEASE_REASON,
+        excludedGuardianIds: [],
+    });
+    await withdrawOpenEmergency(transaction, pickup.id, userId);
+    await insertPaperEmergency(transaction, { pickupId: pickup.id, fetcherId, userId });
+    await replanPickups(transaction, { schoolId, date: pickup.date }, [pickup.id]);
+}
+
+async function moveToReleased(
+    transaction: Context,
+    actor: Actor,
+    pickup: NamedPickup,
+    { collectorName, time }: PaperRelease,
+): Promise<void> {
+    const releasedAt = toInstant(pickup.date, time, actor.timezone);
+    if (releasedAt > transaction.clock.now()) {
+        const message = 'That time has not come yet.';
+        throw new ApiError('invalid_input', message, { time: message });
+    }
+    const request = {
+        schoolId: actor.schoolId,
+        date: pickup.date,
+        pickupIds: [pickup.id],
+        actorId: actor.userId,
+        deviceTime: releasedAt.toISOString(),
+        reason: PAPER_RELEASE_REASON,
+        postscript: buildLateEntryPostscript(pickup.date),
+    };
+    await advanceToAwaiting(transaction, request);
+    const released = await movePickups(transaction, {
+        ...request,
+        move: 'emergency_release',
+        detail: `with ${collectorName}`,
+    });
+    if (released.length === 0) {
+        const message = `A custody restriction stops ${collectorName} from collecting ${pickup.studentName}. If they did, call the guardians now.`;
+        throw new ApiError('conflict', message, { collectorName: message });
+    }
+}
+
+export async function recordPaperRelease(
+    transaction: Context,
+    actor: Actor,
+    release: PaperRelease,
+): Promise<void> {
+    const [lockedPickup] = await lockPickups(transaction, actor.schoolId, [release.pickupId]);
+    const pickup = requireFound(lockedPickup, 'pickup');
+    const teamMembers = await listTeamMembers(transaction, actor.schoolId);
+    const teamMember = requireFound(
+        teamMembers.find(({ id }) => id === release.staffId),
+        'team member',
+    );
+
+    if (!OPEN_STATUSES.includes(pickup.status)) {
+        const isRetry =
+            pickup.emergencyReason === PAPER_RELEASE_REASON &&
+            pickup.collectorName === release.collectorName;
+        if (isRetry) return;
+        throw new ApiError(
+            'conflict',
+            `${pickup.studentName} already has an outcome for that day.`,
+        );
+    }
+
+    await nameCollector(transaction, actor, pickup, release);
+    await moveToReleased(transaction, actor, pickup, release);
+    await insertPaperRelease(transaction, pickup.id, teamMember);
+    // If the release is ever undone, no unannounced emergency may be left standing.
+    await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
+    await invalidateStudents(
+        transaction,
+        actor.schoolId,
+        [pickup.studentId],
+        ['pickups', 'emergencies'],
+    );
+}

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { recordEndpoints } from '../../contract/record';
+import { openScreen } from '../../src/navigation/navigate';
+import type { MenuScreenName } from '../../src/navigation/menus';
+import { TEST_DATE } from '../support/test-clock';
+import { advanceTime, createPhone, pressButton } from './support/phone';
+
+async function openAsAdmin(screenName: MenuScreenName, phone = createPhone()) {
+    await phone.launch('admin');
+    act(() => openScreen(screenName));
+    await advanceTime();
+}
+
+test('a count opens the names behind it', async () => {
+    await openAsAdmin('Office');
+    await pressButton('Who is still here');
+
+    await pressButton('Scheduled: 2');
+
+    expect(screen.getByText('Leo Okafor')).toBeOnTheScreen();
+});
+
+test('the day cannot be closed while children need an answer', async () => {
+    await openAsAdmin('CloseDay');
+
+    expect(screen.getByRole('button', { name: 'Close the day' })).toBeDisabled();
+});
+
+test("a row of the day's record opens that child's", async () => {
+    await openAsAdmin('PickupRecord');
+
+    await pressButton(/Maya Okafor/);
+
+    expect(await screen.findByText('No hand-over is on record for this day.')).toBeOnTheScreen();
+});
+
+test('a paper release needs the staff member who made it', async () => {
+    await openAsAdmin('PaperSheet');
+    await pressButton(/Maya Okafor/);
+
+    await pressButton('Record hand-over');
+
+    expect(screen.getByText('Choose who handed the child over.')).toBeOnTheScreen();
+});
+
+test('the report charts and lists each day', async () => {
+    const phone = createPhone();
+    const report = {
+        date: TEST_DATE,
+        handOverCount: 40,
+        dismissalMinutes: 18,
+        medianWaitMinutes: 6,
+        lateCount: 2,
+    };
+    phone.api.handle(recordEndpoints.listDayReports, () => [report]);
+    await openAsAdmin('Reports', phone);
+
+    fireEvent(screen.getByLabelText(/^Length by day/), 'layout', {
+        nativeEvent: { layout: { width: 320 } },
+    });
+
+    expect(screen.getByText('40 in 18 min · 6 min median wait · 2 late')).toBeOnTheScreen();
+});
