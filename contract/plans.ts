@@ -12,6 +12,7 @@ import {
     timestampSchema,
 } from './fields';
 import { pickupModeSchema, pickupSchema } from './pickups';
+import { defaultModeSchema } from './students';
 
 /** How far ahead a pickup can be arranged or an absence reported. */
 export const MAX_PLANNING_DAYS = 180;
@@ -29,7 +30,7 @@ export type PlanSummary = z.infer<typeof planSummarySchema>;
 const plannableWardSchema = z.object({
     id: idSchema,
     name: z.string(),
-    defaultMode: z.enum(['guardian', 'bus', 'cab']),
+    defaultMode: defaultModeSchema,
     routeName: z.string().nullable(),
     /** The class's or else the school's. */
     dismissalTime: timeOfDaySchema,
@@ -76,9 +77,8 @@ export type WardPlan = z.infer<typeof wardPlanSchema>;
 const planChangeSchema = z.object({
     id: z.number(),
     summary: z.string(),
-    actorName: z.string(),
-    /** The guardian for whom the office acted. Null when the guardian acted in person. */
-    onBehalfOfName: z.string().nullable(),
+    /** Who made the change and, if that was the office, for which guardian. */
+    attribution: z.string(),
     createdAt: timestampSchema,
 });
 export type PlanChange = z.infer<typeof planChangeSchema>;

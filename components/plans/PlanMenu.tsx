@@ -34,6 +34,12 @@ export default function PlanMenu({ title, ...params }: Props): ReactNode {
                 subtitle="For today or a later day"
                 onPress={() => openScreen('ReportAbsence', params)}
             />
+            <ListRow
+                icon="history"
+                title="Change history"
+                subtitle="Who changed what, and when"
+                onPress={() => openScreen('PlanHistory', params)}
+            />
         </Panel>
     );
 }

@@ -48,3 +48,14 @@ export async function listReportedPickupIds(
     `);
     return rows.map(({ id }) => id);
 }
+
+export function listAbsentStudentIds(
+    context: Context,
+    studentIds: string[],
+    date: string,
+): Promise<string[]> {
+    return queryStudentIds(
+        context,
+        sql`SELECT student_id FROM absences WHERE student_id = ANY (${studentIds}) AND date = ${date}`,
+    );
+}

@@ -1,6 +1,7 @@
 import type { PlanResult } from '../../../contract/plans';
 import type { Context } from '../context';
 import { storeFetcher } from '../fetchers/rules';
+import { listAbsentStudentIds } from './absence-queries';
 import { applyPlanChange } from './apply-change';
 import { replaceArrangements, withdrawArrangements } from './arrangement-queries';
 import type { FamilyScope } from './authority';
@@ -9,11 +10,27 @@ import {
     assertChoiceAllowed,
     assertNotPast,
     assertPlannableDate,
+    createFieldError,
     type PlanChoice,
 } from './rules';
 
 type Arrangement = PlanChoice & { date: string };
 type PickerArrangement = { date: string; fetcherId: string; name: string; relation: string };
+
+async function assertNotReportedAbsent(
+    context: Context,
+    scope: FamilyScope,
+    date: string,
+): Promise<void> {
+    const absentIds = await listAbsentStudentIds(context, scope.studentIds, date);
+    const absentWard = scope.wards.find(({ id }) => absentIds.includes(id));
+    if (absentWard) {
+        throw createFieldError(
+            'date',
+            `${absentWard.name} is reported absent that day. Take the absence back first.`,
+        );
+    }
+}
 
 async function saveArrangement(
     transaction: Context,
@@ -21,7 +38,8 @@ async function saveArrangement(
     { date, mode, fetcherId }: Arrangement,
 ): Promise<PlanResult> {
     await assertPlannableDate(transaction, scope.actor, date);
-    await assertChangeable(transaction, scope.studentIds, date);
+    if (date === scope.actor.today) await assertChangeable(transaction, scope.studentIds, date);
+    else await assertNotReportedAbsent(transaction, scope, date);
     return applyPlanChange(
         transaction,
         scope,

@@ -5,13 +5,13 @@ import { sql } from '../database/database';
 import { notifyGuardians } from '../notifications/send';
 import type { Authority } from './authority';
 import {
-    formatChangeNotification,
+    formatAttribution,
     formatChangeSummary,
     type ChangeKind,
     type ChangeRow,
 } from './change-text';
 
-const MAX_LISTED_COUNT = 20;
+const MAX_LISTED_COUNT = 100;
 
 export type ChangeEntry = {
     kind: ChangeKind;
@@ -27,8 +27,8 @@ type Author = Pick<Authority, 'actor' | 'guardianId'>;
 /** Selects a `ChangeRow` from a relation named `changes`. Names are joined, so erasure reaches them. */
 const SELECT_CHANGE_ROWS = sql`
     SELECT changes.*, students.name AS student_name, fetchers.name AS fetcher_name,
-        guardians.name AS guardian_name, actors.name AS actor_name,
-        CASE WHEN actors.id <> guardians.id THEN guardians.name END AS on_behalf_of_name
+        guardians.name AS guardian_name,
+        CASE WHEN actors.id <> guardians.id THEN actors.name END AS admin_name
     FROM changes
     JOIN students ON students.id = changes.student_id
     JOIN users guardians ON guardians.id = changes.guardian_id
@@ -62,9 +62,10 @@ export async function recordAndNotify(
     entry: ChangeEntry,
 ): Promise<void> {
     for (const row of await recordChange(transaction, author, studentIds, entry)) {
+        const body = `${formatChangeSummary(row)} ${formatAttribution(row)}`;
         await notifyGuardians(
             transaction,
-            { kind: 'plan_change', studentId: row.studentId, body: formatChangeNotification(row) },
+            { kind: 'plan_change', studentId: row.studentId, body },
             { excludedUserId: author.actor.userId },
         );
     }
@@ -80,5 +81,9 @@ export async function listPlanChanges(
         )
         ${SELECT_CHANGE_ROWS}
     `);
-    return rows.map((row) => ({ ...row, summary: formatChangeSummary(row) }));
+    return rows.map((row) => ({
+        ...row,
+        summary: formatChangeSummary(row),
+        attribution: formatAttribution(row),
+    }));
 }

@@ -33,11 +33,13 @@ const SUMMARY_BY_KIND = {
 
 export type ChangeKind = keyof typeof SUMMARY_BY_KIND;
 
-export type ChangeRow = Omit<PlanChange, 'summary'> & {
+export type ChangeRow = Pick<PlanChange, 'id' | 'createdAt'> & {
     kind: ChangeKind;
     studentId: string;
     studentName: string;
     guardianName: string;
+    /** Null when the guardian acted in person. */
+    adminName: string | null;
     date: string | null;
     weekdays: number[];
     mode: PickupMode | null;
@@ -83,9 +85,8 @@ export function formatChangeSummary(row: ChangeRow): string {
     });
 }
 
-export function formatChangeNotification(row: ChangeRow): string {
-    const author = row.onBehalfOfName
-        ? `${row.actorName} in the office, for ${row.onBehalfOfName}`
-        : row.actorName;
-    return `${formatChangeSummary(row)} By ${author}.`;
+export function formatAttribution({ adminName, guardianName }: ChangeRow): string {
+    return adminName === null
+        ? `By ${guardianName}.`
+        : `By ${adminName} in the office, for ${guardianName}.`;
 }

@@ -1,4 +1,3 @@
-import type { Family } from '../../../contract/family';
 import type { Pickup } from '../../../contract/pickups';
 import type { CollectableWard, Ward } from '../../../contract/wards';
 import type { Context } from '../context';
@@ -60,32 +59,4 @@ export function listStudentPickups(
     date: string,
 ): Promise<NamedPickup[]> {
     return listPickups(context, sql`student_id = ANY (${studentIds}) AND date = ${date}`);
-}
-
-export function findStudent(
-    { database }: Context,
-    schoolId: string,
-    studentId: string,
-): Promise<Family['student'] | undefined> {
-    return database.queryFirst(sql`
-        SELECT students.id, students.name, classes.label AS class_label,
-            build_photo_url(students.photo_id) AS photo_url
-        FROM students
-        LEFT JOIN classes ON classes.id = students.class_id
-        WHERE students.id = ${studentId} AND students.school_id = ${schoolId}
-    `);
-}
-
-export function listStudentGuardians(
-    { database }: Context,
-    studentId: string,
-): Promise<Family['guardians']> {
-    return database.query(sql`
-        SELECT users.id, users.name, users.phone, build_photo_url(users.photo_id) AS photo_url,
-            access.relation, access.may_collect
-        FROM guardian_access access
-        JOIN users ON users.id = access.guardian_id
-        WHERE access.student_id = ${studentId}
-        ORDER BY access.is_primary DESC, users.name
-    `);
 }

@@ -1,8 +1,6 @@
-import { familyEndpoints } from '../../../contract/family';
 import { wardsEndpoints } from '../../../contract/wards';
-import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
-import { findStudent, listAccountWards, listStudentGuardians } from './queries';
+import { listAccountWards } from './queries';
 import { confirmArrival, listWardEvents } from './rules';
 
 export const wardRoutes = [
@@ -15,11 +13,4 @@ export const wardRoutes = [
     defineRoute(wardsEndpoints.confirmArrival, ({ context, actor, input }) =>
         confirmArrival(context, actor, input.studentId),
     ),
-    defineRoute(familyEndpoints.getFamily, async ({ context, actor, input }) => ({
-        student: requireFound(
-            await findStudent(context, actor.schoolId, input.studentId),
-            'student',
-        ),
-        guardians: await listStudentGuardians(context, input.studentId),
-    })),
 ];

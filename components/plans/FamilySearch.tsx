@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { Student } from '../../contract/students';
+import { formatList } from '../../contract/text';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { listStudents } from '../../src/services/studentsApi';
+import Avatar from '../ui/Avatar';
+import ChoiceList, { type Choice } from '../ui/ChoiceList';
+import Panel from '../ui/Panel';
+import QueryBoundary from '../ui/QueryBoundary';
+
+type Props = { onChoose: (studentId: string) => void };
+
+function buildChoice({ id, name, photoUrl, classLabel, guardianNames }: Student): Choice {
+    return {
+        value: id,
+        title: name,
+        subtitle: [classLabel, formatList(guardianNames)].filter(Boolean).join(' · '),
+        leading: <Avatar name={name} photoUrl={photoUrl} />,
+    };
+}
+
+/** Finds an enrolled student by their own name, their class or a guardian's name. */
+export default function FamilySearch({ onChoose }: Props): ReactNode {
+    const query = useApiQuery(listStudents, {}, { topics: ['people'] });
+    return (
+        <QueryBoundary query={query} subject="the students">
+            {(students) => (
+                <Panel title="Which child is the call about?">
+                    <ChoiceList
+                        choices={students
+                            .filter(({ withdrawnAt }) => !withdrawnAt)
+                            .map(buildChoice)}
+                        selectedValues={[]}
+                        onPress={onChoose}
+                    />
+                </Panel>
+            )}
+        </QueryBoundary>
+    );
+}
