@@ -10,7 +10,7 @@ CREATE TABLE platform_connections (
     version text NOT NULL CHECK (version IN ('1.1', '1.2')),
     auth_method text NOT NULL CHECK (auth_method IN ('client_credentials', 'bearer_token')),
     token_url text,
-    client_id text,
+    oauth_client text,
     scope text,
     encrypted_secret text NOT NULL
 );

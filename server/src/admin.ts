@@ -1,4 +1,5 @@
 import type { Command } from './admin-commands/command';
+import { previewRoster } from './admin-commands/preview-roster';
 import { createSchool, inviteAdmin } from './admin-commands/schools';
 
 const USAGE = `Usage: npm run admin -- COMMAND
@@ -10,11 +11,16 @@ const USAGE = `Usage: npm run admin -- COMMAND
       DAYS  such as mon-fri (the default), sun-thu or mon,tue,thu,fri
 
   invite-admin --school NAME_OR_ID
-      Prints a new admin invite for a school in DATABASE_URL.`;
+      Prints a new admin invite for a school in DATABASE_URL.
+
+  preview-roster FILE [--as-of YYYY-MM-DD] [--json]
+      Counts the people of each school in a roster. It needs no database and writes nothing.
+      FILE  a CSV or XLSX file, or a OneRoster export as a zip or a directory`;
 
 const COMMANDS = new Map<string, Command>([
     ['create-school', createSchool],
     ['invite-admin', inviteAdmin],
+    ['preview-roster', previewRoster],
 ]);
 
 async function runCommand([commandName = 'help', ...args]: string[]): Promise<string> {
