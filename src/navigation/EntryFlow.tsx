@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
-import Backdrop from '../../components/layout/Backdrop';
-import BrandMark from '../../components/layout/BrandMark';
+import JoinSchoolScreen from '../../app/entry/join-school';
+import SignInScreen from '../../app/entry/sign-in';
+import UnlockScreen from '../../app/entry/unlock';
+import YourDetailsScreen from '../../app/entry/your-details';
+import { findActingUser, useSessionStore } from '../state/sessionStore';
 
+/** The step follows from the session and not from a history, so a restart resumes it. */
 export default function EntryFlow(): ReactNode {
-    return (
-        <Backdrop ground="navy">
-            <BrandMark size={72} />
-        </Backdrop>
-    );
+    const isLocked = useSessionStore((state) => state.isLocked);
+    const session = useSessionStore((state) => state.session);
+    if (isLocked) return <UnlockScreen />;
+    if (!session) return <SignInScreen />;
+    const user = findActingUser(session);
+    if (!user) return <JoinSchoolScreen email={session.account.email} />;
+    return <YourDetailsScreen account={session.account} user={user} />;
 }

@@ -3,7 +3,7 @@ import { ALL_ROLES, type Role } from '../../../contract/roles';
 import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { sql } from '../database/database';
-import { enqueueMail } from '../mail/queue';
+import { enqueueMails } from '../mail/queue';
 import type { Actor } from '../session/authenticate';
 import { createInvite, createInvites } from './issue';
 import { buildInviteMail } from './mails';
@@ -44,9 +44,9 @@ export async function issuePersonalInvites(
     }));
 
     const schoolName = await getSchoolName(transaction, schoolId);
-    for (const invite of invites) {
-        if (invite.mailedTo)
-            await enqueueMail(transaction, buildInviteMail(invite.mailedTo, schoolName, invite));
-    }
+    const mails = invites.flatMap((invite) =>
+        invite.mailedTo ? [buildInviteMail(invite.mailedTo, schoolName, invite)] : [],
+    );
+    await enqueueMails(transaction, mails);
     return invites;
 }

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { profileRoutes } from './routes';
 
-export const profileFeature: Feature = {};
+export const profileFeature: Feature = { routes: profileRoutes };

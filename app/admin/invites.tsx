@@ -1,0 +1,135 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BulkInvitePanel from '../../components/invites/BulkInvitePanel';
+import InviteButton from '../../components/invites/InviteButton';
+import InviteStatusPill from '../../components/invites/InviteStatusPill';
+import JoinRequestCard from '../../components/invites/JoinRequestCard';
+import NewRoleInviteButton from '../../components/invites/NewRoleInviteButton';
+import RevokeButton from '../../components/invites/RevokeButton';
+import RoleInvitesPanel from '../../components/invites/RoleInvitesPanel';
+import TaskScreen from '../../components/layout/TaskScreen';
+import DataList, { type Column } from '../../components/ui/DataList';
+import EmptyState from '../../components/ui/EmptyState';
+import ListRow from '../../components/ui/ListRow';
+import AppText from '../../components/ui/AppText';
+import QueryBoundary from '../../components/ui/QueryBoundary';
+import SearchField from '../../components/ui/SearchField';
+import WrapRow from '../../components/ui/WrapRow';
+import type { UnjoinedPerson } from '../../contract/invites';
+import { useApiQuery } from '../../hooks/use-api-query';
+import {
+    getInviteOverview,
+    listJoinRequests,
+    revokePersonalInvites,
+} from '../../src/services/invitesApi';
+import { spacing } from '../../src/theme';
+import { ROLE_LABELS } from '../../src/utils/roleLabels';
+import { createSearchMatcher } from '../../src/utils/search';
+
+function formatEmail({ email }: UnjoinedPerson): string {
+    return email ?? 'No e-mail address';
+}
+
+/** Keyed, so that a recycled row does not carry one person's open dialog over to another. */
+function renderActions({ userId, name, hasUsableInvite }: UnjoinedPerson): ReactNode {
+    return (
+        <Fragment key={userId}>
+            <InviteButton userId={userId} name={name} />
+            {hasUsableInvite && (
+                <RevokeButton
+                    subject={`the invite for ${name}`}
+                    revoke={() => revokePersonalInvites({ userId })}
+                />
+            )}
+        </Fragment>
+    );
+}
+
+function renderPerson(person: UnjoinedPerson): ReactNode {
+    return (
+        <ListRow
+            title={person.name}
+            subtitle={`${ROLE_LABELS[person.role]} · ${formatEmail(person)}`}
+            trailing={<View style={styles.stackedActions}>{renderActions(person)}</View>}
+        >
+            <InviteStatusPill person={person} />
+        </ListRow>
+    );
+}
+
+const COLUMNS: Column<UnjoinedPerson>[] = [
+    {
+        title: 'Not joined yet',
+        flex: 3,
+        renderCell: (person) => (
+            <>
+                <AppText variant="strong">{person.name}</AppText>
+                <AppText variant="caption">{formatEmail(person)}</AppText>
+            </>
+        ),
+    },
+    { title: 'Role', renderCell: ({ role }) => ROLE_LABELS[role] },
+    { title: 'Status', flex: 2, renderCell: (person) => <InviteStatusPill person={person} /> },
+    {
+        title: 'Actions',
+        flex: 2.2,
+        renderCell: (person) => <WrapRow>{renderActions(person)}</WrapRow>,
+    },
+];
+
+export default function InvitesScreen(): ReactNode {
+    const query = useApiQuery(getInviteOverview, {}, { topics: ['invites', 'people'] });
+    const joinRequests = useApiQuery(listJoinRequests, {}, { topics: ['invites', 'people'] });
+    const [searchText, setSearchText] = useState('');
+    const isMatch = createSearchMatcher(searchText);
+    return (
+        <TaskScreen title="Invites" isWide hasOwnScroll footer={<NewRoleInviteButton />}>
+            <QueryBoundary query={query} subject="invites">
+                {(overview) => (
+                    <DataList
+                        items={overview.unjoinedPeople.filter(({ name, email, role }) =>
+                            isMatch(`${name} ${email ?? ''} ${ROLE_LABELS[role]}`),
+                        )}
+                        getKey={({ userId }) => userId}
+                        renderRow={renderPerson}
+                        columns={COLUMNS}
+                        header={
+                            <>
+                                {joinRequests.data?.map((request) => (
+                                    <JoinRequestCard key={request.inviteId} request={request} />
+                                ))}
+                                <RoleInvitesPanel invites={overview.roleInvites} />
+                                {overview.unjoinedPeople.length > 0 && (
+                                    <>
+                                        <BulkInvitePanel overview={overview} />
+                                        <SearchField
+                                            label="Search who has not joined"
+                                            value={searchText}
+                                            onChange={setSearchText}
+                                        />
+                                    </>
+                                )}
+                            </>
+                        }
+                        emptyState={
+                            overview.unjoinedPeople.length > 0 ? (
+                                <EmptyState icon="magnify" title="Nobody matches that search" />
+                            ) : (
+                                <EmptyState
+                                    icon="check-all"
+                                    tone="success"
+                                    title="Everyone on the roster has joined"
+                                    message="People whom you import or add appear here until they sign in."
+                                />
+                            )
+                        }
+                    />
+                )}
+            </QueryBoundary>
+        </TaskScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    stackedActions: { gap: spacing.sm },
+});

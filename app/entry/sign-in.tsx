@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import EntryScreen from '../../components/account/EntryScreen';
+import SocialLoginButtons from '../../components/account/SocialLoginButtons';
+import ActionButton from '../../components/ui/ActionButton';
+import FormTextField from '../../components/ui/FormTextField';
+import { authEndpoints } from '../../contract/auth';
+import { useApiForm } from '../../hooks/use-api-form';
+import { requestSignInCode } from '../../src/services/signInApi';
+import SignInCodeScreen from './sign-in-code';
+
+export default function SignInScreen(): ReactNode {
+    const [codeRecipient, setCodeRecipient] = useState<string>();
+    const form = useApiForm({
+        schema: authEndpoints.requestSignInCode.input,
+        defaultValues: { email: '' },
+        save: async ({ email }) => {
+            await requestSignInCode({ email });
+            return email;
+        },
+        onSaved: setCodeRecipient,
+    });
+
+    if (codeRecipient) {
+        return (
+            <SignInCodeScreen email={codeRecipient} onBack={() => setCodeRecipient(undefined)} />
+        );
+    }
+    return (
+        <EntryScreen
+            title="Sign in"
+            message="New here or coming back, we e-mail you a code. There is no password."
+        >
+            <FormTextField
+                control={form.control}
+                name="email"
+                label="E-mail address"
+                placeholder="name@example.com"
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="send"
+                onSubmitEditing={form.submit}
+            />
+            <ActionButton label="Send me a code" isBusy={form.isSubmitting} onPress={form.submit} />
+            <SocialLoginButtons />
+        </EntryScreen>
+    );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { signOut } from '../../src/services/sessionLifecycle';
+import { colors, spacing } from '../../src/theme';
+import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
+
+type Props = { email: string };
+
+/** Lets someone who has no role yet see, and leave, the address that they signed in with. */
+export default function AccountFooter({ email }: Props): ReactNode {
+    return (
+        <View style={styles.footer}>
+            <AppText variant="caption" style={styles.address}>{`Signed in as ${email}`}</AppText>
+            <ActionButton label="Sign out" variant="text" size="compact" onPress={signOut} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginBottom: -spacing.sm,
+        paddingTop: spacing.sm,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+    },
+    address: { flex: 1 },
+});
