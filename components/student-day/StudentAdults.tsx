@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StudentDay } from '../../contract/student-day';
 import CallButton from '../messages/CallButton';
+import MessageGuardianButton from '../messages/MessageGuardianButton';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
@@ -42,6 +43,11 @@ export default function StudentAdults({ studentId, collectors, guardians }: Prop
                     >
                         <WrapRow>
                             <CallButton name={name} phone={phone} />
+                            <MessageGuardianButton
+                                studentId={studentId}
+                                guardianId={id}
+                                name={name}
+                            />
                         </WrapRow>
                     </ListRow>
                 ))}

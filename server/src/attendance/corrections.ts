@@ -10,6 +10,7 @@ import { runTransaction } from '../database/transaction';
 import { movePickups } from '../pickups/move';
 import { listPickupEvents, listPickups, lockPickups, type NamedPickup } from '../pickups/queries';
 import { syncPickups } from '../pickups/sync';
+import { reopenRun } from '../runs/run-queries';
 import type { Actor } from '../session/authenticate';
 import { findUndo, getUndoDeadline, isEventUndone, mayUndo, type Undo } from './correction-rules';
 import { withdrawReportedAbsence } from './outcomes';
@@ -81,7 +82,7 @@ async function applyUndo(
     pickup: NamedPickup,
     { event, move, reason }: Undo & { reason: string },
 ): Promise<void> {
-    const { id, date, studentId } = pickup;
+    const { id, date, studentId, routeId } = pickup;
     await movePickups(transaction, {
         move,
         schoolId,
@@ -91,6 +92,7 @@ async function applyUndo(
         reason,
     });
     if (move === 'undo_release') await markReleaseUndone(transaction, id);
+    if (move === 'undo_drop' && routeId) await reopenRun(transaction, routeId, date);
     if (event.move === 'cancel') await withdrawReportedAbsence(transaction, schoolId, pickup);
     // The plan of a departed child is frozen, so it may have missed a change or a custody bar.
     await syncPickups(transaction, schoolId, [studentId]);
