@@ -7,12 +7,22 @@ import { invalidateAfterSave } from './queryClient';
 import { subscribeToSocket } from './socket';
 import { showErrorToast, showToast } from './toasts';
 
+type AcceptanceListener = (action: StoredAction) => void;
+
+const acceptanceListeners = new Set<AcceptanceListener>();
 let activeQueue: ActionQueue | undefined;
 
+/** Lets a cache apply an accepted action itself, in case the signal goes before its refetch. */
+export function subscribeToAcceptedActions(listener: AcceptanceListener): () => void {
+    acceptanceListeners.add(listener);
+    return () => void acceptanceListeners.delete(listener);
+}
+
 /** Keeps `action` marked on its rows until the refetch ends, so that none flashes its old status. */
-async function refetchAfterAction(action: StoredAction): Promise<void> {
+async function handleAcceptedAction(action: StoredAction): Promise<void> {
     const { setState } = useOfflineQueueStore;
     setState(({ acceptedActions }) => ({ acceptedActions: [...acceptedActions, action] }));
+    acceptanceListeners.forEach((listener) => listener(action));
     await invalidateAfterSave();
     setState(({ acceptedActions }) => ({
         acceptedActions: acceptedActions.filter((other) => other !== action),
@@ -25,7 +35,7 @@ export function startOfflineQueue(authId: string, token: string): () => void {
         authId,
         send: async (action) => {
             const conflicts = await sendAction(action, token);
-            void (conflicts.length === 0 ? refetchAfterAction(action) : invalidateAfterSave());
+            void (conflicts.length === 0 ? handleAcceptedAction(action) : invalidateAfterSave());
             return conflicts;
         },
         onActionsChange: (actions) =>
@@ -47,7 +57,7 @@ export function startOfflineQueue(authId: string, token: string): () => void {
     };
 }
 
-/** Queues a clock-in, Board or Drop as the acting user. A failure to store it shows a toast. */
+/** Queues `request` as the acting user. A failure to store it shows a toast. */
 export async function enqueueAction(request: ActionRequest): Promise<void> {
     const user = findActingUser(useSessionStore.getState().session);
     if (!activeQueue || !user) return showToast('error', 'Sign in again to do this.');
