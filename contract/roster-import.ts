@@ -7,6 +7,7 @@ export const MAX_ROSTER_MEGABYTES = 20;
 export const MAX_ROSTER_BYTES = MAX_ROSTER_MEGABYTES * 1024 * 1024;
 export const MAX_COLUMN_COUNT = 300;
 export const MAX_PLATFORM_ID_LENGTH = 255;
+export const ROSTER_TEMPLATE_FILE_NAME = 'bellward-roster.csv';
 
 /** The OneRoster collections, in the order in which a sync reads them. */
 export const PLATFORM_COLLECTIONS = ['orgs', 'users', 'classes', 'enrollments'] as const;
@@ -75,6 +76,10 @@ const previewSchema = z.object({
     isMassWithdrawal: z.boolean(),
 });
 export type RosterPreview = z.infer<typeof previewSchema>;
+
+export function hasChanges({ counts }: RosterPreview): boolean {
+    return CHANGE_KINDS.some((kind) => counts[kind] > 0);
+}
 
 const progressSchema = z.object({
     collection: z.enum(PLATFORM_COLLECTIONS),

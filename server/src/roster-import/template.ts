@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import type { FileOutput } from '../../../contract/fields';
+import { ROSTER_TEMPLATE_FILE_NAME } from '../../../contract/roster-import';
 
 const TEMPLATE_HEADERS = [
     'Student ID',
@@ -22,7 +23,7 @@ const TEMPLATE_HEADERS = [
 export function buildRosterTemplate(): FileOutput {
     return {
         contentType: 'text/csv; charset=utf-8',
-        fileName: 'bellward-roster.csv',
+        fileName: ROSTER_TEMPLATE_FILE_NAME,
         bytes: Buffer.from(stringify([TEMPLATE_HEADERS], { bom: true })),
     };
 }
