@@ -135,7 +135,10 @@ export const busRouteEndpoints = {
         method: 'POST',
         path: '/routes/:routeId/riders',
         access: ['admin'],
-        input: routeInputSchema.extend({ stopId: idSchema, ...assignmentFieldsSchema.shape }),
+        input: routeInputSchema.extend({
+            stopId: z.uuid('Choose a stop.').toLowerCase(),
+            ...assignmentFieldsSchema.shape,
+        }),
         output: z.void(),
     }),
     removeRider: defineEndpoint({

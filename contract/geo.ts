@@ -9,13 +9,16 @@ export type Coordinates = z.infer<typeof coordinatesSchema>;
 /** Metres east and north. */
 export type Vector = { x: number; y: number };
 
-const METERS_PER_DEGREE = 111_195;
+export const METERS_PER_DEGREE = 111_195;
+
+export function getMetersPerLongitude(lat: number): number {
+    return METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
 
 /** An equirectangular projection, which is accurate over the length of a bus route. */
 export function getOffset(from: Coordinates, to: Coordinates): Vector {
-    const longitudeScale = Math.cos((((from.lat + to.lat) / 2) * Math.PI) / 180);
     return {
-        x: wrapLongitude(to.lng - from.lng) * METERS_PER_DEGREE * longitudeScale,
+        x: wrapLongitude(to.lng - from.lng) * getMetersPerLongitude((from.lat + to.lat) / 2),
         y: (to.lat - from.lat) * METERS_PER_DEGREE,
     };
 }
@@ -23,6 +26,12 @@ export function getOffset(from: Coordinates, to: Coordinates): Vector {
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
     const { x, y } = getOffset(from, to);
     return Math.hypot(x, y);
+}
+
+/** The inverse of `getOffset`. */
+export function moveCoordinates(from: Coordinates, { x, y }: Vector): Coordinates {
+    const lat = from.lat + y / METERS_PER_DEGREE;
+    return { lat, lng: wrapLongitude(from.lng + x / getMetersPerLongitude((from.lat + lat) / 2)) };
 }
 
 export function interpolateCoordinates(

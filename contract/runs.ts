@@ -59,7 +59,6 @@ const riderSchema = z.object({
     state: riderStateSchema,
     /** When the pickup last moved, by the device that moved it. */
     movedAt: timestampSchema.nullable(),
-    updatedAt: timestampSchema,
 });
 export type Rider = z.infer<typeof riderSchema>;
 

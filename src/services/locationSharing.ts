@@ -31,10 +31,9 @@ async function readSharedRuns(): Promise<SharedRuns | null> {
 }
 
 /** Asks for the permission if it is needed. The outcome is in `useLocationSharingStore`. */
-export async function startSharing(sharedRuns: SharedRuns): Promise<void> {
-    const { location, secureStorage } = getDevices();
+export async function startLocationUpdates(): Promise<void> {
+    const { location } = getDevices();
     try {
-        await secureStorage.setItem(SHARED_RUNS_KEY, JSON.stringify(sharedRuns));
         const isGranted = await location.requestPermission();
         if (isGranted) await location.startUpdates();
         useLocationSharingStore.setState({
@@ -44,6 +43,11 @@ export async function startSharing(sharedRuns: SharedRuns): Promise<void> {
     } catch {
         useLocationSharingStore.setState({ status: 'denied' });
     }
+}
+
+export async function startSharing(sharedRuns: SharedRuns): Promise<void> {
+    await getDevices().secureStorage.setItem(SHARED_RUNS_KEY, JSON.stringify(sharedRuns));
+    await startLocationUpdates();
 }
 
 export async function stopSharing(): Promise<void> {

@@ -13,7 +13,7 @@ export function listRiders(
 ): Promise<RiderRow[]> {
     return database.query(sql`
         SELECT pickups.id AS pickup_id, pickups.student_id, pickups.route_id, pickups.status,
-            pickups.club_name, pickups.updated_at, students.name, students.must_be_met,
+            pickups.club_name, students.name, students.must_be_met,
             classes.label AS class_label, build_photo_url(students.photo_id) AS photo_url,
             coalesce(last_event.device_time, last_event.server_time) AS moved_at,
             CASE WHEN pickups.status IN ('on_bus', 'arrived_home')

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { computeAccuracy, replayRun, replayTrace } from '../../../bench/eta/score';
-import { generateTrace, offsetCoordinates } from '../../../bench/eta/synthetic';
-import { getDistanceMeters, interpolateCoordinates, type Coordinates } from '../../../contract/geo';
+import { generateTrace } from '../../../bench/eta/synthetic';
+import {
+    getDistanceMeters,
+    interpolateCoordinates,
+    moveCoordinates,
+    type Coordinates,
+} from '../../../contract/geo';
 import { learnFromRun } from '../../../server/src/eta/learn';
 import {
     EMPTY_ROUTE_MODEL,
@@ -15,7 +20,7 @@ import { listSegments } from '../../../server/src/eta/matching';
 import { predictArrivals, type Prediction } from '../../../server/src/eta/predict';
 
 function createPoint(eastMeters: number, northMeters: number) {
-    return offsetCoordinates({ lat: 45, lng: 9 }, eastMeters, northMeters);
+    return moveCoordinates({ lat: 45, lng: 9 }, { x: eastMeters, y: northMeters });
 }
 
 /** One fix every 100 m along `waypoints`. */

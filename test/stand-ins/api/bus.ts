@@ -1,3 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { busRouteEndpoints, type RouteDetail } from '../../../contract/bus-routes';
+import { ApiError } from '../../../contract/errors';
+import { canMove, type PickupMove, type PickupStatus } from '../../../contract/pickup-status';
+import {
+    isAboard,
+    runEndpoints,
+    type RiderAction,
+    type RiderState,
+    type Run,
+    type RunDetail,
+} from '../../../contract/runs';
+import { TEST_DATE } from '../../support/test-clock';
 import type { MemoryApi } from './memory-api';
 
-export function registerBusHandlers(_api: MemoryApi) {}
+const RIDER_STATE_BY_STATUS: Partial<Record<PickupStatus, RiderState>> = {
+    on_bus: 'aboard',
+    arrived_home: 'dropped',
+};
+
+/** Holds at most one route, which `saveRoute` creates, and its run for today. */
+export function registerBusHandlers(api: MemoryApi) {
+    const { school, people, students, movePickup } = api.state;
+    const routes: RouteDetail[] = [];
+    const appliedActionIds = new Set<string>();
+    const run: Pick<Run, 'id' | 'status' | 'location' | 'delayMinutes' | 'isLocationDenied'> = {
+        id: randomUUID(),
+        status: 'not_started',
+        location: null,
+        delayMinutes: null,
+        isLocationDenied: false,
+    };
+    const getStudent = (studentId: string) => students.find(({ id }) => id === studentId)!;
+
+    function listRuns(): RunDetail[] {
+        return routes.map((route) => ({
+            ...route,
+            ...run,
+            routeId: route.id,
+            routeName: route.name,
+            date: TEST_DATE,
+            startedAt: null,
+            endedAt: null,
+            driverPhone: people.driver.user.phone,
+            isOnOtherDevice: false,
+            riders: route.riders.map((rider) => {
+                const { id: pickupId, status } = getStudent(rider.studentId).pickup;
+                const state = RIDER_STATE_BY_STATUS[status] ?? 'expected';
+                return { ...rider, pickupId, status, state, clubName: null, movedAt: null };
+            }),
+        }));
+    }
+
+    function applyAction(
+        { actionId, pickupId, deviceTime }: RiderAction,
+        move: PickupMove,
+        optionalMoves: PickupMove[] = [],
+    ) {
+        if (appliedActionIds.has(actionId)) return;
+        const { pickup } = students.find((student) => student.pickup.id === pickupId)!;
+        for (const optionalMove of optionalMoves) {
+            if (canMove(pickup.status, optionalMove))
+                movePickup(pickupId, optionalMove, { deviceTime });
+        }
+        movePickup(pickupId, move, { deviceTime });
+        appliedActionIds.add(actionId);
+        run.status = 'active';
+    }
+
+    api.handle(busRouteEndpoints.listRoutes, () => routes);
+    api.handle(busRouteEndpoints.getRoute, () => routes[0]!);
+    api.handle(busRouteEndpoints.saveRoute, ({ routeId, stops, ...fields }) => {
+        routes[0] = {
+            ...fields,
+            id: routeId,
+            schoolId: school.id,
+            driverName: people.driver.user.name,
+            isDriverActive: true,
+            stops: stops.map(({ stopId, ...stop }, order) => ({ ...stop, id: stopId, order })),
+            riderCount: routes[0]?.riderCount ?? 0,
+            riders: routes[0]?.riders ?? [],
+            substitutions: [],
+        };
+    });
+    api.handle(
+        busRouteEndpoints.assignRiders,
+        ({ routeId, stopId, studentIds, mustBeMet = false }) => {
+            const route = routes[0]!;
+            for (const { id, name, classLabel, photoUrl, pickup } of studentIds.map(getStudent)) {
+                Object.assign(pickup, { mode: route.kind, routeId, collectorName: route.name });
+                route.riderCount = route.riders.push({
+                    studentId: id,
+                    name,
+                    classLabel,
+                    photoUrl,
+                    stopId,
+                    mustBeMet,
+                });
+            }
+        },
+    );
+
+    api.handle(runEndpoints.listRuns, listRuns);
+    api.handle(runEndpoints.listDriverRuns, listRuns);
+    api.handle(runEndpoints.startRun, () => {
+        run.status = 'active';
+    });
+    api.handle(runEndpoints.endRun, () => {
+        if (listRuns()[0]!.riders.some(isAboard))
+            throw new ApiError('conflict', 'A child is still on board.');
+        Object.assign(run, { status: 'ended', location: null });
+    });
+    api.handle(runEndpoints.boardRider, (action) =>
+        applyAction(action, 'board', ['clock_in', 'dismiss']),
+    );
+    api.handle(runEndpoints.dropRider, (action) => applyAction(action, 'drop'));
+    api.handle(runEndpoints.reportDelay, ({ delayMinutes }) => {
+        run.delayMinutes = delayMinutes;
+    });
+    api.handle(runEndpoints.sendPing, ({ lat, lng, at }) => {
+        if (run.status !== 'active') throw new ApiError('conflict', 'This run is not under way.');
+        Object.assign(run, { location: { lat, lng, at, etas: [] }, isLocationDenied: false });
+        return { isAccepted: true };
+    });
+    api.handle(runEndpoints.reportLocationDenied, () => {
+        Object.assign(run, { location: null, isLocationDenied: true });
+    });
+    api.handle(runEndpoints.getWardRide, ({ studentId }) => {
+        const [detail] = listRuns();
+        const rider = detail?.riders
+            .filter(isAboard)
+            .find((aboard) => aboard.studentId === studentId);
+        return { ride: rider ? { run: detail!, stopId: rider.stopId, isUnmet: false } : null };
+    });
+}

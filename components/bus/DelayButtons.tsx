@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Run } from '../../contract/runs';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { reportDelay } from '../../src/services/runsApi';
+import { showToast } from '../../src/services/toasts';
+import { sizes } from '../../src/theme';
+import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
+import WrapRow from '../ui/WrapRow';
+
+const DELAY_CHOICES_MINUTES = [5, 15, 30];
+
+type Props = { run: Run };
+
+export default function DelayButtons({ run }: Props): ReactNode {
+    const delay = useApiMutation(reportDelay, {
+        onSuccess: (_output, { delayMinutes }) =>
+            showToast('success', `Families know you are about ${delayMinutes} minutes late.`),
+    });
+    return (
+        <>
+            <AppText variant="overline">Running late? Tell the families</AppText>
+            <WrapRow>
+                {DELAY_CHOICES_MINUTES.map((delayMinutes) => (
+                    <ActionButton
+                        key={delayMinutes}
+                        label={`${delayMinutes} min`}
+                        accessibilityLabel={`Running ${delayMinutes} min late`}
+                        size="compact"
+                        variant={run.delayMinutes === delayMinutes ? 'solid' : 'outline'}
+                        isBusy={delay.pendingInput?.delayMinutes === delayMinutes}
+                        style={styles.button}
+                        onPress={() => delay.run({ runId: run.id, delayMinutes })}
+                    />
+                ))}
+            </WrapRow>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minHeight: sizes.gateTarget } });
