@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { custodyWarningSchema } from './custody';
 import { defineEndpoint } from './endpoint';
 import {
     emptySchema,
@@ -8,6 +9,7 @@ import {
     relationSchema,
     timestampSchema,
 } from './fields';
+import { departureSchema } from './refusals';
 import { STAFF_ROLES } from './roles';
 
 /** Staff are told to phone the family if no guardian has seen the alert after this long. */
@@ -49,6 +51,8 @@ const emergencySchema = emergencySummarySchema.extend({
     fetcherName: z.string(),
     fetcherRelation: z.string(),
     guardians: z.array(alertedGuardianSchema),
+    /** With whom the child left, who may be a guardian instead of the named person. */
+    departure: departureSchema.nullable(),
     /** No guardian saw the alert within `EMERGENCY_FOLLOW_UP_MINUTES`, and none has since. */
     needsCalls: z.boolean(),
 });
@@ -71,6 +75,8 @@ export const emergencyFieldsSchema = z.object({
 });
 export type EmergencyFields = z.infer<typeof emergencyFieldsSchema>;
 
+export const emergencyFormSchema = emergencyFieldsSchema.extend({ studentId: idSchema });
+
 const emergencyIdSchema = z.object({ emergencyId: idSchema });
 
 export const emergenciesEndpoints = {
@@ -79,7 +85,7 @@ export const emergenciesEndpoints = {
         method: 'POST',
         path: '/emergencies',
         access: STAFF_ROLES,
-        input: emergencyFieldsSchema.extend({ emergencyId: idSchema, studentId: idSchema }),
+        input: emergencyFormSchema.extend({ emergencyId: idSchema }),
         output: emergencySchema,
     }),
     changeEmergency: defineEndpoint({
@@ -121,7 +127,7 @@ export const emergenciesEndpoints = {
         path: '/emergencies/:emergencyId',
         access: STAFF_ROLES,
         input: emergencyIdSchema,
-        output: emergencySchema,
+        output: emergencySchema.extend({ custodyWarnings: z.array(custodyWarningSchema) }),
     }),
     /** Today's emergencies of the guardian's wards that have not been withdrawn. */
     listWardEmergencies: defineEndpoint({
@@ -130,13 +136,6 @@ export const emergenciesEndpoints = {
         access: ['guardian'],
         input: emptySchema,
         output: z.array(wardEmergencySchema),
-    }),
-    getWardEmergency: defineEndpoint({
-        method: 'GET',
-        path: '/ward-emergencies/:emergencyId',
-        access: ['guardian'],
-        input: emergencyIdSchema,
-        output: wardEmergencySchema,
     }),
     /** Records that the guardian has seen the alert. An objection also alerts the office. */
     respondToEmergency: defineEndpoint({

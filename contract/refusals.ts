@@ -22,7 +22,7 @@ export const REFUSAL_TITLES = {
 export type RefusalReason = keyof typeof REFUSAL_TITLES;
 export const refusalReasonSchema = z.enum(Object.keys(REFUSAL_TITLES) as RefusalReason[]);
 
-const departureSchema = z.object({
+export const departureSchema = z.object({
     /** Continues "left", as in "with Ana Ruiz at Front gate". */
     detail: z.string(),
     staffName: z.string(),
@@ -43,6 +43,14 @@ type RefusalFormatters = {
     formatTime: (timestamp: string) => string;
     formatDate: (date: string) => string;
 };
+
+export function describeDeparture(
+    studentName: string,
+    { detail, staffName, at }: Departure,
+    formatTime: RefusalFormatters['formatTime'],
+): string {
+    return `${studentName} left ${detail}. Released by ${staffName} at ${formatTime(at)}.`;
+}
 
 /** The cause of a refusal and what to do next, in words for gate staff. */
 export function describeRefusal(
@@ -74,7 +82,7 @@ export function describeRefusal(
             return 'After five wrong PINs, say who they are here for before you try another.';
         case 'already_released':
             return departure
-                ? `${child} left ${departure.detail}. Released by ${departure.staffName} at ${formatTime(departure.at)}.`
+                ? describeDeparture(child, departure, formatTime)
                 : `${child} has left school.`;
         case 'card_closed':
             return `The check for ${child} is over five minutes old, or something has changed since.`;

@@ -44,7 +44,6 @@ function describeChange(
 async function mailGuardian(
     transaction: Context,
     guardianId: string,
-    emergencyId: string,
     { subject, body }: { subject: string; body: string },
 ): Promise<void> {
     const { email, schoolName, officePhone } = await transaction.database.queryOne<MailDetails>(sql`
@@ -55,9 +54,8 @@ async function mailGuardian(
         WHERE users.id = ${guardianId}
     `);
     if (!email) return;
-    const link = new URL(`/emergencies/${emergencyId}`, transaction.settings.PUBLIC_URL);
     const signature = [schoolName, officePhone].filter(Boolean).join(', ');
-    const text = `${body}\n\nOpen it in Bellward: ${link}\n\n${signature}`;
+    const text = `${body}\n\nOpen it in Bellward: ${transaction.settings.PUBLIC_URL}\n\n${signature}`;
     await enqueueMail(transaction, { to: email, subject, text }, { isUrgent: true });
 }
 
@@ -73,7 +71,7 @@ export async function announceEmergency(
     for (const guardian of guardians) {
         const body = `${subject}. ${describeChange(emergency, change, guardian)}`;
         await notifyUsers(transaction, [guardian.id], buildContent(emergency, kind, body));
-        await mailGuardian(transaction, guardian.id, emergencyId, { subject, body });
+        await mailGuardian(transaction, guardian.id, { subject, body });
     }
     if (kind === 'emergency') {
         const audience = [

@@ -33,10 +33,6 @@ export function toWardEmergency(
     };
 }
 
-export function requireWardEmergency(emergency: EmergencyRow, guardianId: string): WardEmergency {
-    return requireFound(toWardEmergency(emergency, guardianId), 'emergency pickup');
-}
-
 /** An objection is still accepted after the release, when the office most needs to hear it. */
 export async function respondToEmergency(
     transaction: Context,
@@ -45,7 +41,8 @@ export async function respondToEmergency(
     isObjection: boolean,
 ): Promise<void> {
     const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
-    const { objectedAt, state } = requireWardEmergency(emergency, actor.userId);
+    const wardEmergency = toWardEmergency(emergency, actor.userId);
+    const { objectedAt, state } = requireFound(wardEmergency, 'emergency pickup');
     if (isObjection && state === 'withdrawn') {
         throw new ApiError('conflict', 'This emergency pickup was withdrawn.');
     }

@@ -1,7 +1,8 @@
 import { emergenciesEndpoints as endpoints } from '../../../contract/emergencies';
+import { listCustodyWarnings } from '../custody/queries';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
-import { requireWardEmergency, respondToEmergency, toWardEmergency } from './guardian-view';
+import { respondToEmergency, toWardEmergency } from './guardian-view';
 import { listTodayEmergencies, requireEmergency } from './queries';
 import { releaseEmergency } from './release';
 import { changeEmergency, raiseEmergency, withdrawEmergency } from './rules';
@@ -29,18 +30,15 @@ export const emergenciesRoutes = [
         listTodayEmergencies(context, actor),
     ),
 
-    defineRoute(endpoints.getEmergency, ({ context, actor, input }) =>
-        requireEmergency(context, actor.schoolId, input.emergencyId),
-    ),
+    defineRoute(endpoints.getEmergency, async ({ context, actor, input }) => {
+        const emergency = await requireEmergency(context, actor.schoolId, input.emergencyId);
+        const custodyWarnings = await listCustodyWarnings(context, [emergency.studentId]);
+        return { ...emergency, custodyWarnings };
+    }),
 
     defineRoute(endpoints.listWardEmergencies, async ({ context, actor }) => {
         const emergencies = await listTodayEmergencies(context, actor);
         return emergencies.flatMap((emergency) => toWardEmergency(emergency, actor.userId) ?? []);
-    }),
-
-    defineRoute(endpoints.getWardEmergency, async ({ context, actor, input }) => {
-        const emergency = await requireEmergency(context, actor.schoolId, input.emergencyId);
-        return requireWardEmergency(emergency, actor.userId);
     }),
 
     defineRoute(endpoints.respondToEmergency, ({ context, actor, input }) =>

@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import EmergencyFormFields from '../../components/emergency/EmergencyFormFields';
+import EmergencyLink from '../../components/emergency/EmergencyLink';
+import FormScreen from '../../components/layout/FormScreen';
+import StudentChooser from '../../components/roster/StudentChooser';
+import Panel from '../../components/ui/Panel';
+import PickerField from '../../components/ui/PickerField';
+import { emergencyFormSchema } from '../../contract/emergencies';
+import { useApiForm } from '../../hooks/use-api-form';
+import { useGateStudent } from '../../hooks/use-gate-student';
+import { replaceScreen } from '../../src/navigation/navigate';
+import type { ScreenProps } from '../../src/navigation/types';
+import { raiseEmergency } from '../../src/services/emergenciesApi';
+
+export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmergency'>): ReactNode {
+    const [emergencyId] = useState(() => randomUUID());
+    const form = useApiForm({
+        schema: emergencyFormSchema,
+        defaultValues: {
+            studentId: route.params?.studentId ?? '',
+            reason: '',
+            fetcherName: '',
+            fetcherRelation: '',
+            excludedGuardianIds: [],
+        },
+        save: (values) => raiseEmergency({ ...values, emergencyId }),
+        onSaved: () => replaceScreen('Emergency', { emergencyId }),
+    });
+    const { field, fieldState } = useController({ control: form.control, name: 'studentId' });
+    const student = useGateStudent(field.value);
+
+    function chooseStudent({ studentId }: { studentId: string }): void {
+        field.onChange(studentId);
+        form.setValue('excludedGuardianIds', []);
+    }
+
+    return (
+        <FormScreen title="Emergency pickup" form={form} submitLabel="Raise and alert guardians">
+            {student?.emergencyId ? <EmergencyLink emergencyId={student.emergencyId} /> : null}
+            <Panel>
+                <PickerField
+                    label="Child"
+                    valueText={student?.studentName ?? (field.value ? 'Loading…' : 'Choose')}
+                    error={fieldState.error && 'Choose a child.'}
+                    renderDialog={(close) => (
+                        <StudentChooser
+                            title="Which child?"
+                            onChoose={chooseStudent}
+                            onClose={close}
+                        />
+                    )}
+                />
+                <EmergencyFormFields control={form.control} guardians={student?.guardians ?? []} />
+            </Panel>
+        </FormScreen>
+    );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { describeRefusal, REFUSAL_TITLES } from '../../contract/refusals';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { useFormatters } from '../../hooks/use-formatters';
+import { listOwnGates } from '../../src/services/verificationApi';
+import { useGateStore } from '../../src/state/gateStore';
+import Callout from '../ui/Callout';
+import OptionChip from '../ui/OptionChip';
+import WrapRow from '../ui/WrapRow';
+
+/** Chooses the gate that a release records. Draws nothing for someone with exactly one. */
+export default function GateChooser(): ReactNode {
+    const { data: gates } = useApiQuery(listOwnGates, {}, { topics: ['people', 'school'] });
+    const chosenTeamId = useGateStore((state) => state.teamId);
+    const formatters = useFormatters();
+
+    if (!gates || gates.length === 1) return null;
+    if (gates.length === 0) {
+        const message = describeRefusal({ reason: 'not_on_team' }, formatters);
+        return <Callout tone="warning" title={REFUSAL_TITLES.not_on_team} message={message} />;
+    }
+    const chosenGate = gates.find(({ teamId }) => teamId === chosenTeamId) ?? gates[0];
+    return (
+        <WrapRow role="radiogroup" aria-label="Your gate">
+            {gates.map(({ teamId, gate }) => (
+                <OptionChip
+                    key={teamId}
+                    label={gate}
+                    isSelected={teamId === chosenGate?.teamId}
+                    onPress={() => useGateStore.setState({ teamId })}
+                />
+            ))}
+        </WrapRow>
+    );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PassHolder } from '../../contract/verification';
+import { spacing } from '../../src/theme';
+import { formatHolderRole } from '../../src/utils/matchCard';
+import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
+import Panel from '../ui/Panel';
+import Pill from '../ui/Pill';
+
+type Props = { holder: PassHolder };
+
+export default function HolderPanel({ holder }: Props): ReactNode {
+    return (
+        <Panel style={styles.panel}>
+            <Avatar
+                name={holder.name}
+                photoUrl={holder.photoUrl}
+                size={holder.photoUrl ? 104 : 72}
+            />
+            <View style={styles.text}>
+                <AppText variant="title">{holder.name}</AppText>
+                <AppText variant="caption">{formatHolderRole(holder)}</AppText>
+                {holder.isNew && (
+                    <Pill tone="warning" icon="account-alert" label="First pickup: check ID" />
+                )}
+                {holder.hasNewPhoto && (
+                    <Pill tone="warning" icon="camera" label="Photo changed today" />
+                )}
+            </View>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+    text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});

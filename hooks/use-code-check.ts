@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { describeRefusal, REFUSAL_TITLES, type Refusal } from '../contract/refusals';
+import type { MatchCard, VerificationResult } from '../contract/verification';
+import { playResultHaptic } from '../src/device/haptics';
+import { ConnectionError } from '../src/services/httpClient';
+import { showErrorToast } from '../src/services/toasts';
+import { assignAttempt, verifyPin, verifyQr } from '../src/services/verificationApi';
+import type { Tone } from '../src/theme';
+import { useApiMutation } from './use-api-mutation';
+import { useFormatters } from './use-formatters';
+
+export type GateNotice = { tone: Tone; title: string; message: string };
+
+type CodeInput = { code: string } | { pin: string; studentId?: string };
+
+type CheckState = {
+    card?: MatchCard;
+    /** The QR behind the current or the just closed card. */
+    matchedCode?: string;
+    notices: GateNotice[];
+    unassignedAttemptId?: string;
+};
+
+export type CodeCheck = CheckState & {
+    isChecking: boolean;
+    checkCode: (input: CodeInput) => void;
+    /** Counts the last wrong PIN against a student, unless it already counts against one. */
+    assignLastMiss: (student: { studentId: string; studentName: string }) => void;
+    closeCard: (notice: GateNotice) => void;
+};
+
+export const OFFLINE_NOTICE: GateNotice = {
+    tone: 'warning',
+    title: 'Connect to verify',
+    message: 'Every code is checked by the server, so this needs a signal.',
+};
+
+function verifyCode(input: CodeInput): Promise<VerificationResult> {
+    return 'code' in input ? verifyQr(input) : verifyPin(input);
+}
+
+/** The Verify screen's progress from a code to a match card or a refusal. */
+export function useCodeCheck(onStudentNeeded: () => void): CodeCheck {
+    const formatters = useFormatters();
+    const [state, setState] = useState<CheckState>({ notices: [] });
+
+    function showState(nextState: CheckState): void {
+        setState(nextState);
+        const {
+            card,
+            notices: [notice],
+        } = nextState;
+        playResultHaptic(card !== undefined || notice?.tone === 'success');
+        AccessibilityInfo.announceForAccessibility(notice?.title ?? `Match: ${card?.holder.name}`);
+    }
+
+    function toNotice(refusal: Refusal): GateNotice {
+        const message = describeRefusal(refusal, formatters);
+        return { tone: 'danger', title: REFUSAL_TITLES[refusal.reason], message };
+    }
+
+    function showResult(result: VerificationResult, input: CodeInput): void {
+        if (result.outcome === 'matched') {
+            const matchedCode = 'code' in input ? input.code : undefined;
+            return showState({ card: result.card, matchedCode, notices: [] });
+        }
+        const { refusals, unassignedAttemptId } = result;
+        showState({ notices: refusals.map(toNotice), unassignedAttemptId });
+        const reason = refusals[0]?.reason;
+        const isUnassignedMiss = reason === 'wrong_pin' && unassignedAttemptId;
+        if (isUnassignedMiss || reason === 'student_required') onStudentNeeded();
+    }
+
+    const check = useApiMutation(verifyCode, {
+        onSuccess: showResult,
+        onError: (error, retry) => {
+            setState({ notices: error instanceof ConnectionError ? [OFFLINE_NOTICE] : [] });
+            showErrorToast(error, retry);
+        },
+    });
+
+    const assignment = useApiMutation(
+        ({ attemptId, studentId }: { attemptId: string; studentId: string; studentName: string }) =>
+            assignAttempt({ attemptId, studentId }),
+        {
+            onSuccess: ({ isPinLocked }, { studentName }) => {
+                if (isPinLocked)
+                    showState({ notices: [toNotice({ reason: 'locked', studentName })] });
+            },
+        },
+    );
+
+    return {
+        ...state,
+        isChecking: check.isPending || assignment.isPending,
+        checkCode: check.run,
+        assignLastMiss: (student) => {
+            if (!state.unassignedAttemptId) return;
+            assignment.run({ ...student, attemptId: state.unassignedAttemptId });
+            setState({ notices: state.notices });
+        },
+        closeCard: (notice) => showState({ matchedCode: state.matchedCode, notices: [notice] }),
+    };
+}
