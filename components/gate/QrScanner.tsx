@@ -10,7 +10,7 @@ import Callout from '../ui/Callout';
 import CameraDeniedNotice from './CameraDeniedNotice';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
-const WINDOW_HEIGHT_FRACTION = 0.36;
+const WINDOW_HEIGHT_FRACTION = 0.42;
 
 prepareQrDecoder();
 

@@ -54,5 +54,6 @@ export default function SharedPassCard({ pass, text, isSharing, onShareEnd }: Pr
 }
 
 const styles = StyleSheet.create({
-    card: { gap: spacing.sm },
+    // In a browser, the capture would paint a shadow inside the card.
+    card: { gap: spacing.sm, boxShadow: 'none' },
 });
