@@ -6,6 +6,7 @@ import { isSecureOrLoopbackUrl } from '../contract/server-url';
 import App from './App';
 import { installDevices, type Devices } from './device/devices';
 import { configureHttpClient } from './services/httpClient';
+import { reportFix } from './services/locationSharing';
 import { clearSession } from './services/sessionLifecycle';
 import { createSocket, installSocket, type AppSocket } from './services/socket';
 
@@ -24,6 +25,8 @@ export function createApp({ serverUrl, devices, httpAdapter, socket }: AppOption
     }
     const { origin } = new URL(serverUrl);
     installDevices(devices);
+    // Android can restart the location task with nothing rendered, so this cannot be an effect.
+    devices.location.setFixListener(reportFix);
     installSocket(socket ?? createSocket(origin));
     configureHttpClient({
         serverUrl: origin,

@@ -5,6 +5,7 @@ import DayCounts from '../../components/overview/DayCounts';
 import LatePickupsCallout from '../../components/overview/LatePickupsCallout';
 import MenuPanel from '../../components/overview/MenuPanel';
 import UnresolvedDaysCallout from '../../components/overview/UnresolvedDaysCallout';
+import SetupProgressCard from '../../components/setup/SetupProgressCard';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import WideActionCard from '../../components/ui/WideActionCard';
 import { useIdentity } from '../../hooks/use-identity';
@@ -17,6 +18,7 @@ export default function StaffHomeScreen(): ReactNode {
     const roster = useRoster();
     return (
         <RoleHomeScreen isWide headerAction={<AlertsButton />}>
+            <SetupProgressCard />
             <WideActionCard
                 title="Verify a fetcher"
                 subtitle="Scan a pass or enter a PIN"

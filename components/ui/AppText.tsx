@@ -18,6 +18,7 @@ export default function AppText({
     return (
         <Text
             style={[
+                styles.text,
                 typography[variant],
                 color ? { color } : null,
                 isCentered && styles.centered,
@@ -29,5 +30,7 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
+    // Without it a browser lets one long word overflow its container.
+    text: { maxWidth: '100%' },
     centered: { textAlign: 'center' },
 });
