@@ -18,17 +18,14 @@ const EMERGENCY_KINDS: NotificationKind[] = [
 ];
 const RUN_KINDS: NotificationKind[] = ['bus_delay', 'bus_change', 'bus_problem'];
 
-function openGuardianTarget({ kind, studentId }: UserNotification): void {
-    // The emergency alert, with "I object", is at the top of the home screen.
-    if (kind === 'emergency' || !studentId) openScreen('GuardianHome');
-    else openScreen('WardDetail', { studentId });
+function openGuardianTarget({ studentId }: UserNotification): void {
+    if (studentId) openScreen('WardDetail', { studentId });
+    else openScreen('GuardianHome');
 }
 
-function openStaffTarget({ kind, studentId, subjectId }: UserNotification, role: Role): void {
+function openStaffTarget({ kind, studentId }: UserNotification, role: Role): void {
     const officeScreen = role === 'admin' && OFFICE_SCREEN_BY_KIND[kind];
     if (officeScreen) openScreen(officeScreen);
-    else if (EMERGENCY_KINDS.includes(kind) && subjectId)
-        openScreen('Emergency', { emergencyId: subjectId });
     else if (studentId) openScreen('StudentDay', { studentId });
     else openScreen(RUN_KINDS.includes(kind) ? 'Runs' : 'Alerts');
 }
@@ -36,14 +33,21 @@ function openStaffTarget({ kind, studentId, subjectId }: UserNotification, role:
 /** Opens the screen on which a user in `role` can act on `notification`. */
 export function openNotificationTarget(notification: UserNotification, role: Role): void {
     const { kind, subjectId } = notification;
-    if (kind === 'message' && subjectId) openScreen('Thread', { threadId: subjectId });
-    else if (kind === 'notice' && subjectId) openScreen('Notice', { noticeId: subjectId });
-    else if (role === 'guardian') openGuardianTarget(notification);
+    const isEmergency = EMERGENCY_KINDS.includes(kind);
+    if (subjectId && kind === 'message') openScreen('Thread', { threadId: subjectId });
     else if (role === 'driver') openScreen('DriverRun');
+    else if (subjectId && kind === 'notice') openScreen('Notice', { noticeId: subjectId });
+    else if (subjectId && isEmergency) openScreen('Emergency', { emergencyId: subjectId });
+    else if (role === 'guardian') openGuardianTarget(notification);
     else openStaffTarget(notification, role);
 }
 
 export function isThreadOpen(threadId: string | null): boolean {
     const params: object | undefined = navigationRef.current?.getCurrentRoute()?.params;
     return !!params && 'threadId' in params && params.threadId === threadId;
+}
+
+export function isPassOpen(): boolean {
+    const screenName: string | undefined = navigationRef.current?.getCurrentRoute()?.name;
+    return screenName === 'MyPass';
 }

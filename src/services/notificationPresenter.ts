@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import type { UserNotification } from '../../contract/notification';
 import { getDevices } from '../device/devices';
-import { isThreadOpen } from '../navigation/notificationTargets';
+import { isPassOpen, isThreadOpen } from '../navigation/notificationTargets';
 import { claimUnhandled, openNotification, useNotificationStore } from '../state/notificationStore';
 import { getServerNow } from '../state/serverClock';
 import { selectMissedBanners } from '../utils/missedBanners';
@@ -24,6 +24,8 @@ function needsBanner({ kind, subjectId }: UserNotification): boolean {
 
 function presentToast(notification: UserNotification): void {
     const { kind, preview, body } = notification;
+    // A toast would cover the QR just as it is being scanned.
+    if (!isHighPriority(kind) && isPassOpen()) return;
     const action = { label: 'View', onPress: () => openNotification(notification) };
     showToast(isHighPriority(kind) ? 'error' : 'info', preview ?? body, action);
 }

@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 const MIN_COMPLETE_DIGIT_COUNT = 7;
 const NUMBER_PATTERN =
-    /(\+?(?:[\s()./\p{Pd}]*\d){5,})(?:[\s,;(]*(?:ext[a-z]*|x|#)[\s.:=]*(\d+))?/iu;
+    /(\+?(?:[\s()./\p{Pd}−ー]*\d){5,})(?:[\s,;(]*(?:ext[a-z]*|x|#)[\s.:=]*(\d+))?/iu;
 
 /** Unicode assigns each script's digits to consecutive code points, starting with its zero. */
 function getDigitValue(digit: string): number {

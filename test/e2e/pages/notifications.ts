@@ -18,6 +18,10 @@ export async function observeNotifications(page: Page) {
     });
     return {
         listBodies: () => banners.evaluate((shown) => shown.map(({ body }) => body)),
+        listUrgentBodies: () =>
+            banners.evaluate((shown) =>
+                shown.filter((banner) => banner.requireInteraction).map(({ body }) => body),
+            ),
         pressLatest: () =>
             banners.evaluate((shown) => shown.at(-1)!.dispatchEvent(new Event('click'))),
     };
