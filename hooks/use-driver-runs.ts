@@ -1,22 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Rider, RunDetail } from '../contract/runs';
-import type { StoredAction } from '../src/services/offlineQueueStorage';
+import type { RunDetail } from '../contract/runs';
+import { applyRiderAction } from '../src/services/riderActions';
 import { listDriverRuns } from '../src/services/runsApi';
 import { useApiQuery } from './use-api-query';
 import { useWaitingActions } from './use-offline-queue';
 import { useToday } from './use-server-time';
 
-const STATE_BY_ACTION_KIND = { board: 'aboard', drop: 'dropped', unmet: 'unmet' } as const;
-
 type DriverRunsQuery = Pick<
     UseQueryResult<RunDetail[]>,
     'data' | 'error' | 'isFetching' | 'refetch'
 >;
-
-function applyAction(rider: Rider, action: StoredAction): Rider {
-    if (action.kind === 'clock_in' || action.targets[0].pickupId !== rider.pickupId) return rider;
-    return { ...rider, state: STATE_BY_ACTION_KIND[action.kind], movedAt: action.deviceTime };
-}
 
 /** The last fetched runs, which stay readable offline. */
 export function useStoredDriverRuns(userId?: string): UseQueryResult<RunDetail[]> {
@@ -30,10 +23,7 @@ export function useDriverRuns(): DriverRunsQuery {
     const today = useToday();
 
     const isFromEarlierDay = storedRuns?.some(({ date }) => date < today);
-    const runs = storedRuns?.map((run) => ({
-        ...run,
-        riders: run.riders.map((rider) => actions.reduce(applyAction, rider)),
-    }));
+    const runs = storedRuns && actions.reduce(applyRiderAction, storedRuns);
     return { data: isFromEarlierDay ? undefined : runs, error, isFetching, refetch };
 }
 

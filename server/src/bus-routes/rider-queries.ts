@@ -1,6 +1,7 @@
 import type { AssignedRider, BusRoute, RouteKind } from '../../../contract/bus-routes';
 import type { Context } from '../context';
 import { sql } from '../database/database';
+import type { Recipient } from '../notifications/send';
 
 export type Assignment = { stopId: string; studentIds: string[]; mustBeMet?: boolean };
 
@@ -18,17 +19,14 @@ export function listAssignedRiders(
     `);
 }
 
-export async function listRouteGuardianIds(
-    { database }: Context,
-    routeId: string,
-): Promise<string[]> {
-    const rows = await database.query<{ guardianId: string }>(sql`
-        SELECT DISTINCT access.guardian_id
+/** Each guardian who may collect a rider of the route, once, with one of those riders. */
+export function listRouteRecipients({ database }: Context, routeId: string): Promise<Recipient[]> {
+    return database.query(sql`
+        SELECT DISTINCT ON (access.guardian_id) access.guardian_id AS user_id, access.student_id
         FROM students
         JOIN guardian_access access ON access.student_id = students.id AND access.may_collect
         WHERE students.route_id = ${routeId} AND students.withdrawn_at IS NULL
     `);
-    return rows.map(({ guardianId }) => guardianId);
 }
 
 export async function updateAssignments(

@@ -7,7 +7,7 @@ import { requireSchoolRecords, requireSchoolUsers } from '../access/school-recor
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
-import { notifyGuardians, notifyUsers } from '../notifications/send';
+import { notifyGuardians, notifyRecipients } from '../notifications/send';
 import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
@@ -23,7 +23,7 @@ import {
 import {
     clearAssignments,
     listAssignedRiders,
-    listRouteGuardianIds,
+    listRouteRecipients,
     updateAssignments,
     updateDefaultModes,
     type Assignment,
@@ -113,7 +113,7 @@ export async function deleteRoute(
             `${route.name} is under way. Delete it after the run has ended.`,
         );
     }
-    await notifyUsers(transaction, await listRouteGuardianIds(transaction, route.id), {
+    await notifyRecipients(transaction, await listRouteRecipients(transaction, route.id), {
         kind: 'bus_change',
         body: `${route.name} no longer runs. Please collect your child, or arrange another way home.`,
     });

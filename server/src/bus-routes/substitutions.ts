@@ -6,7 +6,7 @@ import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { requireFound } from '../http/errors';
-import { notifyOffice, notifyUsers } from '../notifications/send';
+import { notifyOffice, notifyRecipients, notifyUsers } from '../notifications/send';
 import { invalidateRun } from '../runs/audience';
 import { clearLocation } from '../runs/location-queries';
 import {
@@ -17,7 +17,7 @@ import {
     type RunRow,
 } from '../runs/run-queries';
 import { listRoutes } from './queries';
-import { listRouteGuardianIds } from './rider-queries';
+import { listRouteRecipients } from './rider-queries';
 
 type Substitutes = Pick<Substitution, 'driverId' | 'vehicle'>;
 
@@ -42,12 +42,17 @@ async function applySubstitutes(
     if (run.driverId === previous.driverId && run.vehicle === previous.vehicle) return;
 
     if (run.driverId !== previous.driverId) await clearLocation(transaction, id, false);
-    const guardianIds = await listRouteGuardianIds(transaction, run.routeId);
-    await notifyUsers(transaction, [...guardianIds, previous.driverId, run.driverId], {
+    const content = {
         kind: 'bus_change',
         body: `${formatRunDate(run)}, ${run.driverName} drives ${run.routeName} in ${run.vehicle}.`,
         subjectId: id,
-    });
+    } as const;
+    await notifyRecipients(
+        transaction,
+        await listRouteRecipients(transaction, run.routeId),
+        content,
+    );
+    await notifyUsers(transaction, [previous.driverId, run.driverId], content);
 }
 
 export async function setSubstitution(

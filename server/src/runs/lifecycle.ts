@@ -6,7 +6,7 @@ import { runTransaction } from '../database/transaction';
 import { learnFromRun } from '../eta/learn';
 import { toFix } from '../eta/legs';
 import { requireFound } from '../http/errors';
-import { notifyUsers } from '../notifications/send';
+import { notifyRecipients } from '../notifications/send';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
 import { invalidateRun } from './audience';
@@ -93,8 +93,12 @@ export async function reportDelay(
     if (run.delayMinutes === delayMinutes) return;
     await updateDelay(transaction, run.id, delayMinutes);
     const guardians = await listRiderGuardians(transaction, run);
-    const guardianIds = guardians.map(({ guardianId }) => guardianId);
-    await notifyUsers(transaction, guardianIds, {
+    const wardIdsByGuardianId = new Map(guardians.map((row) => [row.guardianId, row.studentId]));
+    const recipients = [...wardIdsByGuardianId].map(([userId, studentId]) => ({
+        userId,
+        studentId,
+    }));
+    await notifyRecipients(transaction, recipients, {
         kind: 'bus_delay',
         body: `${run.routeName} is running about ${formatCount(delayMinutes, 'minute')} late.`,
         subjectId: run.id,

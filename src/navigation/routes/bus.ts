@@ -6,7 +6,7 @@ import DriverHomeScreen from '../../../app/driver/home';
 import DriverRunScreen from '../../../app/driver/run';
 import RunScreen from '../../../app/staff/run';
 import RunsScreen from '../../../app/staff/runs';
-import LocationSharingEffect from '../../../components/bus/LocationSharingEffect';
+import DriverSessionEffect from '../../../components/bus/DriverSessionEffect';
 import { STAFF_ROLES } from '../../../contract/roles';
 import type { RouteGroup } from '../types';
 
@@ -22,7 +22,7 @@ export type BusParams = {
 };
 
 export const busRoutes: RouteGroup = {
-    SessionEffect: LocationSharingEffect,
+    SessionEffect: DriverSessionEffect,
     screens: [
         {
             name: 'DriverHome',

@@ -1,17 +1,17 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useStoredDriverRuns } from '../../hooks/use-driver-runs';
-import { useIdentity } from '../../hooks/use-identity';
-import { startSharing, stopSharing, stopSharingForUser } from '../../src/services/locationSharing';
-import { reportLocationDenied } from '../../src/services/runsApi';
-import { showErrorToast } from '../../src/services/toasts';
-import { useLocationSharingStore } from '../../src/state/locationSharingStore';
-import { useSessionStore } from '../../src/state/sessionStore';
+import { useEffect, useEffectEvent } from 'react';
+import { startSharing, stopSharing, stopSharingForUser } from '../src/services/locationSharing';
+import { reportLocationDenied } from '../src/services/runsApi';
+import { showErrorToast } from '../src/services/toasts';
+import { useLocationSharingStore } from '../src/state/locationSharingStore';
+import { useSessionStore } from '../src/state/sessionStore';
+import { useStoredDriverRuns } from './use-driver-runs';
 
 function stopSharingAfterSignOut(): void {
     if (!useSessionStore.getState().session) stopSharing().catch(showErrorToast);
 }
 
-function DriverSharing({ userId }: { userId: string }): null {
+/** Shares the location for as long as this driver has an active run on this device. */
+export function useLocationSharing(userId: string): void {
     const { data: runs, dataUpdatedAt } = useStoredDriverRuns(userId);
     const isDenied = useLocationSharingStore(({ status }) => status === 'denied');
     const activeRuns = runs?.filter((run) => run.status === 'active' && !run.isOnOtherDevice);
@@ -36,12 +36,4 @@ function DriverSharing({ userId }: { userId: string }): null {
     }, [isDenied, dataUpdatedAt]);
 
     useEffect(() => stopSharingAfterSignOut, []);
-    return null;
-}
-
-/** Shares the location while a run is active, whichever screen or role is open, and after a restart. */
-export default function LocationSharingEffect(): ReactNode {
-    const { account, user } = useIdentity();
-    const driver = [user, ...account.users].find(({ role }) => role === 'driver');
-    return driver && <DriverSharing key={driver.id} userId={driver.id} />;
 }
