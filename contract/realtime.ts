@@ -33,6 +33,8 @@ export type PickupUpdate = Pick<Pickup, 'studentId' | 'status' | 'outcome' | 'up
 export type ServerEvents = MessageEvents &
     RunEvents & {
         'pickup:update': PickupUpdate;
+        /** What staff get for a move of several pickups, so that a bell is one event and not 1,500. */
+        'pickup:batch': PickupUpdate[];
         'notification:new': UserNotification;
         /** `studentIds` narrows the change for clients that hold a whole roster. */
         'data:changed': { topics: Topic[]; studentIds?: string[] };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import OpenEmergencies from '../../components/emergency/OpenEmergencies';
 import RoleHomeScreen from '../../components/layout/RoleHomeScreen';
 import AlertsButton from '../../components/notifications/AlertsButton';
 import DayCounts from '../../components/overview/DayCounts';
@@ -18,6 +19,7 @@ export default function StaffHomeScreen(): ReactNode {
     const roster = useRoster();
     return (
         <RoleHomeScreen isWide headerAction={<AlertsButton />}>
+            <OpenEmergencies />
             <SetupProgressCard />
             <WideActionCard
                 title="Verify a fetcher"

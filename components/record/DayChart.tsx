@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import type { DayReport } from '../../contract/record';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -13,6 +13,12 @@ const CHART_THEME = {
     grid: colors.border,
     axis: colors.border,
     text: colors.text,
+    mutedText: colors.textSecondary,
+    // SVG text in a browser would otherwise be serif.
+    typography: {
+        fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+        axisLabelSize: 12,
+    },
 };
 
 export type ReportMetric = 'dismissalMinutes' | 'medianWaitMinutes' | 'lateCount';

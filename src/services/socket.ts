@@ -43,14 +43,20 @@ export function getSocket(): AppSocket {
     return installedSocket;
 }
 
-/** Returns the function that unsubscribes. */
+/** Returns the function that unsubscribes. A `pickup:update` listener also gets each of a batch. */
 export function subscribeToSocket<Event extends keyof SocketEvents>(
     event: Event,
     listener: Listener<Event>,
 ): () => void {
     const socket = getSocket();
+    const handleBatch = (payloads: SocketEvents[Event][]): void =>
+        payloads.forEach((payload) => listener(payload));
     socket.on(event, listener);
-    return () => void socket.off(event, listener);
+    if (event === 'pickup:update') socket.on('pickup:batch', handleBatch);
+    return () => {
+        socket.off(event, listener);
+        socket.off('pickup:batch', handleBatch);
+    };
 }
 
 /** Rejects as an HTTP call does. Nothing is buffered, so nothing is sent under a later sign-in. */

@@ -1,6 +1,7 @@
 import { addMinutes, getLocalTime } from '../../../contract/school-time';
 import type { Context } from '../../../server/src/context';
 import { movePickups } from '../../../server/src/pickups/move';
+import { findAfternoonTimezone } from '../../support/afternoon-timezone';
 import { SchoolBuilder, type BuiltStudent, type Person } from '../../support/school-builder';
 import type { NewSample, SampleFamily } from './types';
 
@@ -29,14 +30,6 @@ const SCHEDULED_NAMES = [
     ['Freya Olsen', 'Anders Olsen'],
     ['Diego Santos', 'Camila Santos'],
 ] as const;
-
-/** The sample school is wherever it is early afternoon now, so the real clock can be used. */
-function findAfternoonTimezone(now: Date): string {
-    const timezones = Intl.supportedValuesOf('timeZone');
-    const timezone = timezones.find((zone) => getLocalTime(now, zone).startsWith('14:'));
-    if (!timezone) throw new Error(`No time zone is in hour 14 at ${now.toISOString()}`);
-    return timezone;
-}
 
 function buildEmail(name: string): string {
     return `${name

@@ -63,6 +63,7 @@ export const dayOpeningSweep: Sweep = {
 export const bellSweep: Sweep = {
     name: 'bell',
     intervalMs: 1000,
+    isAligned: true,
     run: async (context) => {
         const dueGroups = await listDuePickups(context);
         await Promise.all(

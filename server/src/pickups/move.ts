@@ -1,184 +1,13 @@
-import type { UserNotification } from '../../../contract/notification';
-import {
-    OPEN_STATUSES,
-    PICKUP_MOVES,
-    type CancelOutcome,
-    type PickupMove,
-} from '../../../contract/pickup-status';
-import type { Pickup } from '../../../contract/pickups';
-import type { PickupUpdate } from '../../../contract/realtime';
 import type { Context } from '../context';
-import { emptySql, sql, type Sql } from '../database/database';
-import { rooms } from '../realtime/commands';
-import { getMoveNotification } from './move-notification';
+import { emitMove } from './move-emit';
+import {
+    buildMoveStatement,
+    type MovedPickup,
+    type MovedRow,
+    type MoveRequest,
+} from './move-statement';
 
-export type MoveRequest = {
-    move: PickupMove;
-    schoolId: string;
-    /** Pickups of any other date are left alone, so that a stale screen cannot move yesterday's. */
-    date: string;
-    pickupIds: readonly string[];
-    /** Null when the server makes the move. */
-    actorId: string | null;
-    /** A pickup that has already had this move under this id is left alone. */
-    actionId?: string;
-    deviceTime?: string;
-    /** Recorded for staff. */
-    reason?: string;
-    /** Continues the guardians' sentence, as in "with Ana Ruiz at North gate". */
-    detail?: string;
-    /** A sentence added to every guardian's notification. */
-    postscript?: string;
-    /** For a `release` to a guardian, which takes the child off any other plan. */
-    collectingGuardianId?: string;
-    /** Required by `cancel`, and only by it. */
-    outcome?: CancelOutcome;
-};
-
-export type MovedPickup = Pick<
-    Pickup,
-    'id' | 'studentId' | 'routeId' | 'dismissalAt' | 'updatedAt'
->;
-
-type MovedRow = MovedPickup & {
-    notifications: Pick<UserNotification, 'id' | 'userId' | 'sequence' | 'body'>[] | null;
-};
-
-const HAS_VALID_VERIFICATION = sql`
-    AND EXISTS (
-        SELECT FROM open_verifications
-        JOIN verifications ON verifications.id = open_verifications.verification_id
-        JOIN passes ON passes.id = verifications.pass_id AND passes.revoked_at IS NULL
-        WHERE open_verifications.pickup_id = pickups.id
-            AND passes.holder_id = ANY (ARRAY(
-                SELECT holder_id FROM pickup_collectors WHERE pickup_id = pickups.id
-            ))
-    )`;
-
-const HAS_VALID_EMERGENCY = sql`
-    AND pickups.plan_source = 'emergency'
-    AND pickups.fetcher_id = ANY (ARRAY(
-        SELECT holder_id FROM pickup_collectors WHERE pickup_id = pickups.id
-    ))`;
-
-/** The release rule is enforced here as well as by callers, so that no new caller can skip it. */
-const GUARD_BY_MOVE: Partial<Record<PickupMove, Sql>> = {
-    verify: HAS_VALID_VERIFICATION,
-    release: HAS_VALID_VERIFICATION,
-    emergency_release: HAS_VALID_EMERGENCY,
-};
-
-/** Every other move voids the match cards that are open for the pickup. */
-const MOVES_TOWARDS_RELEASE: readonly PickupMove[] = ['clock_in', 'reinstate', 'dismiss', 'verify'];
-
-const HAND_OVER_MOVES: readonly PickupMove[] = ['release', 'emergency_release', 'board'];
-
-function buildReleaseAssignments(
-    { move, outcome, actorId, deviceTime }: MoveRequest,
-    now: Date,
-): Sql {
-    if (HAND_OVER_MOVES.includes(move) || outcome === 'walked_home') {
-        return sql`, released_by = ${actorId}, released_at = ${deviceTime ?? now}`;
-    }
-    const isBackWithSchool = OPEN_STATUSES.includes(PICKUP_MOVES[move].to);
-    return isBackWithSchool ? sql`, released_by = NULL, released_at = NULL` : emptySql;
-}
-
-function buildPlanAssignments({ collectingGuardianId }: MoveRequest): Sql {
-    if (!collectingGuardianId) return emptySql;
-    return sql`, mode = 'guardian', plan_source = 'default', fetcher_id = NULL, route_id = NULL,
-        authorised_by = ${collectingGuardianId}`;
-}
-
-function buildMoveStatement(request: MoveRequest, now: Date): Sql {
-    const { move, actionId, outcome, detail } = request;
-    const { from, to } = PICKUP_MOVES[move];
-    const { kind, predicate } = getMoveNotification(move, outcome);
-    const ending = request.postscript ? `. ${request.postscript}` : '.';
-    const voidVerifications = MOVES_TOWARDS_RELEASE.includes(move)
-        ? emptySql
-        : sql`voided AS (DELETE FROM open_verifications WHERE pickup_id IN (SELECT id FROM moved)),`;
-
-    return sql`
-        WITH movable AS (
-            SELECT pickups.id, pickups.status, pickups.route_id
-            FROM unnest(${request.pickupIds}::uuid[]) requested (id)
-            JOIN pickups USING (id)
-            WHERE pickups.school_id = ${request.schoolId}
-                AND pickups.date = ${request.date}
-                AND pickups.status = ANY (${from})
-                AND NOT EXISTS (
-                    SELECT FROM pickup_events
-                    WHERE pickup_id = pickups.id AND action_id = ${actionId} AND move = ${move}
-                )
-                ${GUARD_BY_MOVE[move] ?? emptySql}
-            ORDER BY pickups.id
-            FOR NO KEY UPDATE OF pickups
-        ),
-        moved AS (
-            UPDATE pickups
-            SET status = ${to}, outcome = ${outcome},
-                updated_at = greatest(${now}, updated_at + interval '1 millisecond')
-                ${buildReleaseAssignments(request, now)}
-                ${buildPlanAssignments(request)}
-            FROM movable
-            WHERE pickups.id = movable.id
-            RETURNING pickups.id, student_id, dismissal_at, updated_at, movable.route_id,
-                movable.status AS from_status
-        ),
-        ${voidVerifications}
-        recorded AS (
-            INSERT INTO pickup_events (pickup_id, move, from_status, to_status, outcome, actor_id,
-                action_id, reason, detail, device_time, server_time)
-            SELECT id, ${move}, from_status, ${to}, ${outcome}, ${request.actorId},
-                ${actionId}, ${request.reason}, ${detail}, ${request.deviceTime}, ${now}
-            FROM moved
-        ),
-        notified AS (
-            INSERT INTO notifications (user_id, kind, pickup_id, student_id, sent_at,
-                is_for_collectors, body)
-            SELECT access.guardian_id, ${kind}, moved.id, moved.student_id, ${now},
-                access.may_collect AND ${detail !== undefined},
-                concat_ws(' ', students.name, ${predicate}::text,
-                    CASE WHEN access.may_collect THEN ${detail}::text END) || ${ending}::text
-            FROM moved
-            JOIN students ON students.id = moved.student_id
-            JOIN guardian_access access ON access.student_id = moved.student_id
-            RETURNING pickup_id,
-                json_build_object('id', id, 'userId', user_id, 'sequence', sequence, 'body', body) AS notification
-        )
-        SELECT moved.id, moved.student_id, moved.route_id, moved.dismissal_at, moved.updated_at,
-            grouped.notifications
-        FROM moved
-        LEFT JOIN (
-            SELECT pickup_id, json_agg(notification) AS notifications FROM notified GROUP BY pickup_id
-        ) grouped ON grouped.pickup_id = moved.id`;
-}
-
-function emitMove(context: Context, request: MoveRequest, row: MovedRow, now: Date): void {
-    const { id: pickupId, studentId, updatedAt } = row;
-    const { kind } = getMoveNotification(request.move, request.outcome);
-    const status = PICKUP_MOVES[request.move].to;
-    const outcome = request.outcome ?? null;
-    const update: PickupUpdate = { pickupId, studentId, status, outcome, updatedAt };
-    for (const stored of row.notifications ?? []) {
-        const notification: UserNotification = {
-            ...stored,
-            kind,
-            pickupId,
-            studentId,
-            subjectId: null,
-            sentAt: now.toISOString(),
-            delivered: false,
-            readAt: null,
-        };
-        context.realtime.emit([rooms.forUser(stored.userId)], 'pickup:update', {
-            ...update,
-            notification,
-        });
-    }
-    context.realtime.emit([rooms.forStaff(request.schoolId)], 'pickup:update', update);
-}
+export type { MovedPickup, MoveRequest };
 
 /**
  * Makes every status move. One atomic statement checks the move, appends the event and stores the
@@ -189,10 +18,7 @@ export async function movePickups(context: Context, request: MoveRequest): Promi
     if (request.pickupIds.length === 0) return [];
     const now = context.clock.now();
     const rows = await context.database.query<MovedRow>(buildMoveStatement(request, now));
-    rows.forEach((row) => emitMove(context, request, row, now));
-    if (rows.some((row) => row.routeId !== null)) {
-        context.realtime.invalidate([rooms.forDrivers(request.schoolId)], ['runs']);
-    }
+    emitMove(context, request, rows, now);
     return rows;
 }
 
