@@ -53,7 +53,6 @@ const carLineEntrySchema = z.object({
     id: idSchema,
     gate: z.string(),
     holderName: z.string(),
-    holderPhotoUrl: z.string().nullable(),
     joinedAt: timestampSchema,
     calls: z.array(z.object({ pickupId: idSchema, sentTo: z.string().nullable() })),
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import CustodyWarning from '../../components/custody/CustodyWarning';
+import StudentGatePanel from '../../components/gate/StudentGatePanel';
 import TaskScreen from '../../components/layout/TaskScreen';
 import PickupTimeline from '../../components/pickup/PickupTimeline';
 import StudentActions from '../../components/student-day/StudentActions';
@@ -42,6 +43,7 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
                     message="This student has no pickup today."
                 />
             )}
+            {row && <StudentGatePanel studentId={studentId} />}
             {row && <StudentExceptions row={row} />}
             <QueryBoundary query={dayQuery} subject="this student's details">
                 {({ collectors, guardians, events }) => (

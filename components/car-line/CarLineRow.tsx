@@ -68,7 +68,9 @@ export default function CarLineRow({
                 icon="qrcode-scan"
                 size={position === 1 ? 'gate' : 'compact'}
                 variant={position === 1 ? 'solid' : 'outline'}
-                onPress={() => openScreen('Verify', { studentId: children[0]?.row.studentId })}
+                onPress={() =>
+                    openScreen('CarLineVerify', { studentId: children[0]?.row.studentId })
+                }
             />
         </View>
     );

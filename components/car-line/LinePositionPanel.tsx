@@ -49,7 +49,7 @@ export default function LinePositionPanel({
             </View>
             <WrapRow>
                 <ActionButton
-                    label="Show my pass"
+                    label="Open my pass"
                     icon="qrcode"
                     size="compact"
                     style={styles.mainAction}

@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatCount } from '../../contract/text';
+import { tones } from '../../src/theme';
 import type { BoardSections, BoardStudent } from '../../src/utils/classroomCalls';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import CustodyPill from '../custody/CustodyPill';
@@ -9,20 +12,18 @@ import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
-import PlanChangeCallout from './PlanChangeCallout';
+import PlanChangeRow from './PlanChangeRow';
 import SentButton from './SentButton';
 
 type Props = { sections: BoardSections };
 
 function renderChanged({ row, unseenChangeAt }: BoardStudent): ReactNode {
     return (
-        unseenChangeAt && (
-            <PlanChangeCallout key={row.id} row={row} planChangedAt={unseenChangeAt} />
-        )
+        unseenChangeAt && <PlanChangeRow key={row.id} row={row} planChangedAt={unseenChangeAt} />
     );
 }
 
-function renderCalled({ row, call, sentTo }: BoardStudent): ReactNode {
+function renderCalled({ row, call, sentTo, unseenChangeAt }: BoardStudent): ReactNode {
     if (!call) return null;
     return (
         <ListRow
@@ -33,6 +34,7 @@ function renderCalled({ row, call, sentTo }: BoardStudent): ReactNode {
             trailing={<SentButton row={row} destination={call.destination} />}
         >
             <Pill label={call.destination} icon={call.icon} tone="info" />
+            {unseenChangeAt && <Pill label="New plan" icon="swap-horizontal" tone="warning" />}
             {row.hasCustodyWarning && <CustodyPill />}
         </ListRow>
     );
@@ -61,17 +63,30 @@ function renderUncalled({ row }: BoardStudent): ReactNode {
 export default function TeacherBoard({
     sections: { changed, called, sent, inRoom, gone },
 }: Props): ReactNode {
+    const changesPanel = changed.length > 0 && (
+        <Panel title={`Changes of plan · ${changed.length}`} style={styles.changes}>
+            {changed.map(renderChanged)}
+        </Panel>
+    );
+    // Waiting cars come first, so that a long list of changes never pushes a call off the screen.
+    const hasCalls = called.length > 0;
+    const changesPill = hasCalls && changed.length > 0 && (
+        <Pill
+            label={formatCount(changed.length, 'new plan')}
+            icon="swap-horizontal"
+            tone="warning"
+        />
+    );
     return (
         <>
-            {changed.length > 0 && (
-                <Panel title="Changes of plan">{changed.map(renderChanged)}</Panel>
-            )}
-            <Panel title={`Called · ${called.length}`} aria-live="polite">
+            {!hasCalls && changesPanel}
+            <Panel title={`Called · ${called.length}`} accessory={changesPill} aria-live="polite">
                 {called.map(renderCalled)}
                 {called.length === 0 && (
                     <AppText>A child appears here when their car, bus or club is ready.</AppText>
                 )}
             </Panel>
+            {hasCalls && changesPanel}
             {sent.length > 0 && (
                 <Panel title={`On the way · ${sent.length}`}>{sent.map(renderSent)}</Panel>
             )}
@@ -86,3 +101,11 @@ export default function TeacherBoard({
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    changes: {
+        borderWidth: 2,
+        borderColor: tones.warning.foreground,
+        backgroundColor: tones.warning.background,
+    },
+});

@@ -3,6 +3,7 @@ import type { Roster, RosterRow } from '../../contract/attendance';
 import { formatCount } from '../../contract/text';
 import { useWaitingKinds } from '../../hooks/use-offline-queue';
 import { enqueueClockIn } from '../../src/services/clockIn';
+import { showToast } from '../../src/services/toasts';
 import { listClassLabels } from '../../src/utils/rosterFilters';
 import ActionButton from '../ui/ActionButton';
 import type { Choice } from '../ui/ChoiceList';
@@ -31,6 +32,12 @@ export default function ClassClockInButton({ roster }: Props): ReactNode {
         };
     }
 
+    function clockInClass(classLabel: string): void {
+        const rows = listClassRows(classLabel);
+        showToast('info', `Clocking in ${formatCount(rows.length, 'student')} of ${classLabel}.`);
+        void enqueueClockIn(rows);
+    }
+
     return (
         <>
             <ActionButton
@@ -43,7 +50,7 @@ export default function ClassClockInButton({ roster }: Props): ReactNode {
                 <ChooserDialog
                     title="Which class is here?"
                     choices={listClassLabels(scheduledRows, roster.ownClassLabels).map(buildChoice)}
-                    onChoose={(classLabel) => enqueueClockIn(listClassRows(classLabel))}
+                    onChoose={clockInClass}
                     onClose={() => setIsChoosing(false)}
                 />
             )}

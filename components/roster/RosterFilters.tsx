@@ -31,8 +31,9 @@ function listStateChoices(): Choice[] {
 
 function formatStates(states: PickupState[]): string {
     const group = STATE_GROUPS.find((candidate) => candidate.states.join() === states.join());
-    const options = STATE_OPTIONS.filter(({ state }) => states.includes(state));
-    return group?.label ?? options.map(({ label }) => label).join(', ');
+    if (group) return group.label;
+    const option = STATE_OPTIONS.find(({ state }) => state === states.join());
+    return option?.label ?? `${states.length} statuses`;
 }
 
 export default function RosterFilters({

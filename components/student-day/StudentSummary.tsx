@@ -9,7 +9,7 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 
-const PHOTO_SIZE = 84;
+const PHOTO_SIZE = 76;
 
 type Props = { row: RosterRow };
 
@@ -22,13 +22,15 @@ export default function StudentSummary({ row }: Props): ReactNode {
         <>
             <View style={styles.identity}>
                 <Avatar name={row.studentName} photoUrl={row.photoUrl} size={PHOTO_SIZE} />
-                <View style={styles.text} aria-live="polite">
+                <View style={styles.text}>
                     {row.classLabel ? <AppText variant="overline">{row.classLabel}</AppText> : null}
                     <AppText variant="title" role="heading" aria-level={2}>
                         {row.studentName}
                     </AppText>
-                    <RosterMarks row={row} />
                 </View>
+            </View>
+            <View aria-live="polite">
+                <RosterMarks row={row} />
             </View>
             <ListRow
                 icon={MODE_APPEARANCES[row.mode].icon}

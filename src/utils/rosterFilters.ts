@@ -60,9 +60,10 @@ export function filterByStates(rows: RosterRow[], states: readonly string[]): Ro
     return rows.filter(({ status, outcome }) => states.includes(outcome ?? status));
 }
 
-/** Reads a comma-separated list from a link, and ignores what is not a state. */
+/** Reads a comma-separated list from a link. `cancelled` stands for all of its outcomes. */
 export function parseStates(text = ''): PickupState[] {
     const names = text.split(',');
+    if (names.includes('cancelled')) names.push(...cancelOutcomeSchema.options);
     return STATE_OPTIONS.map(({ state }) => state).filter((state) => names.includes(state));
 }
 

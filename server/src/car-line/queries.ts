@@ -89,13 +89,12 @@ export function listEntries(
     { schoolId, today }: Actor,
 ): Promise<CarLineEntry[]> {
     return database.query(sql`
-        SELECT entries.id, entries.gate, entries.joined_at, live.calls,
-            holder.name AS holder_name, build_photo_url(holder.photo_id) AS holder_photo_url
+        SELECT entries.id, entries.gate, entries.joined_at, live.calls, holder.name AS holder_name
         FROM car_line_entries entries
         CROSS JOIN LATERAL (
-            SELECT name, photo_id FROM users WHERE id = entries.holder_id
+            SELECT name FROM users WHERE id = entries.holder_id
             UNION ALL
-            SELECT name, photo_id FROM fetchers WHERE id = entries.holder_id
+            SELECT name FROM fetchers WHERE id = entries.holder_id
         ) holder
         CROSS JOIN LATERAL (
             SELECT json_agg(json_build_object('pickupId', pickup_id, 'sentTo', sent_to) ORDER BY pickup_id) AS calls

@@ -1,4 +1,5 @@
 import CarLineScreen from '../../../app/staff/car-line';
+import CarLineVerifyScreen from '../../../app/staff/car-line-verify';
 import ClassroomBoardScreen from '../../../app/staff/classroom-board';
 import RosterScreen from '../../../app/staff/roster';
 import StudentDayScreen from '../../../app/staff/student-day';
@@ -11,6 +12,7 @@ export type AttendanceParams = {
     Roster: { status?: string } | undefined;
     StudentDay: { studentId: string };
     CarLine: { gate?: string } | undefined;
+    CarLineVerify: { studentId?: string } | undefined;
     ClassroomBoard: { classLabel?: string; view?: 'projector' } | undefined;
 };
 
@@ -36,6 +38,13 @@ export const attendanceRoutes: RouteGroup = {
             path: 'car-line',
             roles: STAFF_ROLES,
             component: CarLineScreen,
+        },
+        {
+            name: 'CarLineVerify',
+            title: 'Verify fetcher',
+            path: 'car-line/verify',
+            roles: STAFF_ROLES,
+            component: CarLineVerifyScreen,
         },
         {
             name: 'ClassroomBoard',

@@ -13,6 +13,7 @@ import {
     markAbsent,
     undoLastMove,
 } from '../../support/attendance-scenarios';
+import { addBusWithRiderAboard } from '../../support/bus-scenarios';
 import { releaseFamily } from '../../support/gate-scenarios';
 import { test } from '../fixtures';
 
@@ -96,6 +97,22 @@ test("a second teacher's clock-in is no conflict", async ({ school }) => {
 
     expect(result.conflicts).toEqual([]);
     expect(await listMoves(school, pickupId)).toEqual(['clock_in']);
+});
+
+test('a clock-in that syncs after Board is no conflict', async ({ school }) => {
+    const { bus, rider } = await addBusWithRiderAboard(school);
+
+    expect(await clockIn(school, bus.admin, [rider])).toMatchObject({
+        conflicts: [],
+        updates: [{ status: 'on_bus' }],
+    });
+});
+
+test('a clock-in that syncs after Drop is no conflict', async ({ school }) => {
+    const { bus, rider } = await addBusWithRiderAboard(school);
+    await bus.dropRider(rider);
+
+    expect(await clockIn(school, bus.admin, [rider])).toMatchObject({ conflicts: [] });
 });
 
 test('a clock-in of a released child is a conflict that names the cause', async ({ school }) => {

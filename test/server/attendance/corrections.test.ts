@@ -12,6 +12,7 @@ import {
     signOutWalker,
     undoLastMove,
 } from '../../support/attendance-scenarios';
+import { addBusWithRiderAboard } from '../../support/bus-scenarios';
 import { arrangePicker, listNotificationBodies } from '../../support/family-scenarios';
 import {
     addAwaitingStudent,
@@ -185,4 +186,23 @@ test('a guardian can undo their own "Arrived home" and nothing before it', async
 
     expect(await school.getPickup(student)).toMatchObject({ status: 'released' });
     expect(await guardian.call(correctionEndpoints.listCorrections, { pickupId })).toEqual([]);
+});
+
+test('a driver lists the last move of each of their riders in one call', async ({ school }) => {
+    const { bus, rider } = await addBusWithRiderAboard(school);
+    await bus.boardRider(await bus.addRider({ name: 'Leo Okafor' }));
+    await bus.dropRider(rider);
+
+    expect(await bus.driver.call(correctionEndpoints.listCorrections)).toMatchObject([
+        { move: 'drop' },
+        { move: 'board' },
+    ]);
+});
+
+test('an undone boarding goes back to awaiting', async ({ school }) => {
+    const { bus, rider } = await addBusWithRiderAboard(school);
+
+    await undoLastMove(bus.driver, rider.pickupId);
+
+    expect(await school.getPickup(rider)).toMatchObject({ status: 'awaiting' });
 });

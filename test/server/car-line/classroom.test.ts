@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { carLineEndpoints } from '../../../contract/car-line';
 import { classroomEndpoints } from '../../../contract/classroom';
 import { addClassroom } from '../../support/attendance-scenarios';
+import { addBus } from '../../support/bus-scenarios';
 import { arrangePicker } from '../../support/family-scenarios';
 import { test } from '../fixtures';
 
@@ -14,6 +15,19 @@ test('the board shows the gate at which a car is waiting', async ({ school }) =>
 
     const board = await teacher.call(classroomEndpoints.getClassroomBoard, { classLabel });
     expect(board.entries).toMatchObject([{ pickupId, calledGate: 'Front gate', sentTo: null }]);
+});
+
+test("the board shows that a rider's run has started", async ({ school }) => {
+    const { teacher, classId } = await addClassroom(school);
+    const bus = await addBus(school);
+    const { pickupId } = await bus.addRider({ classId });
+
+    await bus.startRun();
+
+    const board = await teacher.call(classroomEndpoints.getClassroomBoard, { classLabel });
+    expect(board.entries).toContainEqual(
+        expect.objectContaining({ pickupId, runStatus: 'active' }),
+    );
 });
 
 test('the gate sees that a called child has been sent', async ({ school }) => {

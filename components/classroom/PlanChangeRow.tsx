@@ -5,30 +5,29 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { markPlanSeen } from '../../src/services/carLineApi';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import ActionButton from '../ui/ActionButton';
-import Callout from '../ui/Callout';
+import ListRow from '../ui/ListRow';
 
 type Props = { row: RosterRow; planChangedAt: string };
 
-export default function PlanChangeCallout({ row, planChangedAt }: Props): ReactNode {
+export default function PlanChangeRow({ row, planChangedAt }: Props): ReactNode {
     const { formatTime } = useFormatters();
     const mutation = useApiMutation(markPlanSeen);
     const club = row.clubName && `${row.clubName} until ${formatTime(row.dismissalAt)}`;
     const details = [club, formatPlan(row), `changed at ${formatTime(planChangedAt)}`];
     return (
-        <Callout
-            tone={row.emergency ? 'danger' : 'warning'}
-            icon="swap-horizontal"
+        <ListRow
             title={row.studentName}
-            message={details.filter(Boolean).join(' · ')}
-        >
-            <ActionButton
-                label="Seen"
-                accessibilityLabel={`Seen: new plan of ${row.studentName}`}
-                variant="outline"
-                size="compact"
-                isBusy={mutation.isPending}
-                onPress={() => mutation.run({ pickupId: row.id, planChangedAt })}
-            />
-        </Callout>
+            subtitle={details.filter(Boolean).join(' · ')}
+            trailing={
+                <ActionButton
+                    label="Seen"
+                    accessibilityLabel={`Seen: new plan of ${row.studentName}`}
+                    variant="outline"
+                    size="compact"
+                    isBusy={mutation.isPending}
+                    onPress={() => mutation.run({ pickupId: row.id, planChangedAt })}
+                />
+            }
+        />
     );
 }
