@@ -13,6 +13,7 @@ CREATE TABLE fetchers (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON fetchers (guardian_id);
+CREATE INDEX ON fetchers (photo_id);
 
 CREATE TABLE fetcher_approvals (
     fetcher_id uuid REFERENCES fetchers ON DELETE CASCADE,
@@ -38,5 +39,5 @@ WHERE (
         SELECT FROM custody_restrictions custody
         WHERE custody.student_id = approvals.student_id
             AND custody.lifted_at IS NULL
-            AND is_name_match(custody.name_words, fetchers.name_words)
+            AND is_custody_match(custody, fetchers.id, fetchers.name_words)
     );

@@ -14,6 +14,7 @@ import {
     type FamilyScope,
 } from '../plans/authority';
 import { recordAndNotify } from '../plans/change-log';
+import { deferUncoveredWalks, listPlansPastCutoff } from '../plans/cutoff';
 import {
     deactivateFetcher,
     deleteApprovals,
@@ -49,11 +50,20 @@ async function revokeApprovals(
     const studentIds = await deleteApprovals(transaction, fetcherId, keptStudentIds);
     if (studentIds.length === 0) return;
     await lockWards(transaction, schoolId, studentIds);
+    // Approvals that had already lapsed with the guardian's rights are deleted without a notification.
+    const scope = {
+        ...authority,
+        studentIds: listPlannableIds(authority).filter((id) => studentIds.includes(id)),
+    };
+    const previousPlans = await listPlansPastCutoff(transaction, scope);
+
     await removeFetcherPlans(transaction, studentIds, today, fetcherId);
     await revokeUnplannedPasses(transaction, fetcherId, today);
-    // An approval that had already lapsed with the guardian's rights is no news to that child's family.
-    const wardIds = listPlannableIds(authority).filter((id) => studentIds.includes(id));
-    await recordAndNotify(transaction, authority, wardIds, { kind: 'fetcher_removed', fetcherId });
+    await recordAndNotify(transaction, scope, scope.studentIds, {
+        kind: 'fetcher_removed',
+        fetcherId,
+    });
+    await deferUncoveredWalks(transaction, scope, previousPlans, fetcherId);
     await publishPlans(transaction, schoolId, studentIds);
 }
 

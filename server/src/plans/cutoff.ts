@@ -8,16 +8,27 @@ import { insertPlanRow, isPastCutoff, listOpenPlans, type OpenPlan } from './cut
 /** A change to today's plan that waits for the office. */
 export type Deferral = { previous: OpenPlan; requested: OpenPlan };
 
-function needsApproval(previous: OpenPlan, requested: OpenPlan): boolean {
-    const changesRoute = previous.routeId !== requested.routeId;
-    const startsWalking = requested.mode === 'walk' && previous.mode !== 'walk';
-    return changesRoute || startsWalking;
+type CutoffScope = Pick<FamilyScope, 'actor' | 'guardianId' | 'studentIds'>;
+
+/** Keeps a child at school when their previous plan has ended and the next is not yet approved. */
+const WAIT_FOR_GUARDIAN = {
+    source: 'default',
+    mode: 'guardian',
+    fetcherId: null,
+    guardianId: null,
+} as const;
+
+function startsWalking({ previous, requested }: Deferral): boolean {
+    return requested.mode === 'walk' && previous.mode !== 'walk';
 }
 
-/** A child never walks without consent, so that child waits at school for the office's answer. */
+function changesRouteOrStartsWalking(change: Deferral): boolean {
+    return change.previous.routeId !== change.requested.routeId || startsWalking(change);
+}
+
 function getInterimPlan({ previous, requested }: Deferral): OpenPlan {
-    if (previous.mode !== 'walk' || requested.hasWalkerConsent) return previous;
-    return { ...previous, source: 'default', mode: 'guardian', guardianId: null };
+    const hasLostConsent = previous.mode === 'walk' && !requested.hasWalkerConsent;
+    return hasLostConsent ? { ...previous, ...WAIT_FOR_GUARDIAN } : previous;
 }
 
 function isRepeatedRequest({ previous, requested }: Deferral): boolean {
@@ -29,7 +40,7 @@ function isRepeatedRequest({ previous, requested }: Deferral): boolean {
 /** Today's plans that the cut-off protects from this actor. The office's own changes never wait. */
 export async function listPlansPastCutoff(
     transaction: Context,
-    { actor, studentIds }: FamilyScope,
+    { actor, studentIds }: CutoffScope,
 ): Promise<OpenPlan[]> {
     const isProtected =
         actor.role === 'guardian' && (await isPastCutoff(transaction, actor.schoolId));
@@ -39,14 +50,15 @@ export async function listPlansPastCutoff(
 /** Restores each of `previousPlans` whose replacement needs approval, and stores that as pending. */
 export async function deferLateChanges(
     transaction: Context,
-    { actor, studentIds }: FamilyScope,
+    { actor, studentIds }: CutoffScope,
     previousPlans: OpenPlan[],
+    needsApproval = changesRouteOrStartsWalking,
 ): Promise<Deferral[]> {
     if (previousPlans.length === 0) return [];
     const deferrals: Deferral[] = [];
     for (const requested of await listOpenPlans(transaction, studentIds, actor.today)) {
         const previous = previousPlans.find(({ studentId }) => studentId === requested.studentId);
-        if (!previous || !needsApproval(previous, requested)) continue;
+        if (!previous || !needsApproval({ previous, requested })) continue;
         const interimPlan = getInterimPlan({ previous, requested });
         await withdrawArrangements(transaction, [requested.studentId], actor.today);
         await insertPlanRow(
@@ -63,7 +75,7 @@ export async function deferLateChanges(
 
 export async function requestApprovals(
     transaction: Context,
-    scope: FamilyScope,
+    scope: CutoffScope,
     deferrals: Deferral[],
 ): Promise<void> {
     for (const deferral of deferrals) {
@@ -81,4 +93,21 @@ export async function requestApprovals(
             body: `A late change to today’s pickup of ${studentName} is waiting for your approval.`,
         });
     }
+}
+
+/**
+ * Call it after removing `fetcherId` from `previousPlans`. The removal itself never waits, but a
+ * weekly plan to walk that it uncovers does.
+ */
+export async function deferUncoveredWalks(
+    transaction: Context,
+    scope: CutoffScope,
+    previousPlans: OpenPlan[],
+    fetcherId: string,
+): Promise<void> {
+    const interimPlans = previousPlans
+        .filter((plan) => plan.fetcherId === fetcherId)
+        .map((plan) => ({ ...plan, ...WAIT_FOR_GUARDIAN }));
+    const deferrals = await deferLateChanges(transaction, scope, interimPlans, startsWalking);
+    await requestApprovals(transaction, scope, deferrals);
 }
