@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { OPEN_STATUSES } from '../contract/pickup-status';
 import type { PickupUpdate } from '../contract/realtime';
 import type { Ward } from '../contract/wards';
 import { announceMessage } from '../src/device/screen-reader';
 import { buildQueryKey, invalidateTopics, queryClient } from '../src/services/queryClient';
 import { listWards } from '../src/services/wardsApi';
+import { getStatusAppearance } from '../src/utils/pickupLabels';
 import { applyPickupUpdate } from '../src/utils/pickupUpdates';
 import { useApiQuery } from './use-api-query';
 import { useIdentity } from './use-identity';
@@ -27,23 +29,36 @@ export function useWards(): UseQueryResult<Ward[]> {
     );
 }
 
+/** Returns `ward` itself when `update` is about another pickup or is not newer. */
 function applyWardUpdate<Target extends Ward>(ward: Target, update: PickupUpdate): Target {
-    return ward.pickup ? { ...ward, pickup: applyPickupUpdate(ward.pickup, update) } : ward;
+    const pickup = ward.pickup && applyPickupUpdate(ward.pickup, update);
+    return pickup === ward.pickup ? ward : { ...ward, pickup };
+}
+
+/** A departure and its correction also change who collected, which `update` does not carry. */
+function changesDeparture({ pickup }: Ward, update: PickupUpdate): boolean {
+    return (
+        !!pickup && OPEN_STATUSES.includes(pickup.status) !== OPEN_STATUSES.includes(update.status)
+    );
 }
 
 /** Applies each status change to the cached wards, so that a bell causes no refetch, and announces it. */
 export function useLiveWardUpdates(): void {
     const queryKey = buildQueryKey(listWards, useFirstGuardianId(), {});
     useServerEvent('pickup:update', (update) => {
-        // A guardian who is also staff gets the whole school's updates, which carry no notification.
-        if (!update.notification) return;
-        queryClient.setQueryData<Ward[]>(queryKey, (wards) =>
-            wards?.map((ward) => applyWardUpdate(ward, update)),
-        );
-        announceMessage(update.notification.body);
+        const { data: wards = [], fetchStatus } = queryClient.getQueryState<Ward[]>(queryKey) ?? {};
+        // A response in flight may predate `update`.
+        if (fetchStatus === 'fetching') void invalidateTopics(['plans']);
 
-        const mayChangeCollector = ['release', 'correction'].includes(update.notification.kind);
-        const mayBeOverwritten = queryClient.isFetching({ queryKey }) > 0;
-        if (mayChangeCollector || mayBeOverwritten) void invalidateTopics(['plans']);
+        const changedWard = wards.find((ward) => applyWardUpdate(ward, update) !== ward);
+        if (!changedWard) return;
+        queryClient.setQueryData(
+            queryKey,
+            wards.map((ward) => applyWardUpdate(ward, update)),
+        );
+        announceMessage(
+            `${changedWard.name}: ${getStatusAppearance(update.status, update.outcome).label}`,
+        );
+        if (changesDeparture(changedWard, update)) void queryClient.invalidateQueries({ queryKey });
     });
 }

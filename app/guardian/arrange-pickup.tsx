@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import ArrangementForm from '../../components/plans/ArrangementForm';
 import WardPlanBoundary from '../../components/plans/WardPlanBoundary';
 import type { ScreenProps } from '../../src/navigation/types';
+import { listOpenDates } from '../../src/utils/planOptions';
 
 export default function ArrangePickupScreen({
     route: { params },
@@ -13,11 +14,7 @@ export default function ArrangePickupScreen({
                     key={plan.ward.id}
                     plan={plan}
                     guardianId={params.guardianId}
-                    initialDate={
-                        params.date ??
-                        plan.upcomingPickups.find((pickup) => pickup.canArrange)?.date ??
-                        plan.schoolDates[0]
-                    }
+                    initialDate={params.date ?? listOpenDates(plan, 'canArrange')[0]}
                 />
             )}
         </WardPlanBoundary>

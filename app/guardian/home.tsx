@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import ImHereCard from '../../components/car-line/ImHereCard';
+import GuardianEmergencyAlerts from '../../components/emergency/GuardianEmergencyAlerts';
 import RoleHomeScreen from '../../components/layout/RoleHomeScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
@@ -38,6 +40,8 @@ export default function GuardianHomeScreen(): ReactNode {
     const wards = useWards();
     return (
         <RoleHomeScreen>
+            <GuardianEmergencyAlerts />
+            <ImHereCard />
             <QueryBoundary query={wards} subject="your wards">
                 {renderWards}
             </QueryBoundary>

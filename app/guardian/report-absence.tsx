@@ -15,6 +15,7 @@ import { closeScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
 import { reportAbsence } from '../../src/services/plansApi';
 import { showToast } from '../../src/services/toasts';
+import { listOpenDates } from '../../src/utils/planOptions';
 
 const TITLE = 'Report an absence';
 
@@ -22,10 +23,7 @@ type FormProps = { plan: WardPlan; guardianId?: string };
 
 function AbsenceForm({ plan, guardianId }: FormProps): ReactNode {
     const today = useToday();
-    const closedDates = plan.upcomingPickups
-        .filter((pickup) => !pickup.canReportAbsence)
-        .map(({ date }) => date);
-    const openDates = plan.schoolDates.filter((date) => !closedDates.includes(date));
+    const openDates = listOpenDates(plan, 'canReportAbsence');
     const form = useApiForm({
         schema: absenceSchema,
         defaultValues: { studentIds: [plan.ward.id], date: openDates[0] },
@@ -45,7 +43,7 @@ function AbsenceForm({ plan, guardianId }: FormProps): ReactNode {
         >
             <AuthorityCallout guardianName={plan.guardianName} />
             <Panel>
-                {closedDates.includes(today) && (
+                {plan.schoolDates.includes(today) && !openDates.includes(today) && (
                     <Callout
                         tone="info"
                         message="An absence can no longer be reported for today. This is for a later day."

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import WardBusPanel from '../../components/bus/WardBusPanel';
 import TaskScreen from '../../components/layout/TaskScreen';
 import WardContactButtons from '../../components/messages/WardContactButtons';
 import UndoButton from '../../components/pickup/UndoButton';
@@ -23,6 +24,9 @@ function renderWard(ward: Ward): ReactNode {
                 </WardSummary>
                 <WardContactButtons studentId={ward.id} />
             </Panel>
+            {ward.mayCollect && ward.pickup?.status === 'on_bus' && (
+                <WardBusPanel studentId={ward.id} />
+            )}
             {ward.pickup && (
                 <WardTimeline studentId={ward.id} pickupId={ward.pickup.id}>
                     {ward.mayCollect && (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import AuthorityCallout from '../../components/plans/AuthorityCallout';
+import PendingPlanCallout from '../../components/plans/PendingPlanCallout';
 import WalkerConsentButton from '../../components/plans/WalkerConsentButton';
 import WardPlanBoundary from '../../components/plans/WardPlanBoundary';
 import WeeklyPlanDialog from '../../components/plans/WeeklyPlanDialog';
@@ -71,6 +72,7 @@ export default function WeeklyPlanScreen({
                     }
                 >
                     <AuthorityCallout guardianName={plan.guardianName} />
+                    {plan.pendingPlan && <PendingPlanCallout {...params} plan={plan.pendingPlan} />}
                     <Panel>{school.weekdays.map((weekday) => renderWeekday(plan, weekday))}</Panel>
                     <Panel title="Walking home">
                         <AppText>{formatConsent(plan.ward)}</AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { WardPlan } from '../../contract/plans';
 import { useToday } from '../../hooks/use-server-time';
 import { formatPlan } from '../../src/utils/pickupLabels';
+import { listOpenDates } from '../../src/utils/planOptions';
 import Callout from '../ui/Callout';
 import DateField from '../ui/DateField';
 
@@ -12,10 +13,7 @@ export default function ArrangementDateField({ plan, value, onChange }: Props): 
     const pickupsByDate = new Map(plan.upcomingPickups.map((pickup) => [pickup.date, pickup]));
     const todayPickup = pickupsByDate.get(today);
     const chosenPickup = value ? pickupsByDate.get(value) : undefined;
-
-    function isDateDisabled(date: string): boolean {
-        return !plan.schoolDates.includes(date) || pickupsByDate.get(date)?.canArrange === false;
-    }
+    const openDates = listOpenDates(plan, 'canArrange');
 
     return (
         <>
@@ -36,7 +34,7 @@ export default function ArrangementDateField({ plan, value, onChange }: Props): 
                     `${value === today ? 'Today’s plan' : 'That day’s plan'} now: ${formatPlan(chosenPickup)}`
                 }
                 value={value}
-                isDateDisabled={isDateDisabled}
+                isDateDisabled={(date) => !openDates.includes(date)}
                 onChange={onChange}
             />
         </>

@@ -13,7 +13,7 @@ export default function PlanMenu({ title, ...params }: Props): ReactNode {
             <ListRow
                 icon="calendar-clock"
                 title="Upcoming pickups"
-                subtitle="Change a day, or open a fetcher’s pass"
+                subtitle="Arranged days, passes and absences"
                 onPress={() => openScreen('UpcomingPickups', params)}
             />
             <ListRow

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Ward } from '../../contract/wards';
 import { openScreen } from '../../src/navigation/navigate';
 import { colors } from '../../src/theme';
+import WardBusEta from '../bus/WardBusEta';
 import Icon from '../ui/Icon';
 import Panel from '../ui/Panel';
 import Touchable from '../ui/Touchable';
@@ -27,6 +28,9 @@ export default function WardCard({ ward }: Props): ReactNode {
                             tone="warning"
                             text="A change is waiting for the office"
                         />
+                    )}
+                    {ward.mayCollect && ward.pickup?.status === 'on_bus' && (
+                        <WardBusEta studentId={ward.id} userId={ward.guardianId} />
                     )}
                 </WardSummary>
             </Panel>

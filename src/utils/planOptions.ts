@@ -78,3 +78,14 @@ export function listPlanOptions(
         },
     ];
 }
+
+/** The school dates on which the ward's pickup allows `permission`, earliest first. */
+export function listOpenDates(
+    { schoolDates, upcomingPickups }: WardPlan,
+    permission: 'canArrange' | 'canReportAbsence',
+): string[] {
+    const closedDates = upcomingPickups
+        .filter((pickup) => !pickup[permission])
+        .map(({ date }) => date);
+    return schoolDates.filter((date) => !closedDates.includes(date));
+}
