@@ -20,6 +20,20 @@ export async function addFamily(school: SchoolBuilder) {
     return { guardian, coGuardian, maya, leo };
 }
 
+/** Links "Ngozi Adeyemi", who is on the roster and has never signed in. Returns her user id. */
+export async function addUnjoinedGuardian(school: SchoolBuilder, student: BuiltStudent) {
+    const { guardianId } = await school.context.database.queryOne<{ guardianId: string }>(sql`
+        WITH guardian AS (
+            INSERT INTO users (school_id, role, name, phone)
+            VALUES (${school.id}, 'guardian', 'Ngozi Adeyemi', '+1 202 555 0177') RETURNING id
+        )
+        INSERT INTO guardian_links (student_id, guardian_id, relation)
+        SELECT ${student.id}, id, 'Grandmother' FROM guardian
+        RETURNING guardian_id
+    `);
+    return guardianId;
+}
+
 /** Adds a fetcher, or edits the one with `options.fetcherId`. Returns the id. */
 export async function approveFetcher(
     caller: Person,
@@ -113,4 +127,26 @@ export async function listNotificationBodies(school: SchoolBuilder, person: Pick
         sql`SELECT body FROM notifications WHERE user_id = ${person.id} ORDER BY sequence`,
     );
     return rows.map(({ body }) => body);
+}
+
+export function arrangeMode(
+    caller: Person,
+    student: BuiltStudent,
+    mode: 'guardian' | 'bus' | 'walk',
+    options: { date?: string; guardianId?: string } = {},
+) {
+    return caller.call(plansEndpoints.arrangePickup, {
+        studentIds: [student.id],
+        date: TEST_DATE,
+        mode,
+        ...options,
+    });
+}
+
+/** A family in which Maya rides the bus, at a school whose change cut-off is 08:30. */
+export async function addRiderPastCutoff(school: SchoolBuilder) {
+    const family = await addFamily(school);
+    await assignBus(school, family.maya);
+    await setChangeCutoff(school, '08:30');
+    return { ...family, admin: await school.addPerson('admin') };
 }

@@ -15,9 +15,13 @@ export function openWard(page: Page, wardName: string) {
     return getWardCard(page, wardName).click();
 }
 
-/** Presses a list row, whose accessible name continues with its subtitle. */
+/** A pressable list row, whose accessible name continues with its subtitle. */
+export function getRow(page: Page, title: string) {
+    return page.getByRole('button', { name: new RegExp(`^${title}`) });
+}
+
 export function pressRow(page: Page, title: string) {
-    return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+    return getRow(page, title).click();
 }
 
 export function chooseOption(page: Page, title: string) {
