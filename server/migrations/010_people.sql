@@ -1,11 +1,24 @@
--- Lower-case words without accents or punctuation, so that spellings of one name compare equal.
+-- Lower case without accents, apostrophes or invisible characters. NFKD does not decompose the Latin
+-- letters listed here, and lower() leaves Greek and Cyrillic alone in the C locale.
+CREATE FUNCTION fold_name(person_name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN replace(
+    translate(
+        regexp_replace(
+            lower(normalize(person_name, NFKD)),
+            '[\u0300-\u036f\u064b-\u065f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\u02bc\u2018\u2019'']', '', 'g'
+        ),
+        'ØøŁłĐđıÆŒςΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯІЄ',
+        'oollddiæœσαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяіє'
+    ),
+    'ß', 'ss'
+);
+
+-- Spellings of one name give the same words.
 CREATE FUNCTION split_name_words(person_name text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_remove(
-    regexp_split_to_array(
-        regexp_replace(lower(normalize(person_name, NFKD)), '[\u0300-\u036f\u00ad\u200b-\u200f\u2019'']', '', 'g'),
-        '[[:space:][:punct:]]+'
-    ),
+    regexp_split_to_array(fold_name(person_name), '[[:space:][:punct:]\u00b7\u2010-\u2015\u30fb]+'),
     ''
 );
 

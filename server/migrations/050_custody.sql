@@ -16,15 +16,19 @@ CREATE TABLE custody_restrictions (
 );
 CREATE INDEX ON custody_restrictions (student_id);
 
--- A title or middle name on either side still matches: a false match costs a call to the office.
+-- A title, a middle name or other spacing still matches: a false match costs a call to the office.
 CREATE FUNCTION is_name_match(first_words text[], second_words text[]) RETURNS boolean
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN first_words && second_words AND (first_words <@ second_words OR second_words <@ first_words);
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN first_words <> '{}' AND second_words <> '{}' AND (
+    first_words <@ second_words
+    OR second_words <@ first_words
+    OR array_to_string(first_words, '') = array_to_string(second_words, '')
+);
 
 -- person_id is a guardian's or a fetcher's id.
 CREATE FUNCTION is_custody_match(custody custody_restrictions, person_id uuid, person_words text[])
 RETURNS boolean
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
+LANGUAGE sql STABLE PARALLEL SAFE
 RETURN person_id IS NOT DISTINCT FROM custody.guardian_id
     OR person_id = ANY (custody.matched_ids)
     OR is_name_match(custody.name_words, person_words);

@@ -7,12 +7,23 @@ import { isUniqueViolation } from '../database/database';
 import { requireFound } from '../http/errors';
 import { lockSchool } from '../people/queries';
 import { syncPickups } from '../pickups/sync';
+import { rooms } from '../realtime/commands';
 import { publishStudentChanges } from '../students/rules';
 import { deleteClassRow, listClassStudentIds, replaceTeachers, upsertClass } from './queries';
 
 function translateDuplicateLabel(error: unknown): never {
     const message = 'There is already a class with this name.';
     throw isUniqueViolation(error) ? new ApiError('conflict', message, { label: message }) : error;
+}
+
+async function applyClassChange(
+    transaction: Context,
+    schoolId: string,
+    studentIds: string[],
+): Promise<void> {
+    await syncPickups(transaction, schoolId, studentIds);
+    await publishStudentChanges(transaction, schoolId, studentIds);
+    transaction.realtime.invalidate([rooms.forStaff(schoolId)], ['people']);
 }
 
 export async function saveClass(
@@ -28,8 +39,7 @@ export async function saveClass(
     requireFound(savedClass, 'class');
     await replaceTeachers(transaction, form);
     const studentIds = await listClassStudentIds(transaction, form.classId);
-    await syncPickups(transaction, schoolId, studentIds);
-    await publishStudentChanges(transaction, schoolId, studentIds);
+    await applyClassChange(transaction, schoolId, studentIds);
 }
 
 export async function deleteClass(
@@ -41,6 +51,5 @@ export async function deleteClass(
     await requireSchoolRecords(transaction, schoolId, 'classes', [classId]);
     const studentIds = await listClassStudentIds(transaction, classId);
     await deleteClassRow(transaction, classId);
-    await syncPickups(transaction, schoolId, studentIds);
-    await publishStudentChanges(transaction, schoolId, studentIds);
+    await applyClassChange(transaction, schoolId, studentIds);
 }

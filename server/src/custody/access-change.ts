@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { notifyGuardians } from '../notifications/send';
 import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
+import { lockStudents } from '../students/queries';
 import {
     deleteLapsedApprovals,
     listLinkedGuardianIds,
@@ -30,6 +31,7 @@ export async function applyAccessChange(
     studentIds: readonly string[],
 ): Promise<void> {
     if (studentIds.length === 0) return;
+    await lockStudents(transaction, studentIds);
     for (const student of await withdrawLapsedPlans(transaction, schoolId, studentIds)) {
         await notifyGuardians(transaction, {
             kind: 'plan_change',

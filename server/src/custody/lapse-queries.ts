@@ -1,11 +1,16 @@
 import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
 
-// Both conditions refer to a row aliased `plan`.
-const HAS_LAPSED_GUARDIAN = sql`NOT EXISTS (
-    SELECT FROM guardian_access access
-    WHERE access.student_id = plan.student_id AND access.guardian_id = plan.guardian_id AND access.may_collect
+// These fragments refer to a row aliased `plan`.
+const COLLECTING_GUARDIAN_IDS = sql`ARRAY(
+    SELECT guardian_id FROM guardian_access WHERE student_id = plan.student_id AND may_collect
 )`;
+
+const HAS_LAPSED_GUARDIAN = sql`(
+    plan.guardian_id IS NOT NULL AND plan.guardian_id <> ALL (${COLLECTING_GUARDIAN_IDS})
+)`;
+
+const IS_LAPSED_REQUEST = sql`(plan.state = 'pending' AND plan.created_by <> ALL (${COLLECTING_GUARDIAN_IDS}))`;
 
 const HAS_LAPSED_FETCHER = sql`(plan.fetcher_id IS NOT NULL AND plan.fetcher_id <> ALL (ARRAY(
     SELECT fetcher_id FROM fetcher_access WHERE student_id = plan.student_id
@@ -25,15 +30,16 @@ export function withdrawLapsedPlans(
 ): Promise<{ id: string; name: string }[]> {
     const today = buildToday(context, schoolId);
     const isInScope = sql`plan.student_id = ANY (${studentIds})`;
-    const hasLapsed = sql`${isInScope} AND (${HAS_LAPSED_GUARDIAN} OR ${HAS_LAPSED_FETCHER})`;
+    const hasLapsed = sql`(${HAS_LAPSED_GUARDIAN} OR ${HAS_LAPSED_FETCHER})`;
     return context.database.query(sql`
         WITH withdrawn_arrangements AS (
             UPDATE arrangements plan SET state = 'withdrawn'
-            WHERE ${hasLapsed} AND date >= ${today} AND state IN ('active', 'pending')
+            WHERE ${isInScope} AND date >= ${today} AND state IN ('active', 'pending')
+                AND (${hasLapsed} OR ${IS_LAPSED_REQUEST})
             RETURNING student_id
         ), cleared_weekdays AS (
             UPDATE weekly_plans plan SET mode = NULL, fetcher_id = NULL
-            WHERE ${hasLapsed} AND mode IS NOT NULL
+            WHERE ${isInScope} AND ${hasLapsed} AND mode IS NOT NULL
             RETURNING student_id
         ), deleted_consents AS (
             DELETE FROM walker_consents plan WHERE ${isInScope} AND ${HAS_LAPSED_GUARDIAN}
@@ -50,7 +56,7 @@ export function withdrawLapsedPlans(
     `);
 }
 
-/** A pass covers every child of its holder, so it stays valid while the holder may collect any. */
+/** A pass covers siblings too, so it stays while its holder and issuer may both collect any child. */
 export async function revokeLapsedPasses(
     context: Context,
     schoolId: string,
@@ -66,7 +72,12 @@ export async function revokeLapsedPasses(
                 SELECT fetcher_id FROM fetcher_approvals WHERE student_id = ANY (${studentIds})
             ))
             AND NOT EXISTS (SELECT FROM guardian_access WHERE guardian_id = passes.holder_id AND may_collect)
-            AND NOT EXISTS (SELECT FROM fetcher_access WHERE fetcher_id = passes.holder_id)
+            AND NOT EXISTS (
+                SELECT FROM fetcher_access plan
+                JOIN users issuer ON issuer.id = passes.issued_by
+                WHERE plan.fetcher_id = passes.holder_id
+                    AND (issuer.role <> 'guardian' OR issuer.id = ANY (${COLLECTING_GUARDIAN_IDS}))
+            )
     `);
 }
 

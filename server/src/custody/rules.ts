@@ -52,7 +52,6 @@ export async function liftRestriction(
 ): Promise<void> {
     const restriction = await findRestriction(transaction, actor.schoolId, restrictionId);
     const studentIds = [requireFound(restriction, 'restriction').studentId];
-    await lockStudents(transaction, studentIds);
     // Passes are revoked only now, so that a scan during the restriction is refused for custody.
     await revokeLapsedGrants(transaction, actor.schoolId, studentIds);
     await markRestrictionLifted(transaction, actor, restrictionId);

@@ -108,16 +108,23 @@ export async function insertUser(
     `);
 }
 
+/** The copy matches every custody restriction that the original has matched. */
 export function copyUserToRole(
     { database }: Context,
     userId: string,
     role: Role,
 ): Promise<{ id: string }> {
     return database.queryOne(sql`
-        INSERT INTO users (auth_id, school_id, role, name, email, phone, deletion_requested_at)
-        SELECT auth_id, school_id, ${role}, name, email, phone, deletion_requested_at
-        FROM users WHERE id = ${userId}
-        RETURNING id
+        WITH copied AS (
+            INSERT INTO users (auth_id, school_id, role, name, email, phone, deletion_requested_at)
+            SELECT auth_id, school_id, ${role}, name, email, phone, deletion_requested_at
+            FROM users WHERE id = ${userId}
+            RETURNING id
+        ), matched AS (
+            UPDATE custody_restrictions SET matched_ids = matched_ids || (TABLE copied)
+            WHERE lifted_at IS NULL AND ${userId} = ANY (matched_ids)
+        )
+        TABLE copied
     `);
 }
 

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../contract/errors';
 import type { SchoolPerson } from '../../../contract/people';
 import { isStaffRole, type Role } from '../../../contract/roles';
+import { removeDriver } from '../bus-routes/substitutions';
 import type { Context } from '../context';
 import { applyAccessChange, revokeLapsedGrants } from '../custody/access-change';
 import { requireFound } from '../http/errors';
@@ -52,7 +53,7 @@ async function assertNotLastAdmin(
 }
 
 /**
- * Ends a user's access, with their sockets, passes, plans, teams and classes. Guardian links stay,
+ * Ends a user's access, with their sockets, passes, plans and duties. Guardian links stay,
  * but grant nothing. Answers 409 for the last admin.
  */
 export async function deactivateUser(
@@ -64,6 +65,8 @@ export async function deactivateUser(
     await assertNotLastAdmin(transaction, schoolId, person);
     await setUserActive(transaction, userId, false);
     await deleteStaffAssignments(transaction, userId);
+    if (person.role === 'driver' && person.active)
+        await removeDriver(transaction, schoolId, userId);
     const wardIds = person.wards.map(({ id }) => id);
     await revokeLapsedGrants(transaction, schoolId, wardIds);
     transaction.realtime.reauthenticate([rooms.forUser(userId)]);

@@ -70,7 +70,7 @@ export function listSiblings(
     return selectStudents(context, schoolId, filter);
 }
 
-/** Serialises changes to these students' links and custody. */
+/** Serialises changes to these students' links, custody and plans. */
 export async function lockStudents(
     { database }: Context,
     studentIds: readonly string[],

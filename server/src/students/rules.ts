@@ -32,7 +32,6 @@ export async function publishStudentChanges(
         'car_line',
         'messages',
     ]);
-    context.realtime.invalidate([rooms.forStaff(schoolId)], ['people']);
     context.realtime.invalidate([rooms.forDrivers(schoolId)], ['runs']);
 }
 
@@ -91,8 +90,8 @@ export async function setStudentPhoto(
 ): Promise<void> {
     await requireSchoolRecords(transaction, actor.schoolId, 'students', [studentId]);
     await attachPhoto(transaction, actor, { table: 'students', id: studentId }, photoId);
-    // A bulk upload makes one call for each student, so only that student's row is refetched.
-    await invalidateStudents(transaction, actor.schoolId, [studentId], ['pickups', 'people']);
+    // Not `people`: a bulk upload would refetch the office's whole list after every photo.
+    await invalidateStudents(transaction, actor.schoolId, [studentId], ['pickups']);
 }
 
 export async function setEnrolment(

@@ -24,7 +24,7 @@ async function publishTeamChange(
 ): Promise<void> {
     await publishStudentChanges(transaction, schoolId, [...new Set(studentIds)]);
     // Roster filters and gates change even when the team has no students.
-    transaction.realtime.invalidate([rooms.forStaff(schoolId)], ['pickups', 'car_line']);
+    transaction.realtime.invalidate([rooms.forStaff(schoolId)], ['people', 'pickups', 'car_line']);
 }
 
 async function saveStaffing(
