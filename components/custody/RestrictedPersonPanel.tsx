@@ -12,7 +12,7 @@ import WrapRow from '../ui/WrapRow';
 
 const KIND_HINTS: Record<CustodyKind, string> = {
     view_only: 'They see the status and can message staff. They have no pass and arrange nothing.',
-    barred: 'They see nothing of the child, and nobody can name them to collect.',
+    barred: 'A barred person sees nothing of the child, and nobody can name them to collect.',
 };
 
 type Props = { form: ApiForm<NewRestriction>; guardians: LinkedGuardian[] };
@@ -44,7 +44,7 @@ export default function RestrictedPersonPanel({ form, guardians }: Props): React
                     onPress={() => guardianId && choosePerson(null)}
                 />
             </WrapRow>
-            {guardianId ? (
+            {guardianId !== null && (
                 <FieldFrame label="Restriction" hint={KIND_HINTS[kind]}>
                     <WrapRow role="radiogroup" aria-label="Restriction">
                         {custodyKindSchema.options.map((option) => (
@@ -57,16 +57,15 @@ export default function RestrictedPersonPanel({ form, guardians }: Props): React
                         ))}
                     </WrapRow>
                 </FieldFrame>
-            ) : (
-                <FormTextField
-                    control={control}
-                    name="personName"
-                    label="Barred person's full name"
-                    hint={KIND_HINTS.barred}
-                    autoCapitalize="words"
-                    autoCorrect={false}
-                />
             )}
+            <FormTextField
+                control={control}
+                name="personName"
+                label="Full name, as on their ID"
+                hint={guardianId ? undefined : KIND_HINTS.barred}
+                autoCapitalize="words"
+                autoCorrect={false}
+            />
         </Panel>
     );
 }

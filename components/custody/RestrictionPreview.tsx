@@ -34,8 +34,8 @@ export default function RestrictionPreview({ target }: Props): ReactNode {
                         />
                     ))}
                     <AppText variant="caption">
-                        Anyone with this name who is added later is stopped too, also with a title
-                        or a middle name.
+                        Anyone with this name who is added later is stopped too. To spare a
+                        namesake, give both people their middle names before you save.
                     </AppText>
                 </Panel>
             )}

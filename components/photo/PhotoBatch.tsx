@@ -62,7 +62,7 @@ export default function PhotoBatch({ matching, onClose }: Props): ReactNode {
             {isRunning ? (
                 <ActionButton label="Pause" icon="pause" variant="outline" onPress={stop} />
             ) : (
-                <ActionButton label="Start over" variant="outline" onPress={onClose} />
+                <ActionButton label="Choose other files" variant="outline" onPress={onClose} />
             )}
         </Panel>
     );

@@ -30,7 +30,7 @@ export default function PickupLinksPanel({ student }: Props): ReactNode {
                 icon="book-search"
                 title="Pickup record"
                 subtitle="Who collected, day by day"
-                onPress={() => openScreen('PickupRecord', params)}
+                onPress={() => openScreen('StudentRecord', params)}
             />
         </Panel>
     );

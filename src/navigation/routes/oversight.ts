@@ -15,7 +15,7 @@ export type OversightParams = {
     Office: undefined;
     StillHere: undefined;
     CloseDay: { date?: string } | undefined;
-    PickupRecord: { studentId?: string; date?: string } | undefined;
+    PickupRecord: { date?: string } | undefined;
     StudentRecord: { studentId: string; date?: string };
     Reports: { date?: string } | undefined;
     PaperSheet: undefined;
