@@ -1,11 +1,13 @@
 import { addAwaitingStudent, listReleases } from '../support/gate-scenarios';
 import { getWardCard, pressRow } from './pages/family';
+import { observeNotifications } from './pages/notifications';
 import { fillField, getButton, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Emergency pickup', async ({ server, school, openApp }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
     const guardianPage = await openApp(guardian);
+    const banners = await observeNotifications(guardianPage);
     const staffPage = await openApp(staff, { path: '/emergencies/new' });
 
     await test.step('staff name a new fetcher', async () => {
@@ -19,6 +21,9 @@ test('Emergency pickup', async ({ server, school, openApp }) => {
     });
 
     await test.step('the guardian is alerted at high priority', async () => {
+        await expect
+            .poll(banners.listUrgentBodies)
+            .toEqual([expect.stringContaining('Emergency pickup for Maya Okafor')]);
         await expect(
             getVisibleText(guardianPage, 'Joseph Adler (Uncle) will collect'),
         ).toBeVisible();

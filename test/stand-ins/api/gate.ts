@@ -28,6 +28,8 @@ export function registerGateHandlers(api: MemoryApi) {
     }
 
     function openMatchCard(): VerificationResult {
+        const hasBellRung = clock.now() >= new Date(students[0].pickup.dismissalAt);
+        if (hasBellRung) moveEligiblePickups('dismiss');
         moveEligiblePickups('verify');
         const holder = {
             ...people.guardian.user,

@@ -1,0 +1,384 @@
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import QRCode from 'react-native-qrcode-svg';
+import { emergenciesEndpoints, type Emergency } from '../../contract/emergencies';
+import { ApiError } from '../../contract/errors';
+import { passesEndpoints } from '../../contract/passes';
+import { verificationEndpoints } from '../../contract/verification';
+import { openScreen } from '../../src/navigation/navigate';
+import { readPin } from '../../src/services/pinStorage';
+import { signOut } from '../../src/services/sessionLifecycle';
+import { formatPin } from '../../src/utils/passSheet';
+import { TEST_DATE } from '../support/test-clock';
+import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
+
+type Phone = ReturnType<typeof createPhone>;
+
+let mockCameraStatus = 'granted';
+
+jest.mock('expo-camera', () => {
+    const askPermission = jest.fn();
+    return {
+        CameraView: jest.requireActual('react-native').View,
+        useCameraPermissions: () => [
+            { status: mockCameraStatus, granted: mockCameraStatus === 'granted' },
+            askPermission,
+            askPermission,
+        ],
+    };
+});
+jest.mock('expo-linking', () => ({
+    ...jest.requireActual('expo-linking'),
+    openSettings: jest.fn(),
+}));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/pass.png' }));
+
+beforeEach(() => {
+    mockCameraStatus = 'granted';
+});
+
+function getShownQr(): string {
+    return screen.UNSAFE_getByType(QRCode).props.value;
+}
+
+/** The stand-in takes the first candidate. */
+function getIssuedPass(phone: Phone) {
+    const { passId, pinCandidates } = phone.api.getInputs(passesEndpoints.issuePass).at(-1)!;
+    return { passId, pin: pinCandidates[0]! };
+}
+
+async function navigate(open: () => void) {
+    act(open);
+    await advanceTime();
+}
+
+async function launchMyPass(phone = createPhone()) {
+    await phone.launch('guardian');
+    await navigate(() => openScreen('MyPass'));
+    return phone;
+}
+
+/** Staff are on Verify, and `awaitingCount` of the guardian's two wards are awaiting. */
+async function launchGate(awaitingCount = 2) {
+    const phone = await launchMyPass();
+    const code = getShownQr();
+    for (const { pickup } of phone.state.students.slice(0, awaitingCount))
+        pickup.status = 'awaiting';
+    await phone.launch('staff');
+    await navigate(() => openScreen('Verify'));
+    return { phone, code };
+}
+
+async function scanCode(data: string) {
+    fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
+    await advanceTime(100);
+}
+
+describe('My pass', () => {
+    test('the PIN is hidden until tapped', async () => {
+        const pin = formatPin(getIssuedPass(await launchMyPass()).pin);
+        expect(screen.queryByText(pin)).toBeNull();
+
+        await pressButton('Show PIN');
+
+        expect(screen.getByText(pin)).toBeOnTheScreen();
+    });
+
+    test('after an offline restart it shows the current code, though it was never opened', async () => {
+        const phone = createPhone();
+        await phone.launch('guardian');
+        await phone.setOnline(false);
+        jest.setSystemTime(Date.now() + 25 * 60_000);
+
+        await phone.launch();
+        await navigate(() => openScreen('MyPass'));
+
+        expect(getShownQr()).toContain('T14:26:00');
+    });
+
+    test('once the fetched codes run out it asks for a connection', async () => {
+        const phone = await launchMyPass();
+        await phone.setOnline(false);
+
+        jest.setSystemTime(Date.now() + 31 * 60_000);
+
+        expect(await screen.findByText('Connect to refresh your QR')).toBeOnTheScreen();
+    });
+
+    test('the PIN is recovered after a lost reply', async () => {
+        const phone = createPhone();
+        const restoreReplies = phone.api.fail(passesEndpoints.issuePass, 'lost_reply');
+        await launchMyPass(phone);
+        const { pin } = getIssuedPass(phone);
+        restoreReplies();
+
+        await pressButton('Retry');
+        await pressButton('Show PIN');
+
+        expect(screen.getByText(formatPin(pin))).toBeOnTheScreen();
+    });
+
+    test('signing out deletes the stored PIN', async () => {
+        const phone = await launchMyPass();
+        const { sessionId } = phone.state.people.guardian.account;
+
+        await act(signOut);
+        await advanceTime();
+
+        expect(await readPin(sessionId, getIssuedPass(phone).passId)).toBeNull();
+    });
+
+    test('the PIN is never written to unencrypted storage', async () => {
+        const { pin } = getIssuedPass(await launchMyPass());
+        await advanceTime();
+
+        const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+        expect(entries.join()).not.toContain(`"${pin}"`);
+    });
+});
+
+describe('a shared pass', () => {
+    async function launchSharedPass() {
+        const phone = createPhone();
+        const day = {
+            date: TEST_DATE,
+            studentNames: ['Maya Okafor'],
+            expiresAt: '2027-02-03T22:00:00Z',
+            pass: { id: randomUUID(), code: 'STATICCODE' },
+            isRevoked: false,
+        };
+        phone.api.handle(passesEndpoints.listSharedPasses, () => ({
+            fetcherName: 'Ana <Ruiz>',
+            days: [day],
+        }));
+        await phone.launch('guardian');
+        await navigate(() =>
+            openScreen('SharedPass', { fetcherId: randomUUID(), date: TEST_DATE }),
+        );
+    }
+
+    test('Share hands a picture of the pass to the share sheet', async () => {
+        await launchSharedPass();
+
+        await pressButton('Share');
+
+        expect(Sharing.shareAsync).toHaveBeenCalledWith(
+            'file:///cache/pass.png',
+            expect.objectContaining({ mimeType: 'image/png' }),
+        );
+    });
+
+    test('Print sends the QR, with names as text', async () => {
+        await launchSharedPass();
+
+        await pressButton('Print');
+
+        expect(Print.printAsync).toHaveBeenCalledWith({
+            html: expect.stringMatching(/<svg[^]*Ana &lt;Ruiz&gt;/),
+        });
+    });
+});
+
+describe('Verify', () => {
+    test('a code that stays in front of the camera is checked once', async () => {
+        const { phone } = await launchGate();
+
+        for (let frameCount = 0; frameCount < 5; frameCount++) await scanCode('not a pass');
+
+        expect(phone.api.getInputs(verificationEndpoints.verifyQr)).toHaveLength(1);
+    });
+
+    test('after a release the scanner ignores that pass and takes the next', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+        await pressButton('Release both');
+
+        await scanCode(code.replace('T14:01', 'T14:02'));
+        await scanCode('next car');
+
+        expect(phone.api.getInputs(verificationEndpoints.verifyQr)).toEqual([
+            { code },
+            { code: 'next car' },
+        ]);
+    });
+
+    test('staff can leave one sibling out', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+
+        await pressButton(/Leo Okafor/, 'checkbox');
+        await pressButton('Release 1 of 2');
+
+        expect(phone.state.students.map(({ pickup }) => pickup.status)).toEqual([
+            'released',
+            'awaiting',
+        ]);
+    });
+
+    test('a sibling who is still in class starts unticked', async () => {
+        const { code } = await launchGate(1);
+
+        await scanCode(code);
+
+        expect(screen.getByRole('checkbox', { name: /Leo Okafor/ })).not.toBeChecked();
+    });
+
+    test('an early sign-out is sent with its reason', async () => {
+        const { phone, code } = await launchGate(0);
+        await scanCode(code);
+
+        await pressButton('Release both');
+        await pressButton('Unwell', 'radio');
+        await pressButton('Sign out and release');
+
+        expect(phone.api.getInputs(verificationEndpoints.releasePickups)).toMatchObject([
+            { earlySignOutReason: 'Unwell' },
+        ]);
+    });
+
+    test('success shows only once the server has answered', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+        const restoreReplies = phone.api.fail(verificationEndpoints.releasePickups, 'lost_reply');
+        await pressButton('Release both');
+        expect(screen.queryByText('Released')).toBeNull();
+
+        restoreReplies();
+        await pressButton('Retry');
+
+        expect(screen.getByText('Released')).toBeOnTheScreen();
+    });
+
+    test('a refused release says why', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+        phone.api.fail(
+            verificationEndpoints.releasePickups,
+            new ApiError('conflict', 'Already released.'),
+        );
+
+        await pressButton('Release both');
+
+        expect(screen.getByText('Not released')).toBeOnTheScreen();
+        expect(screen.getByText('Already released.')).toBeOnTheScreen();
+    });
+
+    test('offline, it says "Connect to verify" and takes no code', async () => {
+        const { phone } = await launchGate();
+
+        await phone.setOnline(false);
+
+        expect(screen.getByText('Connect to verify')).toBeOnTheScreen();
+        expect(screen.queryByLabelText('PIN')).toBeNull();
+    });
+
+    test('a PIN typed with Arabic digits and a space is read', async () => {
+        const { phone } = await launchGate();
+
+        await fillField('PIN', '١٢٣ ٤٥٦');
+        await pressButton('Check PIN');
+
+        expect(phone.api.getInputs(verificationEndpoints.verifyPin)).toEqual([{ pin: '123456' }]);
+    });
+
+    test("opened from a child's row, a wrong PIN counts against that child", async () => {
+        const { phone } = await launchGate();
+        const studentId = phone.state.students[0].id;
+        await navigate(() => openScreen('Roster'));
+        await navigate(() => openScreen('Verify', { studentId }));
+
+        await fillField('PIN', '123456');
+        await pressButton('Check PIN');
+
+        expect(phone.api.getInputs(verificationEndpoints.verifyPin)).toMatchObject([{ studentId }]);
+    });
+
+    test('the camera stops when another tab opens', async () => {
+        await launchGate();
+
+        await navigate(() => openScreen('StaffHome'));
+
+        expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test("with the camera denied, the link opens the system's settings", async () => {
+        mockCameraStatus = 'denied';
+        await launchGate();
+
+        await pressButton('Open Settings');
+
+        expect(Linking.openSettings).toHaveBeenCalled();
+    });
+});
+
+describe('an emergency', () => {
+    function buildEmergency({ state }: Phone): Emergency {
+        const [{ id: studentId, name: studentName, pickup }] = state.students;
+        return {
+            id: randomUUID(),
+            pickupId: pickup.id,
+            studentId,
+            studentName,
+            studentPhotoUrl: null,
+            state: 'open',
+            reason: 'Car accident',
+            fetcherId: randomUUID(),
+            fetcherName: 'Joseph Adler',
+            fetcherRelation: 'Uncle',
+            raisedByName: 'Sam Whitfield',
+            raisedAt: state.clock.now().toISOString(),
+            guardians: [],
+            departure: null,
+            needsCalls: false,
+        };
+    }
+
+    test('the form needs a child', async () => {
+        await createPhone().launch('staff');
+        await navigate(() => openScreen('RaiseEmergency'));
+
+        await pressButton('Raise and alert guardians');
+
+        expect(screen.getByText('Choose a child.')).toBeOnTheScreen();
+    });
+
+    test('Release first asks for an ID check', async () => {
+        const phone = createPhone();
+        const emergency = buildEmergency(phone);
+        phone.api.handle(emergenciesEndpoints.getEmergency, () => ({
+            ...emergency,
+            custodyWarnings: [],
+        }));
+        await phone.launch('staff');
+        await navigate(() => openScreen('Emergency', { emergencyId: emergency.id }));
+
+        await pressButton('Release');
+
+        expect(
+            screen.getByText('Release Maya Okafor only if the ID shows Joseph Adler.'),
+        ).toBeOnTheScreen();
+    });
+
+    test('a guardian confirms on their home screen that they have seen it', async () => {
+        const phone = createPhone();
+        const emergency = buildEmergency(phone);
+        phone.api.handle(emergenciesEndpoints.listWardEmergencies, () => [
+            { ...emergency, details: emergency, isExcluded: false, seenAt: null, objectedAt: null },
+        ]);
+        phone.api.handle(emergenciesEndpoints.respondToEmergency, () => {});
+        await phone.launch('guardian');
+
+        await pressButton('I have seen this');
+
+        expect(phone.api.getInputs(emergenciesEndpoints.respondToEmergency)).toEqual([
+            { emergencyId: emergency.id, response: 'seen' },
+        ]);
+    });
+});
