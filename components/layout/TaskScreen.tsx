@@ -13,6 +13,7 @@ import ScrollColumn from './ScrollColumn';
 
 export type TaskScreenProps = {
     title: string;
+    titleLineCount?: number;
     /** The small capitals over the title. Defaults to the school's name. */
     overline?: string;
     /** A `RoundButton` opposite Back. */
@@ -28,6 +29,7 @@ export type TaskScreenProps = {
 /** The gold screen on which a task is done. */
 export default function TaskScreen({
     title,
+    titleLineCount,
     overline,
     headerAction,
     footer,
@@ -50,7 +52,13 @@ export default function TaskScreen({
                     <AppText variant="overline" color={colors.navy} isCentered numberOfLines={1}>
                         {overline ?? school.name}
                     </AppText>
-                    <AppText variant="title" role="heading" isCentered maxFontSizeMultiplier={1.5}>
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        isCentered
+                        numberOfLines={titleLineCount}
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {title}
                     </AppText>
                 </View>
