@@ -9,6 +9,7 @@ import CountGrid from '../ui/CountGrid';
 import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
 import WideActionCard from '../ui/WideActionCard';
+import DelayPanel from './DelayPanel';
 import StopTimeline from './StopTimeline';
 
 const ACTION_TITLES = {
@@ -38,6 +39,7 @@ export default function DriverOverview({ run }: Props): ReactNode {
                 icon={MODE_APPEARANCES[run.kind].icon}
                 onPress={() => openScreen('DriverRun', { runId: run.id })}
             />
+            <DelayPanel run={run} />
             <Panel title="Stops" accessory={<Pill {...RUN_APPEARANCES[run.status]} />}>
                 <StopTimeline
                     stops={run.stops}

@@ -5,7 +5,6 @@ import { RUN_APPEARANCES } from '../../src/utils/runLabels';
 import { countRiders } from '../../src/utils/runProgress';
 import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
-import DelayButtons from './DelayButtons';
 import SharingNotice from './SharingNotice';
 
 const SHARING_APPEARANCE = {
@@ -34,7 +33,6 @@ export default function DriverRunHeader({ run }: Props): ReactNode {
             }
         >
             {isActive && <SharingNotice run={run} />}
-            {run.status !== 'ended' && <DelayButtons run={run} />}
         </Panel>
     );
 }

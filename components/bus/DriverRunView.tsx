@@ -8,6 +8,7 @@ import TaskScreen from '../layout/TaskScreen';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import EmptyState from '../ui/EmptyState';
+import DelayPanel from './DelayPanel';
 import DriverRiderRow from './DriverRiderRow';
 import DriverRunHeader from './DriverRunHeader';
 import EndRunDialog from './EndRunDialog';
@@ -62,6 +63,7 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
                     Tap a name to undo a mis-tap, or if nobody meets the child.
                 </AppText>
             )}
+            <DelayPanel run={run} />
             {isActive && !isReadyToEnd && <ActionButton variant="outline" {...endProps} />}
             {run.status === 'ended' && (
                 <ActionButton label="Start again" variant="outline" {...startProps} />

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import type { Rider, RunDetail } from '../../contract/runs';
+import { isAboard, type Rider, type RunDetail } from '../../contract/runs';
 import { formatCount } from '../../contract/text';
 import { useRunLocation } from '../../hooks/use-runs';
 import { groupByStop } from '../../src/utils/runProgress';
@@ -17,6 +17,7 @@ export default function StopPanels({ run, renderRider }: Props): ReactNode {
             <StopRow
                 stop={group.stop}
                 location={location}
+                hasRiderAboard={group.riders.some(isAboard)}
                 detail={formatCount(group.riders.length, 'rider')}
             />
             {group.riders.map((rider) => (

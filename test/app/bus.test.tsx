@@ -179,6 +179,15 @@ describe('Board and Drop', () => {
     });
 });
 
+test("one tap on the driver's home reports a delay", async () => {
+    const phone = await createBusPhone();
+    await phone.launch('driver');
+
+    await pressButton('Running 15 min late');
+
+    expect(phone.api.getInputs(runEndpoints.reportDelay)).toMatchObject([{ delayMinutes: 15 }]);
+});
+
 describe("a guardian's view", () => {
     test('after 90 seconds without a ping, the age shows and the countdown goes', async () => {
         const phone = await launchGuardianOnRide();

@@ -1,7 +1,9 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { PermissionStatus, requestForegroundPermissionsAsync } from 'expo-location';
 import type { Coordinates } from '../../../contract/geo';
 import type { FixListener, LocationService } from './types';
 
+const WAKE_LOCK_TAG = 'run-location';
 const REPEAT_INTERVAL_MS = 1000;
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -24,8 +26,11 @@ function startWatch(): () => void {
         if (position && !document.hidden)
             void fixListener?.({ ...position, timestamp: Date.now() });
     }, REPEAT_INTERVAL_MS);
+    // A browser may refuse the wake lock. The run then shows the age of its last position.
+    activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(() => {});
 
     return () => {
+        deactivateKeepAwake(WAKE_LOCK_TAG).catch(() => {});
         navigator.geolocation.clearWatch(watchId);
         clearInterval(timer);
     };

@@ -81,8 +81,9 @@ test.describe('Accessibility', () => {
 
     for (const size of ['phone', 'desk'] as const) {
         test(`the runs at ${size} width`, async ({ server, school, openApp }) => {
-            const { bus } = await addRunUnderWay(server, school);
-            const page = await openApp(bus.admin, { path: '/runs', viewport: VIEWPORTS[size] });
+            await addRunUnderWay(server, school);
+            const staff = await school.addPerson('staff');
+            const page = await openApp(staff, { path: '/runs', viewport: VIEWPORTS[size] });
 
             await expect(getVisibleText(page, 'Coming back to school')).toBeVisible();
             await auditScreen(page, 'Runs');
@@ -100,7 +101,8 @@ test.describe('Accessibility', () => {
             driverId: null,
             vehicle: 'Van 3',
         });
-        const page = await openApp(bus.admin, { path: '/routes', viewport: VIEWPORTS.desk });
+        const admin = await school.addPerson('admin');
+        const page = await openApp(admin, { path: '/routes', viewport: VIEWPORTS.desk });
 
         await expect(getVisibleText(page, 'Riverside route')).toBeVisible();
         await auditScreen(page, 'Routes');

@@ -2,9 +2,11 @@ import { describe, expect } from 'vitest';
 import { custodyEndpoints } from '../../../contract/custody';
 import { locationPingEvent, runEndpoints } from '../../../contract/runs';
 import { addMinutes } from '../../../contract/school-time';
+import { createApiCaller } from '../../../dev/support/api-client';
 import type { Person } from '../../../dev/support/school-builder';
 import { rooms } from '../../../server/src/realtime/commands';
 import { listPings } from '../../../server/src/runs/location-queries';
+import { startServer } from '../../../server/src/server';
 import {
     addBus,
     addBusWithRiderAboard,
@@ -242,6 +244,35 @@ describe('arrival estimates', () => {
         await bus.sendPing(STOPS[0]);
 
         expect(await listAlertBodies(school, rider.guardian, 'bus_near')).toEqual([]);
+    });
+
+    test('a second server continues from the stops already passed', async ({
+        server,
+        school,
+        onTestFinished,
+    }) => {
+        const bus = await addBus(school, { stops: [STOPS[0], STOPS[2], STOPS[1]] });
+        await bus.startRun();
+        for (const position of [STOPS[0], STOPS[2]]) {
+            await bus.sendPing(position);
+            server.clock.advanceSeconds(600);
+        }
+        const peer = await startServer(server.context);
+        onTestFinished(peer.stop);
+        const callPeer = createApiCaller({
+            serverUrl: `http://127.0.0.1:${peer.port}`,
+            token: bus.driver.token,
+            userId: bus.driver.id,
+        });
+
+        await callPeer(runEndpoints.sendPing, {
+            runId: bus.runId,
+            lat: 40.72,
+            lng: -74,
+            at: server.clock.now().toISOString(),
+        });
+
+        expect((await bus.getRun()).location?.etas).toEqual([null, null, expect.any(String)]);
     });
 
     test("the next day's estimate follows how long the first run took", async ({

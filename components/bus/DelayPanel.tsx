@@ -7,20 +7,22 @@ import { showToast } from '../../src/services/toasts';
 import { sizes } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
+import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
 
 const DELAY_CHOICES_MINUTES = [5, 15, 30];
 
 type Props = { run: Run };
 
-export default function DelayButtons({ run }: Props): ReactNode {
+export default function DelayPanel({ run }: Props): ReactNode {
     const delay = useApiMutation(reportDelay, {
         onSuccess: (_output, { delayMinutes }) =>
             showToast('success', `Families know you are about ${delayMinutes} minutes late.`),
     });
+    if (run.status === 'ended') return null;
     return (
-        <>
-            <AppText variant="overline">Running late? Tell the families</AppText>
+        <Panel title="Running late?">
+            <AppText variant="caption">One tap tells the families who are still waiting.</AppText>
             <WrapRow>
                 {DELAY_CHOICES_MINUTES.map((delayMinutes) => (
                     <ActionButton
@@ -35,7 +37,7 @@ export default function DelayButtons({ run }: Props): ReactNode {
                     />
                 ))}
             </WrapRow>
-        </>
+        </Panel>
     );
 }
 
