@@ -67,16 +67,20 @@ $$;
 
 -- Guardians who may message each other, once for each ward of guardian_id that connects them.
 CREATE VIEW guardian_contacts AS
-SELECT own.guardian_id, other.guardian_id AS peer_id, ward.id AS student_id,
-    other.student_id = ward.id AS is_co_guardian
+SELECT own.guardian_id, peer.id AS peer_id, ward.id AS student_id, classmate.id = ward.id AS is_co_guardian
 FROM guardian_access own
 JOIN users guardian ON guardian.id = own.guardian_id
 JOIN students ward ON ward.id = own.student_id AND ward.withdrawn_at IS NULL
 JOIN students classmate
     ON (classmate.id = ward.id OR classmate.class_id = ward.class_id) AND classmate.withdrawn_at IS NULL
-JOIN guardian_access other ON other.student_id = classmate.id AND other.guardian_id <> own.guardian_id
-JOIN users peer ON peer.id = other.guardian_id
-WHERE own.may_collect AND other.may_collect
+CROSS JOIN LATERAL (
+    SELECT users.id, users.is_listed, users.name_words
+    FROM guardian_access JOIN users ON users.id = guardian_id
+    WHERE student_id = classmate.id AND may_collect
+    -- Keeps this a look-up for each classmate. The planner would otherwise scan every school's links.
+    OFFSET 0
+) peer
+WHERE own.may_collect AND peer.id <> guardian.id
     AND (classmate.id = ward.id OR (guardian.is_listed AND peer.is_listed))
     -- A restriction on one of them, for any ward of the other, separates the two on every path.
     AND NOT EXISTS (

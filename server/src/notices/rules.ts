@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
 import { notifyRecipients } from '../notifications/send';
-import { rooms } from '../realtime/commands';
 import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
 import type { Actor } from '../session/authenticate';
 import { findAudienceOption, listAudienceGuardians, reachesViewOnlyGuardians } from './audiences';
@@ -49,9 +48,8 @@ export async function sendNotice(
     );
     await consumeRateLimit(context, SEND_LIMIT, actor.userId);
     await runTransaction(context, async (transaction) => {
-        if (!(await insertNotice(transaction, actor, notice, option.name))) return;
-        await publishNotice(transaction, notice, option);
-        transaction.realtime.invalidate([rooms.forStaff(actor.schoolId)], ['notices']);
+        const isNew = await insertNotice(transaction, actor, notice, option.name);
+        if (isNew) await publishNotice(transaction, notice, option);
     });
     const sentNotice = requireFound(
         await findSentNotice(context, actor, notice.noticeId),

@@ -49,10 +49,10 @@ export function settleMailCover({ database }: Context, deadline: Date): Promise<
         ),
         settled AS (
             UPDATE notifications SET is_cover_settled = true
-            WHERE has_mail_cover(kind) AND NOT is_cover_settled AND sequence IN (
-                SELECT sequence FROM unsettled WHERE is_due
+            WHERE (user_id, sequence) IN (
+                SELECT user_id, sequence FROM unsettled WHERE is_due
                 UNION
-                SELECT sequence FROM unacknowledged WHERE is_batch_due
+                SELECT user_id, sequence FROM unacknowledged WHERE is_batch_due
             )
         )
         SELECT auth_id, json_agg(sequence) AS sequences
