@@ -7,7 +7,7 @@ import { getThread } from '../../src/services/messagesApi';
 
 export default function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
     const { threadId } = route.params;
-    const query = useApiQuery(getThread, { threadId }, { topics: ['people'] });
+    const query = useApiQuery(getThread, { threadId }, { topics: ['messages', 'people'] });
     return (
         <QueryScreen title="Conversation" query={query} subject="this conversation">
             {(thread) => <Conversation thread={thread} />}

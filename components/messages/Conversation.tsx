@@ -2,21 +2,20 @@ import { useRef, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import type { Message, Thread } from '../../contract/messages';
 import { useIdentity } from '../../hooks/use-identity';
-import { openDialer } from '../../src/services/dialer';
 import { sendMessage } from '../../src/services/messageOutbox';
 import { describeThread, listQuickReplies } from '../../src/utils/threadLabels';
 import TaskScreen from '../layout/TaskScreen';
 import Callout from '../ui/Callout';
-import RoundButton from '../ui/RoundButton';
 import Composer from './Composer';
 import MessageList from './MessageList';
+import ThreadCallButton from './ThreadCallButton';
 
 type Props = { thread: Thread };
 
 export default function Conversation({ thread }: Props): ReactNode {
     const { role } = useIdentity().user;
     const listRef = useRef<FlatList<Message>>(null);
-    const { callTarget, canSend } = thread;
+    const { canSend } = thread;
 
     function handleSend(body: string): void {
         void sendMessage(thread, body);
@@ -26,17 +25,10 @@ export default function Conversation({ thread }: Props): ReactNode {
     return (
         <TaskScreen
             title={thread.title}
+            titleLineCount={1}
             overline={describeThread(thread, role)}
             hasOwnScroll
-            headerAction={
-                callTarget && (
-                    <RoundButton
-                        icon="phone"
-                        label={`Call ${callTarget.name}`}
-                        onPress={() => openDialer(callTarget.phone)}
-                    />
-                )
-            }
+            headerAction={<ThreadCallButton thread={thread} />}
             footer={
                 !canSend && (
                     <Callout

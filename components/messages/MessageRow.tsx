@@ -22,7 +22,6 @@ export default function MessageRow({ thread, message, previousMessage }: Props):
         !previousMessage || getLocalDate(new Date(previousMessage.sentAt), timezone) !== date;
     const startsGroup = startsDay || previousMessage.senderId !== message.senderId;
     const isRead = message.readBy.some((userId) => thread.counterpartIds.includes(userId));
-    const showsSender = startsGroup && message.senderName !== thread.title;
     const time = formatTime(message.sentAt);
 
     return (
@@ -43,7 +42,7 @@ export default function MessageRow({ thread, message, previousMessage }: Props):
                 <Bubble
                     isOwn={false}
                     body={message.body}
-                    senderName={showsSender ? message.senderName : undefined}
+                    senderName={startsGroup ? message.senderName : undefined}
                     footnote={time}
                 />
             )}

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Thread } from '../../contract/messages';
 import { useIdentity } from '../../hooks/use-identity';
 import { useTimestampFormatter } from '../../hooks/use-timestamp-formatter';
+import { useOutboxStore } from '../../src/state/outboxStore';
 import { colors, spacing } from '../../src/theme';
 import { describeThread } from '../../src/utils/threadLabels';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import CountBadge from '../ui/CountBadge';
+import Pill from '../ui/Pill';
 
 type Props = { thread: Thread };
 
@@ -15,6 +17,11 @@ export default function ThreadRow({ thread }: Props): ReactNode {
     const { title, lastMessage, unreadCount, viewerId } = thread;
     const { role } = useIdentity().user;
     const formatTimestamp = useTimestampFormatter(viewerId);
+    const hasFailedSend = useOutboxStore(({ unsentMessages, sendingIds }) =>
+        unsentMessages.some(
+            ({ id, threadId }) => threadId === thread.id && !sendingIds.includes(id),
+        ),
+    );
     return (
         <View style={styles.row}>
             <Avatar name={title} />
@@ -40,6 +47,7 @@ export default function ThreadRow({ thread }: Props): ReactNode {
                             ? `You: ${lastMessage.body}`
                             : lastMessage?.body}
                     </AppText>
+                    {hasFailedSend && <Pill label="Not sent" icon="alert-circle" tone="danger" />}
                     {unreadCount > 0 && (
                         <View role="img" aria-label={`${unreadCount} unread`}>
                             <CountBadge count={unreadCount} />

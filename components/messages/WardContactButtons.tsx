@@ -31,7 +31,8 @@ export default function WardContactButtons({ studentId }: Props): ReactNode {
             />
             {data?.callTarget && (
                 <CallButton
-                    name={data.callTarget.name}
+                    label={data.callTarget.isOffice ? 'Call office' : 'Call'}
+                    name={data.callTarget.isOffice ? 'office' : data.callTarget.name}
                     phone={data.callTarget.phone}
                     style={styles.button}
                 />

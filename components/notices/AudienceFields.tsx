@@ -17,7 +17,7 @@ const AUDIENCE_LABELS: Record<Audience, string> = {
     student: 'Child',
     class: 'Class',
     route: 'Route',
-    school: 'Whole school',
+    school: 'School',
 };
 const STAFF_AUDIENCES: Audience[] = ['student', 'class', 'route'];
 

@@ -12,12 +12,9 @@ import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
 import QueryBoundary from '../ui/QueryBoundary';
 
+/** Refetched on each visit and not on each read, since it counts the recipients of ten notices. */
 export default function SentNoticesPanel(): ReactNode {
-    const query = useApiQuery(
-        listSentNotices,
-        {},
-        { topics: ['notices'], isEnabled: useIsFocused() },
-    );
+    const query = useApiQuery(listSentNotices, {}, { isEnabled: useIsFocused() });
     const formatTimestamp = useTimestampFormatter();
 
     function renderNotice(notice: SentNotice): ReactNode {

@@ -4,7 +4,7 @@ import type { UserNotification } from '../../contract/notification';
 import { useIdentity } from '../../hooks/use-identity';
 import { useTimestampFormatter } from '../../hooks/use-timestamp-formatter';
 import { colors, radii, spacing } from '../../src/theme';
-import { NOTIFICATION_LABELS } from '../../src/utils/notificationLabels';
+import { formatNotificationBody, NOTIFICATION_LABELS } from '../../src/utils/notificationLabels';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
 import AppText from '../ui/AppText';
 import IconTile from '../ui/IconTile';
@@ -27,7 +27,7 @@ export default function NotificationRow({ notification }: Props): ReactNode {
             <View style={styles.text}>
                 <AppText variant="strong">{title}</AppText>
                 <AppText numberOfLines={notification.kind === 'notice' ? 3 : undefined}>
-                    {notification.body}
+                    {formatNotificationBody(notification)}
                 </AppText>
                 <AppText variant="caption">
                     {formatTimestamp(notification.sentAt) + recipientLabel}

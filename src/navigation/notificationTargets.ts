@@ -18,14 +18,17 @@ const EMERGENCY_KINDS: NotificationKind[] = [
 ];
 const RUN_KINDS: NotificationKind[] = ['bus_delay', 'bus_change', 'bus_problem'];
 
-function openGuardianTarget({ studentId }: UserNotification): void {
-    if (studentId) openScreen('WardDetail', { studentId });
+function openGuardianTarget({ kind, studentId }: UserNotification): void {
+    // An emergency, with "I object", is at the top of the home screen.
+    if (studentId && kind !== 'emergency') openScreen('WardDetail', { studentId });
     else openScreen('GuardianHome');
 }
 
-function openStaffTarget({ kind, studentId }: UserNotification, role: Role): void {
+function openStaffTarget({ kind, studentId, subjectId }: UserNotification, role: Role): void {
     const officeScreen = role === 'admin' && OFFICE_SCREEN_BY_KIND[kind];
+    const emergencyId = EMERGENCY_KINDS.includes(kind) && subjectId;
     if (officeScreen) openScreen(officeScreen);
+    else if (emergencyId) openScreen('Emergency', { emergencyId });
     else if (studentId) openScreen('StudentDay', { studentId });
     else openScreen(RUN_KINDS.includes(kind) ? 'Runs' : 'Alerts');
 }
@@ -33,11 +36,9 @@ function openStaffTarget({ kind, studentId }: UserNotification, role: Role): voi
 /** Opens the screen on which a user in `role` can act on `notification`. */
 export function openNotificationTarget(notification: UserNotification, role: Role): void {
     const { kind, subjectId } = notification;
-    const isEmergency = EMERGENCY_KINDS.includes(kind);
     if (subjectId && kind === 'message') openScreen('Thread', { threadId: subjectId });
     else if (role === 'driver') openScreen('DriverRun');
     else if (subjectId && kind === 'notice') openScreen('Notice', { noticeId: subjectId });
-    else if (subjectId && isEmergency) openScreen('Emergency', { emergencyId: subjectId });
     else if (role === 'guardian') openGuardianTarget(notification);
     else openStaffTarget(notification, role);
 }

@@ -20,12 +20,11 @@ export function flushAcknowledgements(): void {
     acknowledgeNotifications({ sequences }).catch(() => {});
 }
 
-export function enqueueAcknowledgement(sequence: number): void {
-    pendingSequences.add(sequence);
+export function enqueueAcknowledgements(sequences: number[]): void {
+    if (pendingSequences.size + sequences.length > MAX_NOTIFICATION_BATCH_SIZE)
+        flushAcknowledgements();
+    sequences.forEach((sequence) => pendingSequences.add(sequence));
     // Timers do not fire while a phone app is in the background.
-    const isDue =
-        AppState.currentState === 'background' ||
-        pendingSequences.size === MAX_NOTIFICATION_BATCH_SIZE;
-    if (isDue) flushAcknowledgements();
+    if (AppState.currentState === 'background') flushAcknowledgements();
     else flushTimer ??= setTimeout(flushAcknowledgements, MIN_DELAY_MS + Math.random() * JITTER_MS);
 }

@@ -1,12 +1,17 @@
 import { AppState } from 'react-native';
 import type { UserNotification } from '../../contract/notification';
 import { getDevices } from '../device/devices';
+import type { LocalNotification } from '../device/push/types';
 import { isPassOpen, isThreadOpen } from '../navigation/notificationTargets';
 import { claimUnhandled, openNotification, useNotificationStore } from '../state/notificationStore';
 import { getServerNow } from '../state/serverClock';
 import { selectMissedBanners } from '../utils/missedBanners';
-import { isHighPriority, NOTIFICATION_LABELS } from '../utils/notificationLabels';
-import { enqueueAcknowledgement } from './acknowledgementQueue';
+import {
+    formatNotificationBody,
+    isHighPriority,
+    NOTIFICATION_LABELS,
+} from '../utils/notificationLabels';
+import { enqueueAcknowledgements } from './acknowledgementQueue';
 import { showToast } from './toasts';
 
 type BannerSelector = (notifications: UserNotification[]) => UserNotification[];
@@ -22,41 +27,46 @@ function needsBanner({ kind, subjectId }: UserNotification): boolean {
     return !isMuted && !isOnScreen;
 }
 
-function presentToast(notification: UserNotification): void {
-    const { kind, preview, body } = notification;
-    // A toast would cover the QR just as it is being scanned.
-    if (!isHighPriority(kind) && isPassOpen()) return;
-    const action = { label: 'View', onPress: () => openNotification(notification) };
-    showToast(isHighPriority(kind) ? 'error' : 'info', preview ?? body, action);
+function buildBanner(source: UserNotification): LocalNotification {
+    return {
+        title: NOTIFICATION_LABELS[source.kind].title,
+        body: source.preview ?? formatNotificationBody(source),
+        isHighPriority: isHighPriority(source.kind),
+        source,
+    };
 }
 
-async function presentBanner(notification: UserNotification): Promise<void> {
-    const { kind, preview, body } = notification;
+function presentToast(banner: LocalNotification): void {
+    // A toast would cover the QR just as it is being scanned.
+    if (!banner.isHighPriority && isPassOpen()) return;
+    const action = { label: 'View', onPress: () => openNotification(banner.source) };
+    showToast(banner.isHighPriority ? 'error' : 'info', banner.body, action);
+}
+
+/** Resolves with false if the system refused a banner. */
+async function presentSystemBanners(banners: LocalNotification[]): Promise<boolean> {
     try {
-        await getDevices().push.presentLocal({
-            title: NOTIFICATION_LABELS[kind].title,
-            body: preview ?? body,
-            isHighPriority: isHighPriority(kind),
-            source: notification,
-        });
+        for (const banner of banners) await getDevices().push.presentLocal(banner);
+        return true;
     } catch {
-        presentToast(notification);
+        return false;
     }
 }
 
+/** Nobody sees a toast in the background, so it is not acknowledged there, and the e-mail cover applies. */
 async function presentOnce(
     notifications: UserNotification[],
     selectBanners: BannerSelector,
 ): Promise<void> {
     const hasPermission = (await getDevices().push.getPermission()) === 'granted';
-    // Nobody would see a toast. Left unacknowledged, these go out by e-mail or at the next catch-up.
     if (!hasPermission && isInBackground()) return;
-    const banners = selectBanners(claimUnhandled(notifications)).filter(needsBanner);
-    for (const notification of banners) {
-        if (hasPermission) await presentBanner(notification);
-        else presentToast(notification);
-    }
-    notifications.forEach(({ sequence }) => enqueueAcknowledgement(sequence));
+    const banners = selectBanners(claimUnhandled(notifications))
+        .filter(needsBanner)
+        .map(buildBanner);
+    const isPresented = hasPermission && (await presentSystemBanners(banners));
+    if (!isPresented && isInBackground()) return;
+    if (!isPresented) banners.forEach(presentToast);
+    enqueueAcknowledgements(notifications.map(({ sequence }) => sequence));
 }
 
 export function presentLiveNotification(notification: UserNotification): Promise<void> {

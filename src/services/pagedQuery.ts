@@ -16,7 +16,7 @@ export async function updatePages<CachedPage extends Page>(
 ): Promise<void> {
     const query = queryClient.getQueryCache().find({ queryKey, exact: true });
     // A response in flight may predate the event, and would overwrite the update.
-    while (query?.state.fetchStatus === 'fetching') await query.promise?.catch(() => {});
+    await query?.promise?.catch(() => {});
     queryClient.setQueryData<InfiniteData<CachedPage>>(
         queryKey,
         (data) => data && { ...data, pages: data.pages.map(updatePage) },

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/ui/Icon';
-import type { NotificationKind } from '../../contract/notification';
+import type { NotificationKind, UserNotification } from '../../contract/notification';
 import type { Tone } from '../theme';
 
 export type MutableCategory =
@@ -46,6 +46,15 @@ export const NOTIFICATION_LABELS: Record<NotificationKind, NotificationLabel> = 
     join_request: buildLabel('office', 'Request to join', 'account-question', 'info'),
     deletion_request: buildLabel('office', 'Deletion request', 'delete-clock', 'neutral'),
 };
+
+const RIGHT_TO_LEFT_START = /^[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+/** An English sentence that starts with an Arabic or Hebrew name would be laid out backwards. */
+export function formatNotificationBody({ kind, body }: UserNotification): string {
+    const isUserText = kind === 'notice';
+    return !isUserText && RIGHT_TO_LEFT_START.test(body) ? LEFT_TO_RIGHT_MARK + body : body;
+}
 
 export function isHighPriority(kind: NotificationKind): boolean {
     return NOTIFICATION_LABELS[kind].category === 'emergency';
