@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
 import { formatCount } from '../../contract/text';
 import { useBulkPhotoUpload } from '../../hooks/use-bulk-photo-upload';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
-import { colors, radii, spacing } from '../../src/theme';
 import type { PhotoMatching } from '../../src/utils/photoMatching';
+import ProgressMeter from '../setup/ProgressMeter';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
@@ -32,14 +31,10 @@ export default function PhotoBatch({ matching, onClose }: Props): ReactNode {
             )}
             {hasStarted && (
                 <>
-                    <View>
-                        <ProgressBar
-                            progress={processedCount / matches.length}
-                            color={colors.navy}
-                            aria-label="Upload progress"
-                            style={styles.progressBar}
-                        />
-                    </View>
+                    <ProgressMeter
+                        label="Upload progress"
+                        fraction={processedCount / matches.length}
+                    />
                     <AppText variant="strong">{`${processedCount - failures.length} of ${matches.length} saved`}</AppText>
                 </>
             )}
@@ -79,7 +74,3 @@ export default function PhotoBatch({ matching, onClose }: Props): ReactNode {
         />
     );
 }
-
-const styles = StyleSheet.create({
-    progressBar: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.border },
-});

@@ -211,18 +211,20 @@ test('Photos', async ({ server, school, openApp }) => {
         );
     });
 
-    await test.step('a bulk upload saves the matches and names the rest', async () => {
+    await test.step('a bulk upload resumes after a lost request and names the files left out', async () => {
         await pressButton(page, 'Upload photos');
         await chooseFiles(page, 'Choose files', [
-            toJpegFile('s1.JPG', jpeg),
             toJpegFile('S2.jpg', Buffer.from('Dear parents')),
+            toJpegFile('s1.JPG', jpeg),
             toJpegFile('S9.jpg', jpeg),
         ]);
+        await page.route('**/api/photos', (route) => route.abort(), { times: 1 });
         await pressButton(page, 'Upload 2 photos');
+        await pressButton(page, 'Continue');
         await expect(getListRow(page, 'S2.jpg')).toContainText('This file is not a photo');
         await expect(getListRow(page, 'S9.jpg')).toContainText('No student has this ID');
         await expect(getVisibleText(page, '1 of 2 saved')).toBeVisible();
-        await pressButton(page, 'Back');
+        await page.goBack();
         await expect(getListRow(page, 'Student S1').locator('img')).toBeVisible();
     });
 });

@@ -9,7 +9,7 @@ export async function seedCustody({
     awaitingFamilies,
     scheduledFamilies,
 }: NewSample): Promise<void> {
-    const awaitingStudent = awaitingFamilies.at(-1)?.student;
+    const awaitingStudent = awaitingFamilies.at(1)?.student;
     const scheduledStudent = scheduledFamilies.at(-1)?.student;
     if (!awaitingStudent || !scheduledStudent) throw new Error('The sample has no families');
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { peopleEndpoints } from '../../../contract/people';
+import { profileEndpoints } from '../../../contract/profile';
 import { sql } from '../../../server/src/database/database';
 import { approveFetcher } from '../../support/family-scenarios';
 import { restrictPerson } from '../../support/gate-scenarios';
@@ -83,11 +84,16 @@ test('a name without letters matches nobody', async ({ server }) => {
     expect(await isNameMatch(server, '...', BARRED_NAME)).toBe(false);
 });
 
-test('a guardian who is barred by name stays barred under a new name', async ({ school }) => {
-    const { admin, coGuardian, maya } = await addOffice(school);
+test('a guardian who is barred by name stays barred after renaming themselves', async ({
+    school,
+}) => {
+    const { coGuardian, maya } = await addOffice(school);
     await restrictPerson(school, maya, { name: coGuardian.name });
 
-    await renamePerson(admin, coGuardian, 'John Smith');
+    await coGuardian.call(profileEndpoints.updateProfile, {
+        name: 'John Smith',
+        phone: '+1 202 555 0142',
+    });
 
     expect(await listWardNames(coGuardian)).toEqual(['Leo Okafor']);
 });
