@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
         borderColor: colors.border,
     },
-    address: { flex: 1 },
+    address: { flex: 1, minWidth: 0 },
 });

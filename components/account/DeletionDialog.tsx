@@ -84,7 +84,7 @@ export default function DeletionDialog({ onClose }: Props): ReactNode {
             <ListRow
                 icon="archive-outline"
                 title="Kept by the school"
-                subtitle="Pickup history, without your name. A custody bar is part of the child’s record and stays."
+                subtitle="Pickup history, without your name. A custody bar or restriction is part of the child’s record and stays."
             />
         </AppDialog>
     );

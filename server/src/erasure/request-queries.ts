@@ -88,13 +88,23 @@ export function listDueRequests({
     `);
 }
 
-/** An account that belongs to no school has no office to erase it. */
-export async function deleteAccountWithoutUsers(
+export async function deleteRedeemedInvites(
     { database }: Context,
+    schoolId: string,
     authId: string,
 ): Promise<void> {
-    await database.query(sql`
+    await database.query(
+        sql`DELETE FROM invites WHERE redeemed_by = ${authId} AND school_id = ${schoolId}`,
+    );
+}
+
+export function deleteAccountWithoutUsers(
+    { database }: Context,
+    authId: string,
+): Promise<{ email: string } | undefined> {
+    return database.queryFirst(sql`
         DELETE FROM accounts WHERE id = ${authId} AND NOT EXISTS (SELECT FROM users WHERE auth_id = ${authId})
+        RETURNING email
     `);
 }
 

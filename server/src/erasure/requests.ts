@@ -4,9 +4,9 @@ import type { Context } from '../context';
 import { notifyOffice } from '../notifications/send';
 import { lockSchool } from '../people/queries';
 import { rooms } from '../realtime/commands';
+import { eraseAccountIfUnused } from './erase';
 import {
     clearDeletionRequest,
-    deleteAccountWithoutUsers,
     findSchoolLeftWithoutAdmin,
     markDeletionRequested,
 } from './request-queries';
@@ -41,9 +41,8 @@ export async function requestDeletion(transaction: Context, authId: string): Pro
         });
     }
     invalidateRequest(transaction, authId, schools);
-    if (schools.length > 0) return;
-    await deleteAccountWithoutUsers(transaction, authId);
-    transaction.realtime.reauthenticate([rooms.forAccount(authId)]);
+    // An account that belongs to no school has no office to wait for.
+    await eraseAccountIfUnused(transaction, authId);
 }
 
 export async function withdrawDeletion(context: Context, authId: string): Promise<void> {

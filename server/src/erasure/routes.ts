@@ -1,6 +1,7 @@
 import { deletionEndpoints } from '../../../contract/deletion';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
+import { erasePerson } from './erase';
 import { findOwnRequest, listDeletionRequests } from './request-queries';
 import { requestDeletion, withdrawDeletion } from './requests';
 
@@ -19,5 +20,9 @@ export const deletionRoutes = [
 
     defineRoute(deletionEndpoints.listDeletionRequests, ({ context, actor }) =>
         listDeletionRequests(context, actor.schoolId),
+    ),
+
+    defineRoute(deletionEndpoints.erasePerson, ({ context, actor, input }) =>
+        erasePerson(context, actor.schoolId, input.userId),
     ),
 ];

@@ -81,7 +81,7 @@ async function requestConfirmation(
     await setInviteState(transaction, invite.id, 'pending', authId);
     await notifyOffice(transaction, invite.schoolId, {
         kind: 'join_request',
-        subjectId: invite.id,
+        subjectId: person.id,
         body: `The invite for ${person.name} was used from an address that is not on the roster. Please confirm who it is.`,
     });
     transaction.realtime.invalidate([rooms.forAdmins(invite.schoolId)], ['invites']);

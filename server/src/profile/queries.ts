@@ -4,6 +4,20 @@ import { sql } from '../database/database';
 
 type UpdatedUser = { schoolId: string; linkedStudentIds: string[] };
 
+/** Whether `name` is one word of a longer name that a school has for the account. */
+export async function isPartialName(
+    { database }: Context,
+    authId: string,
+    name: string,
+): Promise<boolean> {
+    const users = await database.query(sql`
+        SELECT id FROM users, split_name_words(${name}) new_words
+        WHERE auth_id = ${authId} AND active AND name IS DISTINCT FROM email
+            AND cardinality(new_words) < 2 AND new_words <@ name_words AND new_words <> name_words
+    `);
+    return users.length > 0;
+}
+
 /** A school that removed the person keeps the details that it had. */
 export function updateContactDetails(
     { database }: Context,

@@ -45,3 +45,11 @@ test('a teacher who shares their number as a parent does not share it as staff',
 
     expect(await teacher.call(profileEndpoints.getPrivacy)).toMatchObject({ sharesPhone: false });
 });
+
+test('a name cannot be cut down to the surname', async ({ school }) => {
+    const guardian = await school.addPerson('guardian');
+
+    await expect(
+        guardian.call(profileEndpoints.updateProfile, { ...NEW_DETAILS, name: 'okafor' }),
+    ).rejects.toThrow('full name');
+});
