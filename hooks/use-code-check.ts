@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { describeRefusal, REFUSAL_TITLES, type Refusal } from '../contract/refusals';
 import type { MatchCard, VerificationResult } from '../contract/verification';
@@ -9,6 +9,8 @@ import { assignAttempt, verifyPin, verifyQr } from '../src/services/verification
 import type { Tone } from '../src/theme';
 import { useApiMutation } from './use-api-mutation';
 import { useFormatters } from './use-formatters';
+
+const SUCCESS_NOTICE_DURATION_MS = 10_000;
 
 export type GateNotice = { tone: Tone; title: string; message: string };
 
@@ -40,19 +42,26 @@ function verifyCode(input: CodeInput): Promise<VerificationResult> {
     return 'code' in input ? verifyQr(input) : verifyPin(input);
 }
 
+function announceState({ card, notices: [notice] }: CheckState): void {
+    playResultHaptic(card !== undefined || notice?.tone === 'success');
+    AccessibilityInfo.announceForAccessibility(notice?.title ?? `Match: ${card?.holder.name}`);
+}
+
 /** The Verify screen's progress from a code to a match card or a refusal. */
 export function useCodeCheck(onStudentNeeded: () => void): CodeCheck {
     const formatters = useFormatters();
     const [state, setState] = useState<CheckState>({ notices: [] });
 
+    // The last family's "Released" must not be read as the next car's result.
+    useEffect(() => {
+        if (state.notices[0]?.tone !== 'success') return;
+        const timer = setTimeout(() => setState({ notices: [] }), SUCCESS_NOTICE_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [state]);
+
     function showState(nextState: CheckState): void {
         setState(nextState);
-        const {
-            card,
-            notices: [notice],
-        } = nextState;
-        playResultHaptic(card !== undefined || notice?.tone === 'success');
-        AccessibilityInfo.announceForAccessibility(notice?.title ?? `Match: ${card?.holder.name}`);
+        announceState(nextState);
     }
 
     function toNotice(refusal: Refusal): GateNotice {
@@ -91,15 +100,27 @@ export function useCodeCheck(onStudentNeeded: () => void): CodeCheck {
         },
     );
 
+    function checkCode(input: CodeInput): void {
+        setState({ notices: [] });
+        check.run(input);
+    }
+
+    function closeCard(notice: GateNotice): void {
+        const closedState = { matchedCode: state.matchedCode, notices: [notice] };
+        // A late retry for an earlier card must not close the next family's.
+        setState((current) => (current.card === state.card ? closedState : current));
+        announceState(closedState);
+    }
+
     return {
         ...state,
         isChecking: check.isPending || assignment.isPending,
-        checkCode: check.run,
+        checkCode,
         assignLastMiss: (student) => {
             if (!state.unassignedAttemptId) return;
             assignment.run({ ...student, attemptId: state.unassignedAttemptId });
             setState({ notices: state.notices });
         },
-        closeCard: (notice) => showState({ matchedCode: state.matchedCode, notices: [notice] }),
+        closeCard,
     };
 }

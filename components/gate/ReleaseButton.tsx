@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ApiError } from '../../contract/errors';
 import { formatList } from '../../contract/text';
 import { isEarlySignOut, type MatchCard } from '../../contract/verification';
@@ -6,8 +6,13 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import type { GateNotice } from '../../hooks/use-code-check';
 import { releasePickups } from '../../src/services/verificationApi';
 import { useGateStore } from '../../src/state/gateStore';
+import { colors } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
 import ReasonDialog from '../ui/ReasonDialog';
+
+/** Release appears where Check was, so the second tap of a double tap must not reach it. */
+const ENABLE_DELAY_MS = 500;
 
 const EARLY_SIGN_OUT_REASONS = ['Appointment', 'Unwell', 'Family reasons', 'Clock-in was missed'];
 
@@ -22,9 +27,16 @@ function formatReleaseLabel(selectedCount: number, wardCount: number): string {
 export default function ReleaseButton({ card, pickupIds, onClose }: Props): ReactNode {
     const teamId = useGateStore((state) => state.teamId);
     const [isAskingReason, setIsAskingReason] = useState(false);
+    const [isEnabled, setIsEnabled] = useState(false);
     const { verificationId, holder } = card;
     const wards = card.wards.filter(({ pickup }) => pickupIds.includes(pickup.id));
     const earlyWards = wards.filter(({ pickup }) => isEarlySignOut(pickup.status));
+    const names = formatList(wards.map(({ studentName }) => studentName));
+
+    useEffect(() => {
+        const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     async function releaseWards(earlySignOutReason: string | undefined): Promise<void> {
         try {
@@ -34,7 +46,6 @@ export default function ReleaseButton({ card, pickupIds, onClose }: Props): Reac
             if (!isRefused) throw error;
             return onClose({ tone: 'danger', title: 'Not released', message: error.message });
         }
-        const names = formatList(wards.map(({ studentName }) => studentName));
         onClose({
             tone: 'success',
             title: 'Released',
@@ -45,13 +56,19 @@ export default function ReleaseButton({ card, pickupIds, onClose }: Props): Reac
     const release = useApiMutation(releaseWards);
     return (
         <>
+            {/* A ticked sibling's row may be scrolled out of view. */}
+            {card.wards.length > 1 && (
+                <AppText variant="caption" color={colors.navy} isCentered>
+                    {names || 'Tick who is leaving'}
+                </AppText>
+            )}
             <ActionButton
                 label={formatReleaseLabel(wards.length, card.wards.length)}
                 icon="check-circle"
                 variant="success"
                 size="gate"
                 isBusy={release.isPending}
-                isDisabled={wards.length === 0}
+                isDisabled={!isEnabled || wards.length === 0}
                 onPress={() =>
                     earlyWards.length > 0 ? setIsAskingReason(true) : release.run(undefined)
                 }

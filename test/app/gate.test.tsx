@@ -75,9 +75,11 @@ async function launchGate(awaitingCount = 2) {
     return { phone, code };
 }
 
-async function scanCode(data: string) {
+async function scanCode(data: string, elapsedMs = 1000) {
     fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
-    await advanceTime(100);
+    // The first pass shows the result, and the second runs the timers that it starts.
+    await advanceTime(50);
+    await advanceTime(elapsedMs);
 }
 
 describe('My pass', () => {
@@ -207,6 +209,39 @@ describe('Verify', () => {
             { code },
             { code: 'next car' },
         ]);
+    });
+
+    test('a tap that lands as the card appears releases nobody', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code, 200);
+
+        await pressButton('Release both');
+
+        expect(phone.api.getInputs(verificationEndpoints.releasePickups)).toEqual([]);
+    });
+
+    test('"Released" leaves the screen after ten seconds', async () => {
+        const { code } = await launchGate();
+        await scanCode(code);
+        await pressButton('Release both');
+        const notice = screen.getByText('Released');
+
+        await advanceTime(10_000);
+
+        expect(notice).not.toBeOnTheScreen();
+    });
+
+    test('Reject sends the chosen reason and returns to the scanner', async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+
+        await pressButton('Reject');
+        await pressButton(/Not this person/);
+
+        expect(phone.api.getInputs(verificationEndpoints.rejectVerification)).toMatchObject([
+            { reason: 'not_this_person' },
+        ]);
+        expect(screen.getByTestId('camera')).toBeOnTheScreen();
     });
 
     test('staff can leave one sibling out', async () => {

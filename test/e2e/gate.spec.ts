@@ -5,11 +5,13 @@ import { approveFetcher, arrangePicker } from '../support/family-scenarios';
 import {
     addAwaitingSibling,
     addAwaitingStudent,
+    getOutcome,
     getWrongPin,
     issuePass,
     listAttempts,
     listReleases,
     restrictPerson,
+    verifyPin,
 } from '../support/gate-scenarios';
 import { TEST_DATE } from '../support/test-clock';
 import { arrangeOneTimePicker, getWardCard, openWard, pressRow } from './pages/family';
@@ -167,6 +169,22 @@ test("a weekly fetcher's passes print eight weeks ahead", async ({ server, schoo
     const slips = page.frameLocator('[title="Printed document"]').locator('section:has(svg)');
     await expect(slips).toHaveCount(8);
     await expect(slips.last()).toContainText(/Tuesday, March 30, 2027[^]*PIN \d{3} \d{3}/);
+});
+
+test('replacing a lost pass gives a new PIN and ends the old one', async ({
+    server,
+    school,
+    openApp,
+}) => {
+    const { staff, guardian } = await addAwaitingStudent(server, school);
+    const page = await openApp(guardian, { path: '/pass' });
+    const oldPin = await revealPin(page);
+
+    await pressButton(page, 'Replace this pass');
+    await pressButton(page, 'Replace');
+
+    expect(getOutcome(await verifyPin(staff, await revealPin(page)))).toBe('matched');
+    expect(getOutcome(await verifyPin(staff, oldPin))).toBe('revoked');
 });
 
 test.describe('Tap budgets', () => {
