@@ -34,9 +34,10 @@ test('no sequence of gate actions releases a child without a verification, or tw
         'reject',
         'markAbsent',
         'wait',
+        'wait',
     ]);
 
-    const collectorKinds = await checkAgainstModel(server, sequences, 8);
+    const collectorKinds = await checkAgainstModel(server, sequences, 12);
 
     expect(collectorKinds.length).toBeGreaterThan(10);
 });

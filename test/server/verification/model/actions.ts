@@ -72,7 +72,7 @@ const ACTIONS = {
     }),
     markAbsent: defineAction('markAbsent', { student }),
     undo: defineAction('undo', { student }),
-    wait: defineAction('wait', { minutes: fc.constantFrom(2, 5) }),
+    wait: defineAction('wait', { minutes: fc.constantFrom(3, 5) }),
 };
 
 export type ActionType = keyof typeof ACTIONS;
@@ -105,6 +105,7 @@ const UNDO_ALL = STUDENTS.map((name): Action => ({ type: 'undo', student: name }
 /**
  * Uniformly random actions seldom reach a release. So a sequence is several pickups, with random
  * actions of `interferenceTypes` after every step, and each is undone so that the next can happen.
+ * A type that is listed twice is twice as likely.
  */
 export function buildActionSequences(interferenceTypes: ActionType[]) {
     const pickups = fc.record({
