@@ -34,13 +34,14 @@ export function listApprovedFetchers(
     `);
 }
 
-export function findOwnFetcher(
+export function lockOwnFetcher(
     { database }: Context,
     guardianId: string,
     fetcherId: string,
 ): Promise<FetcherRow | undefined> {
     return database.queryFirst(sql`
         SELECT name, relation, kind, photo_id FROM fetchers WHERE id = ${fetcherId} AND guardian_id = ${guardianId}
+        FOR NO KEY UPDATE
     `);
 }
 
@@ -81,18 +82,21 @@ export function insertApprovals(
     );
 }
 
-/** Returns the students whose approval was deleted. */
-export function deleteApprovals(
-    context: Context,
+export async function deleteApprovals(
+    { database }: Context,
     fetcherId: string,
-    keptStudentIds: string[],
-): Promise<string[]> {
+    studentIds: string[],
+): Promise<void> {
+    await database.query(sql`
+        DELETE FROM fetcher_approvals WHERE fetcher_id = ${fetcherId} AND student_id = ANY (${studentIds})
+    `);
+}
+
+/** Includes approvals that have lapsed. */
+export function listApprovedStudentIds(context: Context, fetcherId: string): Promise<string[]> {
     return queryStudentIds(
         context,
-        sql`
-        DELETE FROM fetcher_approvals WHERE fetcher_id = ${fetcherId} AND student_id <> ALL (${keptStudentIds})
-        RETURNING student_id
-    `,
+        sql`SELECT student_id FROM fetcher_approvals WHERE fetcher_id = ${fetcherId}`,
     );
 }
 

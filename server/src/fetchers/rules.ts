@@ -18,10 +18,11 @@ import { deferUncoveredWalks, listPlansPastCutoff } from '../plans/cutoff';
 import {
     deactivateFetcher,
     deleteApprovals,
-    findOwnFetcher,
     insertApprovals,
     listAccessibleStudentIds,
     listApprovedFetchers,
+    listApprovedStudentIds,
+    lockOwnFetcher,
     revokeUnplannedPasses,
     updatePlanModes,
     upsertFetcher,
@@ -47,7 +48,8 @@ async function revokeApprovals(
     keptStudentIds: string[],
 ): Promise<void> {
     const { schoolId, today } = authority.actor;
-    const studentIds = await deleteApprovals(transaction, fetcherId, keptStudentIds);
+    const approvedIds = await listApprovedStudentIds(transaction, fetcherId);
+    const studentIds = approvedIds.filter((id) => !keptStudentIds.includes(id));
     if (studentIds.length === 0) return;
     await lockWards(transaction, schoolId, studentIds);
     // Approvals that had already lapsed with the guardian's rights are deleted without a notification.
@@ -57,6 +59,7 @@ async function revokeApprovals(
     };
     const previousPlans = await listPlansPastCutoff(transaction, scope);
 
+    await deleteApprovals(transaction, fetcherId, studentIds);
     await removeFetcherPlans(transaction, studentIds, today, fetcherId);
     await revokeUnplannedPasses(transaction, fetcherId, today);
     await recordAndNotify(transaction, scope, scope.studentIds, {
@@ -115,7 +118,7 @@ export async function saveFetcher(
 ): Promise<void> {
     const { actor, studentIds } = scope;
     const { fetcherId } = form;
-    const previous = await findOwnFetcher(transaction, scope.guardianId, fetcherId);
+    const previous = await lockOwnFetcher(transaction, scope.guardianId, fetcherId);
     if (!previous) await assertBelowFetcherLimit(transaction, scope);
     const approvedIds = await storeFetcher(transaction, scope, form);
     await attachPhoto(transaction, actor, { table: 'fetchers', id: fetcherId }, form.photoId);
@@ -136,7 +139,7 @@ export async function removeFetcher(
     authority: Authority,
     fetcherId: string,
 ): Promise<void> {
-    requireFound(await findOwnFetcher(transaction, authority.guardianId, fetcherId), 'fetcher');
+    requireFound(await lockOwnFetcher(transaction, authority.guardianId, fetcherId), 'fetcher');
     await revokeApprovals(transaction, authority, fetcherId, []);
     await deactivateFetcher(transaction, fetcherId);
     await attachPhoto(transaction, authority.actor, { table: 'fetchers', id: fetcherId }, null);
