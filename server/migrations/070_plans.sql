@@ -144,4 +144,6 @@ AS $$
         END AS mode
     ) effective
     WHERE students.id = target_student_id
+    -- Keeps the planner from flattening this into a scan of every student.
+    OFFSET 0
 $$;
