@@ -1,0 +1,129 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { addDays } from '../../contract/school-time';
+import { wardsEndpoints, type Ward } from '../../contract/wards';
+import { TEST_DATE } from '../support/test-clock';
+import { advanceTime, createPhone, pressButton } from './support/phone';
+
+function getMayaCard() {
+    return screen.getByRole('button', { name: /^Maya Okafor/ });
+}
+
+/** Launches as the guardian of Maya alone, with `overrides` applied to her card. */
+async function launchWithWard(overrides: Partial<Ward>) {
+    const phone = createPhone();
+    const { school, students, people } = phone.state;
+    const ward = {
+        ...students[0],
+        schoolId: school.id,
+        guardianId: people.guardian.user.id,
+        date: TEST_DATE,
+        mayCollect: true,
+        collectedBy: null,
+        pendingPlan: null,
+        ...overrides,
+    };
+    phone.api.handle(wardsEndpoints.listWards, () => [ward as Ward]);
+    await phone.launch('guardian');
+}
+
+test('a guardian with no wards is told to ask the school', async () => {
+    const phone = createPhone();
+    phone.api.handle(wardsEndpoints.listWards, () => []);
+
+    await phone.launch('guardian');
+
+    expect(
+        screen.getByText('No wards linked yet — ask your school for an invite code.'),
+    ).toBeOnTheScreen();
+});
+
+test('a status event updates the card without a request', async () => {
+    const phone = createPhone();
+    await phone.launch('guardian');
+    const requestCount = phone.api.getInputs(wardsEndpoints.listWards).length;
+
+    phone.state.movePickup(phone.state.students[0].pickup.id, 'clock_in');
+    await advanceTime();
+
+    expect(getMayaCard()).toHaveTextContent(/Clocked in.*Updated 9:00/);
+    expect(phone.api.getInputs(wardsEndpoints.listWards)).toHaveLength(requestCount);
+});
+
+test('a status event is announced to a screen reader', async () => {
+    const phone = createPhone();
+    await phone.launch('guardian');
+
+    phone.state.movePickup(phone.state.students[1].pickup.id, 'clock_in');
+    await advanceTime();
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+        'Leo Okafor: Clocked in',
+        { queue: true },
+    );
+});
+
+test('an event that arrives out of order is ignored', async () => {
+    const phone = createPhone();
+    const pickupId = phone.state.students[0].pickup.id;
+    const clockInUpdate = phone.state.movePickup(pickupId, 'clock_in');
+    phone.state.movePickup(pickupId, 'dismiss');
+    await phone.launch('guardian');
+
+    act(() => phone.socket.emitFromServer('pickup:update', clockInUpdate));
+    await advanceTime();
+
+    expect(getMayaCard()).toHaveTextContent(/Awaiting pickup/);
+});
+
+test('the cards are readable after a restart with no signal', async () => {
+    const phone = createPhone();
+    await phone.launch('guardian');
+    await phone.setOnline(false);
+
+    await phone.launch();
+
+    expect(getMayaCard()).toHaveTextContent(/Scheduled/);
+});
+
+test('an earlier day’s status is not shown as today’s', async () => {
+    await launchWithWard({ date: addDays(TEST_DATE, -1) });
+
+    expect(getMayaCard()).toHaveTextContent(/No update today yet/);
+    expect(getMayaCard()).not.toHaveTextContent(/Scheduled/);
+});
+
+test('a card says when there is no school today', async () => {
+    await launchWithWard({ pickup: null });
+
+    expect(getMayaCard()).toHaveTextContent(/No school today/);
+});
+
+test('a view-only guardian is offered nothing to arrange', async () => {
+    await launchWithWard({ mayCollect: false });
+
+    await pressButton(/^Maya Okafor/);
+
+    expect(await screen.findByText('Today’s timeline')).toBeOnTheScreen();
+    expect(screen.queryByText(/Arrange pickup|Plan ahead/)).toBeNull();
+});
+
+test('Ward Detail names a change that waits for the office', async () => {
+    await launchWithWard({ pendingPlan: { mode: 'walk', fetcherId: null, collectorName: null } });
+
+    await pressButton(/^Maya Okafor/);
+
+    expect(screen.getByText(/Asked for: Walks home/)).toBeOnTheScreen();
+});
+
+test('a guardian confirms the arrival after a release', async () => {
+    const phone = createPhone();
+    const { pickup } = phone.state.students[0];
+    pickup.status = 'released';
+    await phone.launch('guardian');
+    await pressButton(/^Maya Okafor/);
+
+    await pressButton('Arrived home');
+
+    expect(pickup.status).toBe('arrived_home');
+});
