@@ -12,6 +12,7 @@ type Props = WardParams & { plan: PlanSummary };
 
 export default function PendingPlanCallout({ plan, studentId, guardianId }: Props): ReactNode {
     const cancellation = useApiMutation(cancelLateChange);
+    const passNote = plan.fetcherId ? ' Their pass can be shared after that.' : '';
 
     async function handleCancel(): Promise<void> {
         const isConfirmed = await requestConfirmation({
@@ -29,7 +30,7 @@ export default function PendingPlanCallout({ plan, studentId, guardianId }: Prop
             tone="warning"
             icon="timer-sand"
             title="Waiting for the office"
-            message={`Asked for: ${formatPlan(plan)}. It is past the school’s cut-off, so today’s plan stays as it is until the office approves.`}
+            message={`Asked for: ${formatPlan(plan)}. It is past the school’s cut-off, so today’s plan stays as it is until the office approves.${passNote}`}
         >
             <ActionButton
                 label="Cancel request"

@@ -13,13 +13,13 @@ export default function PlanMenu({ title, ...params }: Props): ReactNode {
             <ListRow
                 icon="calendar-clock"
                 title="Upcoming pickups"
-                subtitle="Arranged days, passes and absences"
+                subtitle="Changes, passes and absences"
                 onPress={() => openScreen('UpcomingPickups', params)}
             />
             <ListRow
                 icon="calendar-sync"
                 title="Weekly plan"
-                subtitle="Regular days, clubs and walking home"
+                subtitle="Regular days, clubs and walking"
                 onPress={() => openScreen('WeeklyPlan', params)}
             />
             <ListRow

@@ -14,7 +14,7 @@ import {
     type FamilyScope,
 } from '../plans/authority';
 import { recordAndNotify } from '../plans/change-log';
-import { deferUncoveredWalks, listPlansPastCutoff } from '../plans/cutoff';
+import { deferFallbackWalks, listPlansPastCutoff } from '../plans/cutoff';
 import {
     deactivateFetcher,
     deleteApprovals,
@@ -66,7 +66,7 @@ async function revokeApprovals(
         kind: 'fetcher_removed',
         fetcherId,
     });
-    await deferUncoveredWalks(transaction, scope, previousPlans, fetcherId);
+    await deferFallbackWalks(transaction, scope, previousPlans, fetcherId);
     await publishPlans(transaction, schoolId, studentIds);
 }
 

@@ -97,9 +97,9 @@ export async function requestApprovals(
 
 /**
  * Call it after removing `fetcherId` from `previousPlans`. The removal itself never waits, but a
- * weekly plan to walk that it uncovers does.
+ * fallback to a weekly plan with mode `walk` does.
  */
-export async function deferUncoveredWalks(
+export async function deferFallbackWalks(
     transaction: Context,
     scope: CutoffScope,
     previousPlans: OpenPlan[],

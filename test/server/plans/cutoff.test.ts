@@ -201,7 +201,7 @@ test('barring an unrelated person does not release a waiting weekly plan', async
     expect(await school.getPickup(maya)).toMatchObject({ mode: 'bus' });
 });
 
-test('a weekly walk that a removed fetcher uncovers waits', async ({ server, school }) => {
+test('falling back from a removed fetcher to a weekly walk waits', async ({ server, school }) => {
     const { admin, guardian, leo } = await addRiderPastCutoff(school);
     const fetcherId = await approveFetcher(guardian, [leo]);
     await arrangeFetcher(guardian, [leo], fetcherId);
