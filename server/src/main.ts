@@ -1,10 +1,13 @@
+import pino from 'pino';
 import { createLogger } from './logger';
 import { startServer } from './server';
 import { parseSettings, SettingsError } from './settings';
 
 async function runServer(): Promise<void> {
     const settings = parseSettings(process.env);
-    const logger = createLogger(settings);
+    // Buffered, so that a request does not wait for its log line. pino flushes it at exit.
+    const destination = pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+    const logger = createLogger(settings, destination);
     const server = await startServer({ settings, logger, clock: { now: () => new Date() } });
     logger.info({ host: settings.HOST, port: server.port }, 'Server is listening');
 

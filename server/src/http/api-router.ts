@@ -1,4 +1,5 @@
-import { Router, type Response } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
+import { groupBy } from '../../../contract/collections';
 import { SERVER_TIME_HEADER, type Endpoint } from '../../../contract/endpoint';
 import { ApiError } from '../../../contract/errors';
 import { fileSchema, type FileOutput } from '../../../contract/fields';
@@ -27,7 +28,7 @@ function logWhenFinished({ logger }: Context, endpoint: Endpoint, response: Resp
     });
 }
 
-export function createApiRouter(context: Context, routes: Route[]): Router {
+function createRouter(context: Context, routes: Route[]): Router {
     const router = Router();
     for (const { endpoint, handle } of routes) {
         const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
@@ -43,4 +44,24 @@ export function createApiRouter(context: Context, routes: Route[]): Router {
         throw new ApiError('not_found', 'The server does not know this request. Update the app.');
     });
     return router;
+}
+
+function getFirstSegment(path: string): string | undefined {
+    return path.split('/', 2)[1];
+}
+
+/** Express tries routes one by one, so each first path segment gets a short list of its own. */
+export function createApiRouter(context: Context, routes: Route[]): RequestHandler {
+    const routesBySegment = groupBy(routes, ({ endpoint }) => getFirstSegment(endpoint.path));
+    const routersBySegment = new Map(
+        [...routesBySegment].map(([segment, segmentRoutes]) => [
+            segment,
+            createRouter(context, segmentRoutes),
+        ]),
+    );
+    const emptyRouter = createRouter(context, []);
+    return (request, response, next) => {
+        const router = routersBySegment.get(getFirstSegment(request.path)) ?? emptyRouter;
+        router(request, response, next);
+    };
 }

@@ -36,7 +36,8 @@ export function createExpressApp(context: Context, routes: Route[]): Express {
         const exposedHeaders = [SERVER_TIME_HEADER, 'content-disposition'];
         app.use(cors({ origin: CORS_ORIGINS, exposedHeaders, maxAge: 3600 }));
     }
-    app.use(compression());
+    // Only reads are large enough to gain from compression.
+    app.get('/{*path}', compression());
     app.use(API_PREFIX, createApiRouter(context, routes));
     app.use(createWebRouter(WEB_DIRECTORY));
     app.use(createErrorHandler(context.logger));

@@ -1,9 +1,14 @@
+import pMap from 'p-map';
 import type { Sweep } from '../background/sweeps';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { runTransaction } from '../database/transaction';
 import { movePickups } from './move';
 import { syncPickups } from './sync';
+
+/** One batch is being sent to guardians while the next are written, and the gate keeps connections. */
+const BELL_BATCH_SIZE = 150;
+const BELL_CONCURRENCY = 2;
 
 type SchoolDate = { schoolId: string; date: string };
 
@@ -30,7 +35,7 @@ async function openDay(transaction: Context, { schoolId, date }: SchoolDate): Pr
     await syncPickups(transaction, schoolId);
 }
 
-function listDuePickups({
+function listDueBatches({
     database,
     clock,
 }: Context): Promise<(SchoolDate & { pickupIds: string[] })[]> {
@@ -40,12 +45,15 @@ function listDuePickups({
         FROM schools
         CROSS JOIN LATERAL (
             SELECT date, array_agg(id) AS pickup_ids
-            FROM pickups
-            WHERE school_id = schools.id
-                AND date = (${now}::timestamptz AT TIME ZONE schools.timezone)::date
-                AND status = 'clocked_in'
-                AND dismissal_at <= ${now}
-            GROUP BY date
+            FROM (
+                SELECT id, date, row_number() OVER () / ${BELL_BATCH_SIZE} AS batch_index
+                FROM pickups
+                WHERE school_id = schools.id
+                    AND date = (${now}::timestamptz AT TIME ZONE schools.timezone)::date
+                    AND status = 'clocked_in'
+                    AND dismissal_at <= ${now}
+            ) numbered
+            GROUP BY date, batch_index
         ) due
     `);
 }
@@ -65,11 +73,10 @@ export const bellSweep: Sweep = {
     intervalMs: 1000,
     isAligned: true,
     run: async (context) => {
-        const dueGroups = await listDuePickups(context);
-        await Promise.all(
-            dueGroups.map((due) =>
-                movePickups(context, { ...due, move: 'dismiss', actorId: null }),
-            ),
+        await pMap(
+            await listDueBatches(context),
+            (batch) => movePickups(context, { ...batch, move: 'dismiss', actorId: null }),
+            { concurrency: BELL_CONCURRENCY },
         );
     },
 };

@@ -1,14 +1,15 @@
+import { groupBy } from '../../../contract/collections';
 import type { UserNotification } from '../../../contract/notification';
 import { PICKUP_MOVES } from '../../../contract/pickup-status';
 import type { PickupUpdate } from '../../../contract/realtime';
 import type { Context } from '../context';
 import { rooms } from '../realtime/commands';
 import { getMoveNotification } from './move-notification';
-import type { MovedRow, MoveRequest } from './move-statement';
+import type { MovedPickup, MoveRequest, MoveResult } from './move-statement';
 
 function buildUpdate(
     { move, outcome }: MoveRequest,
-    { id, studentId, updatedAt }: MovedRow,
+    { id, studentId, updatedAt }: MovedPickup,
 ): PickupUpdate {
     return {
         pickupId: id,
@@ -22,14 +23,15 @@ function buildUpdate(
 function emitToGuardians(
     { realtime }: Context,
     request: MoveRequest,
-    rows: MovedRow[],
+    { pickups, notifications }: MoveResult,
     sentAt: string,
 ): void {
     const { kind } = getMoveNotification(request.move, request.outcome);
-    for (const row of rows) {
-        const update = buildUpdate(request, row);
+    const notificationsByPickupId = groupBy(notifications, ({ pickupId }) => pickupId);
+    for (const pickup of pickups) {
+        const update = buildUpdate(request, pickup);
         const { pickupId, studentId } = update;
-        for (const { id, userId, sequence, body } of row.notifications ?? []) {
+        for (const { id, userId, sequence, body } of notificationsByPickupId.get(pickupId) ?? []) {
             const notification: UserNotification = {
                 id,
                 userId,
@@ -51,19 +53,19 @@ function emitToGuardians(
 export function emitMove(
     context: Context,
     request: MoveRequest,
-    rows: MovedRow[],
+    result: MoveResult,
     now: Date,
 ): void {
-    const updates = rows.map((row) => buildUpdate(request, row));
+    const updates = result.pickups.map((pickup) => buildUpdate(request, pickup));
     const [firstUpdate] = updates;
     if (!firstUpdate) return;
-    emitToGuardians(context, request, rows, now.toISOString());
+    emitToGuardians(context, request, result, now.toISOString());
 
     const staffRooms = [rooms.forStaff(request.schoolId)];
     if (updates.length === 1) context.realtime.emit(staffRooms, 'pickup:update', firstUpdate);
     else context.realtime.emit(staffRooms, 'pickup:batch', updates);
 
-    if (rows.some(({ routeId }) => routeId !== null)) {
+    if (result.pickups.some(({ routeId }) => routeId !== null)) {
         context.realtime.invalidate([rooms.forDrivers(request.schoolId)], ['runs']);
     }
 }

@@ -37,19 +37,18 @@ export type MovedPickup = Pick<
     'id' | 'studentId' | 'routeId' | 'dismissalAt' | 'updatedAt'
 >;
 
-export type MovedRow = MovedPickup & {
-    notifications: Pick<UserNotification, 'id' | 'userId' | 'sequence' | 'body'>[] | null;
+export type MoveResult = {
+    pickups: MovedPickup[];
+    notifications: Pick<UserNotification, 'id' | 'userId' | 'sequence' | 'pickupId' | 'body'>[];
 };
 
 const HAS_VALID_VERIFICATION = sql`
     AND EXISTS (
         SELECT FROM open_verifications
         JOIN verifications ON verifications.id = open_verifications.verification_id
-        JOIN passes ON passes.id = verifications.pass_id AND passes.revoked_at IS NULL
+        JOIN passes ON passes.id = verifications.pass_id AND NOT passes.is_revoked
+        CROSS JOIN LATERAL find_pass_authority(passes, pickups.id)
         WHERE open_verifications.pickup_id = pickups.id
-            AND passes.holder_id = ANY (ARRAY(
-                SELECT holder_id FROM pickup_collectors WHERE pickup_id = pickups.id
-            ))
     )`;
 
 const HAS_VALID_EMERGENCY = sql`
@@ -141,13 +140,13 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             FROM moved
             JOIN students ON students.id = moved.student_id
             JOIN guardian_access access ON access.student_id = moved.student_id
-            RETURNING pickup_id,
-                json_build_object('id', id, 'userId', user_id, 'sequence', sequence, 'body', body) AS notification
+            RETURNING id, user_id AS "userId", sequence, pickup_id AS "pickupId", body
         )
-        SELECT moved.id, moved.student_id, moved.route_id, moved.dismissal_at, moved.updated_at,
-            grouped.notifications
-        FROM moved
-        LEFT JOIN (
-            SELECT pickup_id, json_agg(notification) AS notifications FROM notified GROUP BY pickup_id
-        ) grouped ON grouped.pickup_id = moved.id`;
+        SELECT
+            to_json(ARRAY(
+                SELECT json_build_object('id', id, 'studentId', student_id, 'routeId', route_id,
+                    'dismissalAt', dismissal_at, 'updatedAt', updated_at)
+                FROM moved
+            )) AS pickups,
+            to_json(ARRAY(SELECT notified FROM notified)) AS notifications`;
 }

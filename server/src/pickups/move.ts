@@ -3,7 +3,7 @@ import { emitMove } from './move-emit';
 import {
     buildMoveStatement,
     type MovedPickup,
-    type MovedRow,
+    type MoveResult,
     type MoveRequest,
 } from './move-statement';
 
@@ -17,9 +17,9 @@ export type { MovedPickup, MoveRequest };
 export async function movePickups(context: Context, request: MoveRequest): Promise<MovedPickup[]> {
     if (request.pickupIds.length === 0) return [];
     const now = context.clock.now();
-    const rows = await context.database.query<MovedRow>(buildMoveStatement(request, now));
-    emitMove(context, request, rows, now);
-    return rows;
+    const result = await context.database.queryOne<MoveResult>(buildMoveStatement(request, now));
+    emitMove(context, request, result, now);
+    return result.pickups;
 }
 
 /** Makes whichever of `clock_in` and `dismiss` each pickup still lacks. Call it in a transaction. */

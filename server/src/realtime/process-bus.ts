@@ -53,7 +53,8 @@ async function listenForCommands(client: pg.Client, onCommand: CommandListener):
 
 async function listPeerPids(client: pg.Client): Promise<number[]> {
     const { rows } = await client.query<{ pid: number }>(
-        'SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',
+        `SELECT pid FROM pg_stat_activity
+        WHERE datname = current_database() AND application_name = $1 AND pid <> pg_backend_pid()`,
         [APPLICATION_NAME],
     );
     return rows.map((row) => row.pid);

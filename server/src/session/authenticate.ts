@@ -5,7 +5,7 @@ import type { Role } from '../../../contract/roles';
 import { getLocalDate } from '../../../contract/school-time';
 import type { Context } from '../context';
 import { consumeSessionRequest } from '../security/rate-limit';
-import { findSession, type SessionRow } from './queries';
+import { findSession, type SessionRow } from './lookup';
 
 export type Credentials = { token: string | undefined; userId?: unknown };
 
@@ -29,7 +29,8 @@ export function assertAccessDeclared(name: string, access: Access | undefined): 
 
 async function requireSession(context: Context, credentials: Credentials): Promise<SessionRow> {
     const userId = idSchema.safeParse(credentials.userId).data ?? null;
-    const session = credentials.token && (await findSession(context, credentials.token, userId));
+    const session =
+        credentials.token && (await findSession(context, { token: credentials.token, userId }));
     if (!session) throw new ApiError('unauthenticated', 'Please sign in again.');
     await consumeSessionRequest(session.sessionId);
     return session;

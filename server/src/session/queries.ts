@@ -1,22 +1,12 @@
-import { createHash, randomBytes } from 'node:crypto';
-import type { Role } from '../../../contract/roles';
+import { randomBytes } from 'node:crypto';
 import { addMinutes } from '../../../contract/school-time';
 import type { Account, School, User } from '../../../contract/session';
 import type { Context } from '../context';
 import { sql } from '../database/database';
+import { hashToken } from './lookup';
 
 /** Longer than a summer holiday, counted from the last time the app was opened. */
 const SESSION_IDLE_MINUTES = 90 * 24 * 60;
-
-export type SessionRow = {
-    sessionId: string;
-    authId: string;
-    user: { userId: string; schoolId: string; role: Role; name: string; timezone: string } | null;
-};
-
-function hashToken(token: string): Buffer {
-    return createHash('sha256').update(token).digest();
-}
 
 /** Returns the session token, which is not stored. */
 export async function createSession(
@@ -31,27 +21,6 @@ export async function createSession(
         VALUES (${authId}, ${hashToken(token)}, ${deviceName}, ${now}, ${addMinutes(now, SESSION_IDLE_MINUTES)})
     `);
     return token;
-}
-
-/** `user` is null unless `userId` is an active user of the session's account. */
-export function findSession(
-    { database, clock }: Context,
-    token: string,
-    userId: string | null,
-): Promise<SessionRow | undefined> {
-    return database.queryFirst(sql`
-        SELECT sessions.id AS session_id, sessions.auth_id, (
-            SELECT json_build_object(
-                'userId', users.id, 'schoolId', users.school_id, 'role', users.role,
-                'name', users.name, 'timezone', schools.timezone
-            )
-            FROM users
-            JOIN schools ON schools.id = users.school_id
-            WHERE users.id = ${userId} AND users.auth_id = sessions.auth_id AND users.active
-        ) AS "user"
-        FROM sessions
-        WHERE token_hash = ${hashToken(token)} AND expires_at > ${clock.now()}
-    `);
 }
 
 export async function extendSession(
