@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import ContactFields from '../../components/account/ContactFields';
+import NameAndPhoneFields from '../../components/account/NameAndPhoneFields';
 import FormScreen from '../../components/layout/FormScreen';
 import PhotoField from '../../components/photo/PhotoField';
 import Panel from '../../components/ui/Panel';
@@ -46,7 +46,7 @@ export default function ProfileScreen(): ReactNode {
                         />
                     )}
                 />
-                <ContactFields control={form.control} />
+                <NameAndPhoneFields control={form.control} />
             </Panel>
         </FormScreen>
     );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import AccountFooter from '../../components/account/AccountFooter';
-import ContactFields from '../../components/account/ContactFields';
+import NameAndPhoneFields from '../../components/account/NameAndPhoneFields';
 import EntryScreen from '../../components/account/EntryScreen';
 import PrivacySwitches from '../../components/account/PrivacySwitches';
 import ActionButton from '../../components/ui/ActionButton';
@@ -38,7 +38,7 @@ export default function YourDetailsScreen({ account, user }: Props): ReactNode {
     const school = account.schools.find(({ id }) => id === user.schoolId);
     return (
         <EntryScreen overline={school?.name} title="Your details" isDense>
-            <ContactFields control={form.control} />
+            <NameAndPhoneFields control={form.control} />
             <PrivacySwitches
                 role={user.role}
                 privacy={{ isListed, sharesPhone }}

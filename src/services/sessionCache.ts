@@ -19,7 +19,7 @@ export function writeCachedAccount(account: Account): Promise<void> {
     return AsyncStorage.setItem(buildAccountKey(account.sessionId), JSON.stringify(account));
 }
 
-/** Restores the queries marked `isPersisted`, and keeps saving them until `clearSessionCache`. */
+/** Restores the queries marked `isPersisted`, and keeps saving them until `clearQueries`. */
 export async function restorePersistedQueries(sessionId: string): Promise<void> {
     stopPersistingQueries();
     let isStopped = false;
@@ -53,8 +53,11 @@ export function stopPersistingQueries(): void {
     stopPersisting?.();
 }
 
-export function clearSessionCache(sessionId: string): Promise<void> {
+export function clearQueries(): void {
     stopPersistingQueries();
     queryClient.clear();
+}
+
+export function clearSessionCache(sessionId: string): Promise<void> {
     return AsyncStorage.multiRemove([buildAccountKey(sessionId), buildQueriesKey(sessionId)]);
 }

@@ -2,6 +2,7 @@ import { ApiError } from '../../contract/errors';
 import { useSessionStore, type DeviceSession } from '../state/sessionStore';
 import { deleteSession, getAccount } from './sessionApi';
 import {
+    clearQueries,
     clearSessionCache,
     readCachedAccount,
     restorePersistedQueries,
@@ -76,6 +77,8 @@ export async function setBiometricRequirement(requiresBiometrics: boolean): Prom
 /** Wipes the session from this device. The offline queue stays, for the same person's next sign-in. */
 export async function clearSession(): Promise<void> {
     useSessionStore.setState({ session: null, isLocked: false });
+    // Before the first await, or it would also cancel the sign-in screen's own query.
+    clearQueries();
     const credentials = await readCredentials();
     await deleteCredentials();
     if (credentials) await clearSessionCache(credentials.sessionId);

@@ -59,6 +59,23 @@ test.describe('Accessibility', () => {
         await auditScreen(page, 'JoinSchool.removed');
     });
 
+    test('the lock screen', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('guardian'), {
+            viewport: VIEWPORTS.small,
+        });
+        // A browser has no sensor with which to turn the lock on.
+        await page.addInitScript(() => {
+            const credentials = JSON.parse(localStorage.getItem('bellward.session')!);
+            localStorage.setItem(
+                'bellward.session',
+                JSON.stringify({ ...credentials, requiresBiometrics: true }),
+            );
+        });
+        await page.reload();
+        await expect(getButton(page, 'Unlock')).toBeEnabled();
+        await auditScreen(page, 'Unlock');
+    });
+
     test('settings', async ({ server, school, openApp }) => {
         const details = { name: LONG_NAME, email: LONG_EMAIL };
         const guardian = await school.addPerson('guardian', details);

@@ -23,7 +23,7 @@ export async function searchAllTables({ context: { database } }: SchoolBuilder, 
 }
 
 /** Requests the deletion and has a new admin carry it out. Returns that admin. */
-export async function erasePerson(school: SchoolBuilder, person: Person) {
+export async function erasePerson(school: SchoolBuilder, person: Pick<Person, 'id' | 'call'>) {
     const admin = await school.addPerson('admin');
     await person.call(deletionEndpoints.requestDeletion);
     await admin.call(deletionEndpoints.erasePerson, { userId: person.id });

@@ -5,7 +5,7 @@ import FormTextField from '../ui/FormTextField';
 
 type Props<Values extends ContactDetails, Parsed> = { control: Control<Values, unknown, Parsed> };
 
-export default function ContactFields<Values extends ContactDetails, Parsed>({
+export default function NameAndPhoneFields<Values extends ContactDetails, Parsed>({
     control,
 }: Props<Values, Parsed>): ReactNode {
     return (
