@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../src/services/toasts';
-import { radii, shadows, spacing, type Tone } from '../../src/theme';
+import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
-import Callout from '../ui/Callout';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Touchable from '../ui/Touchable';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -15,21 +17,37 @@ function renderToast(
 ): ReactNode {
     // The library keeps a hidden toast mounted, where a screen reader would still find it.
     if (!isVisible) return null;
+    const { foreground, background } = tones[tone];
     return (
-        <View style={styles.toast} role="status" testID="toast">
-            <Callout tone={tone} message={text1}>
-                {action && (
+        <View style={styles.frame}>
+            <View
+                style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
+                role="status"
+                testID="toast"
+            >
+                <AppText variant="caption" color={foreground} style={styles.message}>
+                    {text1}
+                </AppText>
+                {action ? (
                     <ActionButton
                         label={action.label}
-                        variant="outline"
+                        variant="text"
                         size="compact"
                         onPress={() => {
                             hide();
                             action.onPress();
                         }}
                     />
+                ) : (
+                    <Touchable
+                        aria-label="Hide this message"
+                        onPress={() => hide()}
+                        style={styles.hideButton}
+                    >
+                        <Icon name="close" size={18} color={foreground} />
+                    </Touchable>
                 )}
-            </Callout>
+            </View>
         </View>
     );
 }
@@ -41,10 +59,28 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export default function ToastHost(): ReactNode {
-    return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+    return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
 }
 
 const styles = StyleSheet.create({
-    // Narrow enough to leave a task screen's Back button free.
-    toast: { width: '66%', maxWidth: 460, borderRadius: radii.control, boxShadow: shadows.high },
+    // A toast lies over the title, and leaves the buttons beside it free.
+    frame: {
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        paddingHorizontal: sizes.target + spacing.lg,
+        pointerEvents: 'box-none',
+    },
+    toast: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        width: '100%',
+        maxWidth: 460,
+        minHeight: 54,
+        paddingLeft: spacing.md,
+        borderRadius: radii.control,
+        borderWidth: 1,
+        boxShadow: shadows.high,
+    },
+    message: { flex: 1, paddingVertical: spacing.sm, fontWeight: '700' },
+    hideButton: { alignItems: 'center', justifyContent: 'center' },
 });
