@@ -76,6 +76,14 @@ export function clearRosterUpdates(): void {
     latestUpdatesByPickupId.clear();
 }
 
+/** Two rosters of an account with two staff roles would overflow Android's 2 MB storage row. */
+export function removeOtherRosters(userId: string): void {
+    queryClient.removeQueries({
+        queryKey: [getRoster.path],
+        predicate: ({ queryKey }) => !queryKey.includes(userId),
+    });
+}
+
 /** Fetches the roster unless a fetch is in flight. The rows of a day before `today` go at once. */
 export function loadRoster(userId: string, today: string): Promise<void> {
     const queryKey = buildRosterKey(userId);

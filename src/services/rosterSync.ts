@@ -1,5 +1,11 @@
 import type { PickupUpdate, ServerEvents, Topic } from '../../contract/realtime';
-import { applyRosterUpdates, clearRosterUpdates, loadRoster, refetchRoster } from './rosterCache';
+import {
+    applyRosterUpdates,
+    clearRosterUpdates,
+    loadRoster,
+    refetchRoster,
+    removeOtherRosters,
+} from './rosterCache';
 import { subscribeToSocket } from './socket';
 
 /** A bell sends one event for each student, and the roster is redrawn once for each batch. */
@@ -53,6 +59,7 @@ export function startRosterSync(userId: string, today: string): () => void {
         changes.clear,
         clearRosterUpdates,
     ];
+    removeOtherRosters(userId);
     void loadRoster(userId, today);
     return () => cleanups.forEach((cleanUp) => cleanUp());
 }

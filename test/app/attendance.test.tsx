@@ -5,6 +5,7 @@ import { correctionEndpoints } from '../../contract/corrections';
 import { addMinutes } from '../../contract/school-time';
 import { openScreen } from '../../src/navigation/navigate';
 import { queryClient } from '../../src/services/queryClient';
+import { switchActingUser } from '../../src/services/sessionLifecycle';
 import { buildRosterRow } from '../stand-ins/api/attendance';
 import { TEST_DATE } from '../support/test-clock';
 import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
@@ -130,6 +131,19 @@ describe('Roster', () => {
         await pressButton('Roster', 'tab');
 
         expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
+    });
+
+    test('an account with two staff roles keeps one roster on the device', async () => {
+        const phone = createPhone();
+        const { staff, admin } = phone.state.people;
+        staff.account.users.push(admin.user);
+        await phone.launch('staff');
+
+        await act(() => switchActingUser(admin.user.id));
+
+        expect(
+            queryClient.getQueriesData({ queryKey: [attendanceEndpoints.getRoster.path] }),
+        ).toHaveLength(1);
     });
 
     test("yesterday's rows go at midnight, even with no signal", async () => {
