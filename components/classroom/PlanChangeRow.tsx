@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { RosterRow } from '../../contract/attendance';
+import { joinDetails } from '../../contract/text';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { markPlanSeen } from '../../src/services/carLineApi';
@@ -17,7 +18,7 @@ export default function PlanChangeRow({ row, planChangedAt }: Props): ReactNode 
     return (
         <ListRow
             title={row.studentName}
-            subtitle={details.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(...details)}
             trailing={
                 <ActionButton
                     label="Seen"

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RosterRow } from '../../contract/attendance';
+import { joinDetails } from '../../contract/text';
 import { spacing } from '../../src/theme';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import ClockInButton from './ClockInButton';
@@ -10,7 +11,7 @@ import RosterStudent from './RosterStudent';
 type Props = { row: RosterRow };
 
 function RosterListRow({ row }: Props): ReactNode {
-    const subtitle = [row.classLabel, row.clubName, formatPlan(row)].filter(Boolean).join(' · ');
+    const subtitle = joinDetails(row.classLabel, row.clubName, formatPlan(row));
     return (
         <View style={styles.row}>
             <RosterStudent row={row} subtitle={subtitle}>

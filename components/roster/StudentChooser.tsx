@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { RosterRow } from '../../contract/attendance';
 import { OPEN_STATUSES, type PickupStatus } from '../../contract/pickup-status';
+import { joinDetails } from '../../contract/text';
 import { useRoster } from '../../hooks/use-roster';
 import { getStatusAppearance } from '../../src/utils/pickupLabels';
 import ActionButton from '../ui/ActionButton';
@@ -23,7 +24,7 @@ function buildChoice(row: RosterRow): Choice {
     return {
         value: row.id,
         title: row.studentName,
-        subtitle: [row.classLabel, statusLabel].filter(Boolean).join(' · '),
+        subtitle: joinDetails(row.classLabel, statusLabel),
         leading: <Avatar name={row.studentName} photoUrl={row.photoUrl} />,
     };
 }

@@ -1,4 +1,5 @@
 import type { RosterRow } from '../../contract/attendance';
+import { joinDetails } from '../../contract/text';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import type { Column } from '../ui/DataList';
 import ClockInButton from './ClockInButton';
@@ -12,7 +13,7 @@ export const ROSTER_COLUMNS: Column<RosterRow>[] = [
     {
         title: 'Plan',
         flex: 3,
-        renderCell: (row) => [row.clubName, formatPlan(row)].filter(Boolean).join(' · '),
+        renderCell: (row) => joinDetails(row.clubName, formatPlan(row)),
     },
     { title: 'Status', flex: 3, renderCell: (row) => <RosterMarks row={row} /> },
     { title: 'Action', flex: 2.2, renderCell: (row) => <ClockInButton row={row} /> },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StudentDay } from '../../contract/student-day';
+import { joinDetails } from '../../contract/text';
 import CallButton from '../messages/CallButton';
 import MessageGuardianButton from '../messages/MessageGuardianButton';
 import AppText from '../ui/AppText';
@@ -38,7 +39,7 @@ export default function StudentAdults({ studentId, collectors, guardians }: Prop
                     <ListRow
                         key={id}
                         title={name}
-                        subtitle={[relation, phone].filter(Boolean).join(' · ')}
+                        subtitle={joinDetails(relation, phone)}
                         leading={<Avatar name={name} photoUrl={photoUrl} />}
                     >
                         <WrapRow>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RosterRow } from '../../contract/attendance';
+import { joinDetails } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { spacing } from '../../src/theme';
 import { formatPlan, MODE_APPEARANCES } from '../../src/utils/pickupLabels';
@@ -35,7 +36,7 @@ export default function StudentSummary({ row }: Props): ReactNode {
             <ListRow
                 icon={MODE_APPEARANCES[row.mode].icon}
                 title={formatPlan(row)}
-                subtitle={[dismissal, row.gate].filter(Boolean).join(' · ')}
+                subtitle={joinDetails(dismissal, row.gate)}
             />
         </>
     );

@@ -3,6 +3,7 @@ import { expect, vi } from 'vitest';
 import { attendanceEndpoints } from '../../../contract/attendance';
 import { addMinutes } from '../../../contract/school-time';
 import { clockIn as handleClockIn } from '../../../server/src/attendance/clock-in';
+import { createDatabase } from '../../../server/src/database/database';
 import { listPickupEvents } from '../../../server/src/pickups/queries';
 import { authenticateActor } from '../../../server/src/session/authenticate';
 import {
@@ -38,8 +39,9 @@ test('a clock-in before the bell runs one statement', async ({ server, school })
     const { teacher, pickupId } = await addClassroom(school);
     const credentials = { token: teacher.token, userId: teacher.id };
     const actor = await authenticateActor(server.context, credentials, ['staff']);
-    const database = { ...server.database };
-    const querySpy = vi.spyOn(database, 'query');
+    const { pool } = server.database;
+    const querySpy = vi.fn(pool.query.bind(pool));
+    const database = createDatabase(pool, { query: querySpy } as unknown as typeof pool);
 
     await handleClockIn({ ...server.context, database }, actor, buildClockIn(school, [pickupId]));
 
