@@ -6,9 +6,9 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { assignRiders, removeRider } from '../../src/services/busRoutesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { formatStopTitle } from '../../src/utils/runLabels';
+import FormSelectField from '../office/FormSelectField';
 import ActionButton from '../ui/ActionButton';
 import FormDialog from '../ui/FormDialog';
-import SelectField from '../ui/SelectField';
 import SwitchRow from '../ui/SwitchRow';
 
 type Props = { busRoute: BusRoute; rider: AssignedRider; onClose: () => void };
@@ -40,21 +40,14 @@ export default function EditRiderDialog({ busRoute, rider, onClose }: Props): Re
 
     return (
         <FormDialog title={rider.name} form={form} submitLabel="Save" onClose={onClose}>
-            <Controller
+            <FormSelectField
                 control={form.control}
                 name="stopId"
-                render={({ field, fieldState }) => (
-                    <SelectField
-                        label="Stop"
-                        choices={busRoute.stops.map((stop) => ({
-                            value: stop.id,
-                            title: formatStopTitle(stop),
-                        }))}
-                        value={field.value}
-                        onChange={field.onChange}
-                        error={fieldState.error?.message}
-                    />
-                )}
+                label="Stop"
+                choices={busRoute.stops.map((stop) => ({
+                    value: stop.id,
+                    title: formatStopTitle(stop),
+                }))}
             />
             <Controller
                 control={form.control}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Rider } from '../../contract/runs';
+import { joinDetails } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIsQueueDelayed, useWaitingKind } from '../../hooks/use-offline-queue';
 import { RIDER_APPEARANCES } from '../../src/utils/runLabels';
@@ -20,7 +21,7 @@ export default function RiderSummary({ rider, trailing }: Props): ReactNode {
     return (
         <ListRow
             title={rider.name}
-            subtitle={[rider.classLabel, note].filter(Boolean).join(' · ') || 'No class'}
+            subtitle={joinDetails(rider.classLabel, note) || 'No class'}
             leading={<Avatar name={rider.name} photoUrl={rider.photoUrl} size={48} />}
             trailing={trailing}
         >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { RunDetail } from '../../contract/runs';
+import { joinDetails } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useRunLocation } from '../../hooks/use-runs';
 import { describeLocation, formatRiderProgress, RUN_APPEARANCES } from '../../src/utils/runLabels';
@@ -18,17 +19,17 @@ type Props = { run: RunDetail };
 export default function RunOverview({ run }: Props): ReactNode {
     const { formatTime } = useFormatters();
     const location = useRunLocation(run);
-    const facts = [
+    const details = joinDetails(
         run.vehicle,
         run.startedAt && `Started ${formatTime(run.startedAt)}`,
         run.endedAt && `Ended ${formatTime(run.endedAt)}`,
-    ];
+    );
     return (
         <Panel>
             <ListRow
                 icon="steering"
                 title={run.driverName}
-                subtitle={facts.filter(Boolean).join(' · ')}
+                subtitle={details}
                 trailing={<CallButton name={run.driverName} phone={run.driverPhone} />}
             />
             <WrapRow>

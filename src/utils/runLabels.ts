@@ -1,5 +1,6 @@
 import type { Stop } from '../../contract/bus-routes';
 import type { Rider, RiderState, Run, RunLocation, WardRide } from '../../contract/runs';
+import { joinDetails } from '../../contract/text';
 import type { StatusAppearance } from './pickupLabels';
 import { countRiders, findLiveEta, isLive, isStopPassed } from './runProgress';
 
@@ -27,13 +28,13 @@ export function formatStopTitle(stop: Stop | null): string {
 export function formatRiderProgress(riders: readonly Rider[]): string {
     const { total, expected, aboard, dropped } = countRiders(riders);
     const returned = total - expected - aboard - dropped;
-    const parts = [
+    const summary = joinDetails(
         expected > 0 && `${expected} to board`,
         aboard > 0 && `${aboard} on board`,
         dropped > 0 && `${dropped} dropped off`,
         returned > 0 && `${returned} back at school`,
-    ];
-    return parts.filter(Boolean).join(' · ') || 'No riders today';
+    );
+    return summary || 'No riders today';
 }
 
 function formatAge({ at }: RunLocation, now: number): string {
