@@ -4,6 +4,7 @@ import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { SchoolBuilder } from '../../support/school-builder';
 import { seedBus } from './bus';
+import { seedCarLine } from './car-line';
 import { seedCustody } from './custody';
 import { seedMessages } from './messages';
 import { seedPasses } from './passes';
@@ -42,7 +43,7 @@ async function createSample(context: Context, serverUrl: string): Promise<Sample
     await context.database.query(
         sql`INSERT INTO sample_schools (school_id) VALUES (${sample.school.id})`,
     );
-    for (const seed of [seedCustody, seedPlans, seedPasses, seedBus, seedMessages])
+    for (const seed of [seedCustody, seedPlans, seedPasses, seedBus, seedMessages, seedCarLine])
         await seed(sample);
     await context.database.query(sql`
         UPDATE sample_schools

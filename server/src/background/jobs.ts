@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import type { Sweep } from './sweeps';
 
 const POLL_INTERVAL_MS = 500;
+const MAX_RUN_MS = 2000;
 
 export type JobQueue = PgBoss;
 
@@ -82,10 +83,13 @@ export function createJobSweep(job: Job<never>): Sweep {
         name: `${job.name}-jobs`,
         intervalMs: POLL_INTERVAL_MS,
         run: async (context) => {
-            const batch = await context.jobQueue.fetch<never>(job.name, {
-                batchSize: job.concurrency,
-            });
-            await Promise.all(batch.map((queued) => runJob(context, job, queued)));
+            // A backlog is worked through without pauses, but one run stays short for shutdown's sake.
+            const deadline = performance.now() + MAX_RUN_MS;
+            let batch: PgBoss.Job<never>[];
+            do {
+                batch = await context.jobQueue.fetch(job.name, { batchSize: job.concurrency });
+                await Promise.all(batch.map((queued) => runJob(context, job, queued)));
+            } while (batch.length === job.concurrency && performance.now() < deadline);
         },
     };
 }
