@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LinkedGuardian, StudentRecord } from '../../contract/students';
+import { joinDetails } from '../../contract/text';
 import CustodyWarning from '../custody/CustodyWarning';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
@@ -36,9 +37,7 @@ export default function FamilyCallPanels({
             <OptionRow
                 key={guardian.guardianId}
                 title={guardian.name}
-                subtitle={
-                    refusal ?? [guardian.relation, guardian.phone].filter(Boolean).join(' · ')
-                }
+                subtitle={refusal ?? joinDetails(guardian.relation, guardian.phone)}
                 leading={<Avatar name={guardian.name} photoUrl={guardian.photoUrl} />}
                 isSelected={guardian.guardianId === guardianId}
                 isDisabled={refusal !== null}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Student } from '../../contract/students';
-import { formatList } from '../../contract/text';
+import { formatList, joinDetails } from '../../contract/text';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { listStudents } from '../../src/services/studentsApi';
 import Avatar from '../ui/Avatar';
@@ -14,7 +14,7 @@ function buildChoice({ id, name, photoUrl, classLabel, guardianNames }: Student)
     return {
         value: id,
         title: name,
-        subtitle: [classLabel, formatList(guardianNames)].filter(Boolean).join(' · '),
+        subtitle: joinDetails(classLabel, formatList(guardianNames)),
         leading: <Avatar name={name} photoUrl={photoUrl} />,
     };
 }

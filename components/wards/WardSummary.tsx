@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getLocalDate } from '../../contract/school-time';
+import { joinDetails } from '../../contract/text';
 import type { Ward } from '../../contract/wards';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
@@ -26,7 +27,7 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
     // Offline, the cache can hold an earlier day, whose status must not pass for today's.
     const isOutdated = ward.date < getLocalDate(now, school.timezone);
     const pickup = isOutdated ? null : ward.pickup;
-    const labels = [ward.classLabel, account.schools.length > 1 && school.name].filter(Boolean);
+    const labels = joinDetails(ward.classLabel, account.schools.length > 1 ? school.name : null);
 
     return (
         <View style={styles.summary}>
@@ -46,7 +47,7 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
             {pickup && children}
             <WrapRow style={styles.footer}>
                 <AppText variant="caption" style={styles.labels}>
-                    {labels.join(' · ')}
+                    {labels}
                 </AppText>
                 {pickup && (
                     <AppText variant="caption">{`Updated ${formatters.formatTime(pickup.updatedAt)}`}</AppText>
