@@ -2,6 +2,7 @@ import { groupBy } from '../../contract/collections';
 import type { CustodyWarning } from '../../contract/custody';
 import { isEarlySignOut, type MatchedWard, type PassHolder } from '../../contract/verification';
 import { MODE_BY_FETCHER_KIND } from '../../contract/fetchers';
+import { joinDetails } from '../../contract/text';
 import { MODE_APPEARANCES } from './pickupLabels';
 
 /**
@@ -18,7 +19,7 @@ export function listDefaultPickupIds(wards: MatchedWard[]): string[] {
 /** "Grandmother · Approved fetcher". */
 export function formatHolderRole({ relation, kind }: PassHolder): string {
     const mode = kind === 'guardian' ? kind : MODE_BY_FETCHER_KIND[kind];
-    return [...new Set([relation, MODE_APPEARANCES[mode].label])].filter(Boolean).join(' · ');
+    return joinDetails(...new Set([relation, MODE_APPEARANCES[mode].label]));
 }
 
 /** A restriction that siblings share is listed once. */

@@ -27,7 +27,6 @@ export function isCovered(pickup: PassPickup): pickup is CoveredPickup {
     return pickup.authorisedBy !== null;
 }
 
-/** The subquery hides the length of `pickupIds`, so that PostgreSQL plans this once and not per call. */
 function listPassFacts(
     { database }: Context,
     passId: string,
@@ -52,7 +51,7 @@ function listPassFacts(
         JOIN passes ON passes.id = ${passId}
         JOIN students ON students.id = pickups.student_id
         LEFT JOIN classes ON classes.id = students.class_id
-        WHERE pickups.id = ANY (ARRAY(SELECT unnest(${pickupIds}::uuid[])))
+        WHERE pickups.id = ANY (${pickupIds})
     `);
 }
 

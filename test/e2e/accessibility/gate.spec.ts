@@ -73,6 +73,7 @@ test.describe('Accessibility', () => {
 
         await enterPin(page, pin);
         await expect(getButton(page, 'Release 1 of 2')).toBeInViewport({ ratio: 1 });
+        await expect(getButton(page, 'Release 1 of 2')).toBeEnabled();
         await auditScreen(page, 'Verify.matchCard');
         await pressButton(page, 'Reject');
         await auditScreen(page, 'Verify.reject');
