@@ -76,6 +76,11 @@ export default function PreviewChanges({ previewId, preview }: Props): ReactNode
                     <RejectedRowsCallout previewId={previewId} rowCount={counts.rejectedRows} />
                 </Panel>
             )}
+            {hasChanges(preview) && (
+                <AppText variant="caption" color={colors.navy} isCentered>
+                    Open a count to check the names behind it.
+                </AppText>
+            )}
             <CountGrid
                 counts={GRID_KINDS.map((kind) => ({
                     ...LABELS_BY_ENTRY_KIND[kind],

@@ -70,5 +70,5 @@ export default function SetupStepRow({ step }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    actions: { marginLeft: sizes.target + spacing.md },
+    actions: { marginTop: spacing.sm, marginLeft: sizes.target + spacing.md },
 });

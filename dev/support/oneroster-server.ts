@@ -28,7 +28,7 @@ export type OneRosterServer = {
     stop: () => void;
 };
 
-export function createOneRosterState(data: OneRosterData): OneRosterState {
+function createOneRosterState(data: OneRosterData): OneRosterState {
     return {
         data,
         maxPageSize: 500,

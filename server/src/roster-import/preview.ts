@@ -73,9 +73,11 @@ function listOneRosterRosters(
     ) {
         return rosters;
     }
-    const cause = document.roles.some(({ role }) => role === 'student')
+    const listsStudents =
+        document.users.length > 0 && document.roles.some(({ role }) => role === 'student');
+    const cause = listsStudents
         ? `No student in this roster is enrolled on ${asOfDate}. Check that it is this school year’s.`
-        : 'This roster lists no students. A OneRoster 1.2 export needs its roles.csv beside users.csv.';
+        : 'This roster lists no students. Check that the export includes users and, for OneRoster 1.2, their roles.';
     throw new ApiError('invalid_input', cause);
 }
 
@@ -96,6 +98,14 @@ function chooseRoster(
         );
     }
     return roster;
+}
+
+function warnOfOtherSchool(roster: SchoolRoster, { platformSchoolId }: Snapshot): void {
+    if (platformSchoolId === null || platformSchoolId === roster.orgKey) return;
+    roster.warnings.unshift({
+        title: roster.name ?? 'School',
+        detail: 'This school has another ID than the one last imported. Check that it is yours.',
+    });
 }
 
 function summarizeRoster({ orgKey, name, students, teachers }: SchoolRoster): OrgSummary {
@@ -129,6 +139,7 @@ export function buildPreview(document: RosterDocument, request: PreviewRequest):
         : listOneRosterRosters(document, request);
 
     const roster = chooseRoster(rosters, request);
+    if (roster && !isSpreadsheet) warnOfOtherSchool(roster, snapshot);
     const isComplete = coverage === 'complete' || (coverage === 'unknown' && options.isWholeSchool);
     const draft = roster && planImport(roster, snapshot, { isComplete, isErased });
     const entries = draft?.entries ?? {

@@ -15,6 +15,8 @@ import {
 const MAX_ROW_COUNT = 1_048_576;
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 16_384;
+/** The start of a PDF, an image or an .xls workbook. */
+const BINARY_SIGNATURE_PATTERN = /^(%PDF|.{0,16}\0)/s;
 
 /** Excel saves UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
 export function decodeText(bytes: Uint8Array): string {
@@ -25,7 +27,9 @@ type ParsedRows = { rows: TableRow[]; malformedRowNumber: number | null };
 
 /** A cell that holds several delimited lines has swallowed the rows after a stray quote. */
 function containsRows(cell: string, delimiter: string, columnCount: number): boolean {
-    return /[\r\n]/.test(cell) && columnCount > 1 && cell.split(delimiter).length >= columnCount;
+    if (columnCount < 2 || !/[\r\n]/.test(cell)) return false;
+    // In prose, such as an address, a space or a line break follows each comma.
+    return cell.split(delimiter).filter((part) => !/^\s/.test(part)).length >= columnCount;
 }
 
 function parseRows(text: string, delimiter: string): ParsedRows {
@@ -77,7 +81,7 @@ export function readCsvTable(
     countKnownHeaders: HeaderCounter,
 ): Table {
     const text = decodeText(bytes);
-    if (text.slice(0, DELIMITER_SAMPLE_LENGTH).includes('\0') || text.startsWith('%PDF')) {
+    if (BINARY_SIGNATURE_PATTERN.test(text)) {
         throw new ApiError(
             'invalid_input',
             `${fileLabel} is not a CSV, XLSX or zip file. Save it as “CSV UTF-8” or as an .xlsx workbook without a password.`,

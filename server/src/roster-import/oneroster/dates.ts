@@ -1,14 +1,17 @@
 import { DateTime } from 'luxon';
+import { addDays } from '../../../../contract/school-time';
 import { RowError, truncateText } from '../roster/values';
 import type { DateRange } from './records';
 
 /** The forms that an ISO date takes once a spreadsheet program has saved the file. */
 const LOCAL_DATE_FORMATS = ['d/M/yy', 'M/d/yy', 'yyyy/M/d', 'd/MMM/yy', 'yyyyMMdd'];
+const SPREADSHEET_EPOCH = '1899-12-30';
 
 /** Returns every ISO date that `text` may mean. */
 function listInterpretations(text: string): string[] {
     const isoDate = /^\d{4}-\d\d-\d\d/.exec(text)?.[0];
     if (isoDate) return [isoDate];
+    if (/^\d{5}$/.test(text)) return [addDays(SPREADSHEET_EPOCH, Number(text))];
     const dateText = text.replace(/ \d+:.*/, '').replace(/[-. ]/g, '/');
     return LOCAL_DATE_FORMATS.flatMap(
         (format) =>

@@ -21,6 +21,23 @@ function listStoredUsers({ students, users }: Snapshot): StoredUser[] {
     return [...storedStudents, ...storedAdults].filter(({ id }) => id);
 }
 
+/** A guardian's links are planned with their children, so those count as referenced too. */
+function listWardPlatformIds(
+    { students, users, links }: Snapshot,
+    guardianPlatformIds: Set<string>,
+): string[] {
+    const guardians = users.filter(
+        ({ platformId }) => platformId && guardianPlatformIds.has(platformId),
+    );
+    const guardianIds = new Set(guardians.map(({ id }) => id));
+    const wardIds = new Set(
+        links.filter((link) => guardianIds.has(link.guardianId)).map((link) => link.studentId),
+    );
+    return students
+        .filter(({ id }) => wardIds.has(id))
+        .flatMap(({ platformId }) => platformId ?? []);
+}
+
 /**
  * A delta refers to users and roles that it does not repeat, such as the parent of a new sibling.
  * Returns `document` with those records filled in from the school's own data.
@@ -36,6 +53,7 @@ export function resolveDeltaReferences(
         document.roles.filter(({ role }) => role).map(({ userId }) => userId),
     );
     const referencedIds = new Set([
+        ...listWardPlatformIds(snapshot, listedIds),
         ...document.users.flatMap(({ id, agentIds }) => [id, ...agentIds]),
         ...[...document.roles, ...document.enrollments].map(({ userId }) => userId),
     ]);

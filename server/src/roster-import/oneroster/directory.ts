@@ -82,9 +82,16 @@ export function buildDirectory(document: OneRosterDocument): Directory {
     const roles = document.roles.map((role) =>
         role.orgId ? role : { ...role, orgId: defaultOrgId },
     );
+    const rolesByUserId = groupBy(roles, (role) => role.userId);
+    const usersById = indexUsers(document.users, rejectedRows);
+    for (const { id, isActive, location } of usersById.values()) {
+        const hasBlankRole = rolesByUserId.get(id)?.every(({ role }) => !role);
+        if (isActive && hasBlankRole)
+            rejectedRows.push({ title: location, detail: 'The user has no role.' });
+    }
     return {
-        usersById: indexUsers(document.users, rejectedRows),
-        rolesByUserId: groupBy(roles, (role) => role.userId),
+        usersById,
+        rolesByUserId,
         agentIdsByUserId: indexAgents(document.users),
         enrollmentsByUserId: groupBy(document.enrollments, (enrollment) => enrollment.userId),
         homeroomsById: indexHomerooms(document.homerooms),

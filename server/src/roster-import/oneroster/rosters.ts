@@ -1,13 +1,7 @@
 import { groupBy } from '../../../../contract/collections';
 import { RosterBuilder, type AdultMention } from '../roster/builder';
 import type { RosterLink, RosterStudent, SchoolRoster } from '../roster/types';
-import {
-    buildGradeLabel,
-    parseName,
-    parsePlatformId,
-    RowError,
-    truncateText,
-} from '../roster/values';
+import { buildGradeLabel, parseName, parsePlatformId, truncateText } from '../roster/values';
 import { includesDate } from './dates';
 import { buildDirectory, type Directory } from './directory';
 import type { OneRosterDocument, RoleRecord, UserRecord } from './records';
@@ -17,6 +11,9 @@ const RELATIONS_BY_ROLE = new Map([
     ['parent', 'Parent'],
     ['guardian', 'Guardian'],
 ]);
+
+const KNOWN_ROLE_PATTERN =
+    /^(student|teacher|parent|guardian|relative|aide|proctor|counselor|principal|\w*administrator|ext:.*)$/;
 
 function toMention(user: UserRecord, subject: 'guardian' | 'teacher'): AdultMention {
     const { location, email, phone } = user;
@@ -41,8 +38,9 @@ class OrgReader {
     addUser(user: UserRecord, roles: RoleRecord[]): void {
         const hasRole = (name: string): boolean =>
             roles.some((role) => role.role === name && this.isCurrent(user, role));
-        if (user.isActive && roles.every(({ role }) => !role)) {
-            throw new RowError('The user has no role.');
+        if (user.isActive && roles.every(({ role }) => role && !KNOWN_ROLE_PATTERN.test(role))) {
+            const detail = `${truncateText(user.name)} has a role that OneRoster does not define, and is not imported.`;
+            this.builder.addWarning(user.location, detail);
         }
         if (hasRole('teacher')) this.addTeacher(user);
         if (hasRole('student')) {
@@ -104,7 +102,7 @@ class OrgReader {
         }
         const link = this.linksByAgentId.get(agentId);
         if (link) {
-            this.builder.addLink(student, link.guardian, link.relation);
+            student.links.push(link);
         } else if (agent.isActive && agent.name) {
             const reason = 'is not listed as a parent or guardian';
             student.excludedContacts.push({ name: agent.name, email: null, reason });
@@ -149,6 +147,6 @@ export function buildOneRosterRosters(
             const user = directory.usersById.get(userId);
             if (user) builder.readRow(user.location, () => reader.addUser(user, userRoles));
         }
-        return builder.roster;
+        return builder.build();
     });
 }

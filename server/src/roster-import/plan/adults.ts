@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { groupBy } from '../../../../contract/collections';
 import { getDisplayName } from '../roster/adult-index';
+import { hasSameFirstName } from '../roster/names';
 import type { RosterAdult } from '../roster/types';
 import { describeChanges, type PlanDraft } from './draft';
 import { matchAdults, type AdultRole, type ListedAdult } from './match-adults';
@@ -14,12 +16,20 @@ function listProtectedUserIds(draft: PlanDraft): Set<string> {
     return new Set(links.map(({ guardianId }) => guardianId));
 }
 
+/** Another first name at the same address is a spouse, who must not take over this record. */
+function chooseName(user: StoredUser, { name, platformId }: RosterAdult): string {
+    if (!name) return user.name;
+    const isUnnamed = user.name === user.email;
+    const hasSameId = platformId !== null && platformId === user.platformId;
+    return isUnnamed || hasSameId || hasSameFirstName(name, user.name) ? name : user.name;
+}
+
 /** Plans the users of one role. A new one is planned only when `resolveUserId` asks for it. */
 export class AdultPlanner {
     private readonly draft: PlanDraft;
     private readonly role: AdultRole;
     private readonly usersByAdult: Map<RosterAdult, StoredUser>;
-    /** The best match of each user, since a roster may list one person twice. */
+    /** Omits a user whom the roster lists twice, since its two sets of details may disagree. */
     private readonly adultsByUser = new Map<StoredUser, RosterAdult>();
     private readonly usersByPlatformId: Map<string | null, StoredUser>;
     private readonly protectedUserIds: Set<string>;
@@ -37,8 +47,11 @@ export class AdultPlanner {
         this.usersByAdult = matchAdults(listedAdults, users, role);
         this.usersByPlatformId = new Map(users.map((user) => [user.platformId, user]));
         this.protectedUserIds = listProtectedUserIds(draft);
-        for (const [adult, user] of this.usersByAdult) {
-            if (!this.adultsByUser.has(user)) this.adultsByUser.set(user, adult);
+        for (const [user, [match, ...otherMatches]] of groupBy(
+            this.usersByAdult,
+            ([, stored]) => stored,
+        )) {
+            if (match && otherMatches.length === 0) this.adultsByUser.set(user, match[0]);
         }
         for (const user of users) {
             if (this.isEditable(user) && this.adultsByUser.get(user)?.email) continue;
@@ -104,7 +117,7 @@ export class AdultPlanner {
             platformId: adult.platformId ?? user.platformId,
         };
         if (this.isEditable(user)) {
-            values.name = adult.name ?? name;
+            values.name = chooseName(user, adult);
             values.phone = adult.phone ?? phone;
             if (adult.email && adult.email !== email) values.email = this.getAvailableEmail(adult);
         }

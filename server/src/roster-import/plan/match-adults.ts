@@ -9,7 +9,7 @@ export type AdultRole = 'guardian' | 'staff';
 /** `coGuardians` are the stored guardians of the children for whom the roster lists this adult. */
 export type ListedAdult = { adult: RosterAdult; coGuardians: StoredUser[] };
 
-type Finder = (listed: ListedAdult) => StoredUser | undefined;
+type CandidateLister = (listed: ListedAdult) => StoredUser[];
 
 function indexUsersByEmail(users: StoredUser[]): (email: string | null) => StoredUser[] {
     const usersByRosterEmail = groupBy(users, (user) => user.email);
@@ -26,9 +26,63 @@ function hasCompatibleName({ name }: RosterAdult, user: StoredUser): boolean {
 }
 
 /**
- * Pairs listed adults with stored users, strongest evidence first. No single value is enough for a
+ * Returns the ways to recognise a stored user, strongest first. No single value is enough for a
  * guardian: a reused id or a mistyped address must not give one person's children to another.
  */
+function createCandidateListers(users: StoredUser[], role: AdultRole): CandidateLister[] {
+    const usersByPlatformId = groupBy(users, (user) => user.platformId);
+    const usersByName = groupBy(users, (user) => buildNameKey(user.name));
+    const listAddressees = indexUsersByEmail(users);
+
+    const listByPlatformId: CandidateLister = ({ adult }) =>
+        (usersByPlatformId.get(adult.platformId ?? '') ?? []).filter(
+            (user) =>
+                isSameName(adult.name, user.name) || listAddressees(adult.email).includes(user),
+        );
+    const listByEmailAndName: CandidateLister = ({ adult }) =>
+        listAddressees(adult.email).filter((user) => isSameName(adult.name, user.name));
+    const listByName: CandidateLister = ({ adult }) =>
+        (usersByName.get(buildNameKey(adult.name ?? '')) ?? []).filter(
+            (user) => !isConflict(adult.email, user.email),
+        );
+    if (role === 'staff') {
+        return [
+            listByPlatformId,
+            listByEmailAndName,
+            ({ adult }) => listAddressees(adult.email),
+            listByName,
+        ];
+    }
+
+    const listByChildAndName: CandidateLister = ({ adult, coGuardians }) =>
+        coGuardians
+            .filter((user) => isSameName(adult.name, user.name))
+            .toSorted(
+                (first, second) =>
+                    Number(second.email === adult.email) - Number(first.email === adult.email),
+            );
+    const listByNameAndPhone: CandidateLister = (listed) => {
+        const key = buildNameAndPhoneKey(listed.adult);
+        return key ? listByName(listed).filter((user) => buildNameAndPhoneKey(user) === key) : [];
+    };
+    const listByEmailAndSimilarity: CandidateLister = ({ adult, coGuardians }) =>
+        listAddressees(adult.email).filter(
+            (user) => hasCompatibleName(adult, user) || coGuardians.includes(user),
+        );
+    // Without platform ids, an address is a guardian's identity and so outranks a name.
+    const listBySpreadsheetEmail: CandidateLister = (listed) =>
+        listed.adult.platformId ? [] : listByEmailAndSimilarity(listed);
+    return [
+        listByPlatformId,
+        listByEmailAndName,
+        listBySpreadsheetEmail,
+        listByChildAndName,
+        listByNameAndPhone,
+        listByEmailAndSimilarity,
+    ];
+}
+
+/** A spreadsheet may mention one user as several adults. Each platform id is a user of its own. */
 export function matchAdults(
     listedAdults: ListedAdult[],
     users: StoredUser[],
@@ -36,69 +90,12 @@ export function matchAdults(
 ): Map<RosterAdult, StoredUser> {
     const usersByAdult = new Map<RosterAdult, StoredUser>();
     const claimedUsers = new Set<StoredUser>();
-    const usersByPlatformId = groupBy(users, (user) => user.platformId);
-    const usersByName = groupBy(users, (user) => buildNameKey(user.name));
-    const listAddressees = indexUsersByEmail(users);
-
-    const findByPlatformId: Finder = ({ adult }) =>
-        usersByPlatformId
-            .get(adult.platformId ?? '')
-            ?.find(
-                (user) =>
-                    isSameName(adult.name, user.name) || listAddressees(adult.email).includes(user),
-            );
-
-    const findByEmailAndName: Finder = ({ adult }) =>
-        listAddressees(adult.email).find((user) => isSameName(adult.name, user.name));
-
-    const findByChildAndName: Finder = ({ adult, coGuardians }) =>
-        coGuardians.find(
-            (user) => isSameName(adult.name, user.name) && !(adult.email && claimedUsers.has(user)),
-        );
-
-    const findByNameAndPhone: Finder = ({ adult }) => {
-        const key = buildNameAndPhoneKey(adult);
-        return usersByName
-            .get(buildNameKey(adult.name ?? ''))
-            ?.find(
-                (user) =>
-                    key &&
-                    key === buildNameAndPhoneKey(user) &&
-                    !isConflict(adult.email, user.email),
-            );
-    };
-
-    const findByEmail: Finder = ({ adult, coGuardians }) =>
-        listAddressees(adult.email)
-            .filter((user) => !claimedUsers.has(user))
-            .find(
-                (user) =>
-                    role === 'staff' ||
-                    hasCompatibleName(adult, user) ||
-                    coGuardians.includes(user),
-            );
-
-    const findByName: Finder = ({ adult }) =>
-        usersByName
-            .get(buildNameKey(adult.name ?? ''))
-            ?.find((user) => !claimedUsers.has(user) && !isConflict(adult.email, user.email));
-
-    const finders =
-        role === 'guardian'
-            ? [
-                  findByPlatformId,
-                  findByEmailAndName,
-                  findByChildAndName,
-                  findByNameAndPhone,
-                  findByEmail,
-              ]
-            : [findByPlatformId, findByEmailAndName, findByEmail, findByName];
-    for (const findUser of finders) {
-        for (const listed of listedAdults) {
-            const user = usersByAdult.has(listed.adult) ? undefined : findUser(listed);
+    for (const listCandidates of createCandidateListers(users, role)) {
+        for (const listed of listedAdults.filter(({ adult }) => !usersByAdult.has(adult))) {
+            const user = listCandidates(listed).find((candidate) => !claimedUsers.has(candidate));
             if (!user) continue;
             usersByAdult.set(listed.adult, user);
-            claimedUsers.add(user);
+            if (listed.adult.platformId) claimedUsers.add(user);
         }
     }
     return usersByAdult;

@@ -1,31 +1,30 @@
 import { groupBy } from '../../../../contract/collections';
-import { buildNameAndPhoneKey, isConflict } from '../roster/adult-index';
-import { buildNameKey, hasCommonNameWord, isSameName } from '../roster/names';
-import type { RosterAdult, RosterStudent } from '../roster/types';
-import { isGradeLabel } from '../roster/values';
+import { buildNameKey, isSameName } from '../roster/names';
+import type { RosterStudent } from '../roster/types';
+import {
+    compareClass,
+    compareGuardians,
+    compareIds,
+    isCorrectedName,
+    type Comparison,
+} from './compare-students';
 import type { PlanDraft } from './draft';
-import type { StoredStudent, StoredUser } from './types';
+import type { StoredStudent } from './types';
 
 // A wrong match gives one family's guardians another family's child, and a missed match gives a
 // child a second record without their custody restrictions. A doubtful row is therefore rejected.
 
-/** How a listed student compares with a stored one. `unknown` means that one side has no value. */
-type Comparison = {
-    guardians: 'same_contact' | 'same_name' | 'different' | 'unknown';
-    schoolClass: 'same' | 'different' | 'unknown';
-    hasDifferentId: boolean;
-    /** The stored student is enrolled, so a complete roster should list them. */
-    isExpected: boolean;
-};
-
 /** Tried in order on students of the same name whom no id has matched. */
 const NAMESAKE_RULES: ((comparison: Comparison) => boolean)[] = [
+    ({ id }) => id === 'same',
     ({ guardians, schoolClass }) => guardians === 'same_contact' && schoolClass === 'same',
     ({ guardians }) => guardians === 'same_contact',
-    ({ guardians, schoolClass, hasDifferentId }) =>
-        !hasDifferentId && guardians !== 'different' && schoolClass === 'same',
-    ({ guardians, schoolClass, hasDifferentId, isExpected }) =>
-        !hasDifferentId && guardians !== 'different' && (isExpected || schoolClass === 'unknown'),
+    ({ guardians, schoolClass, id }) =>
+        id !== 'different' && guardians !== 'different' && schoolClass === 'same',
+    ({ guardians, schoolClass, id, isExpected }) =>
+        id !== 'different' &&
+        guardians !== 'different' &&
+        (isExpected || schoolClass === 'unknown'),
 ];
 
 export type StudentMatches = {
@@ -33,65 +32,27 @@ export type StudentMatches = {
     rejectionsByListed: Map<RosterStudent, string>;
 };
 
-/** A spreadsheet program drops leading zeros. */
-function normalizeId(platformId: string | null): string | null {
-    return platformId?.replace(/^0+/, '').toLowerCase() ?? null;
-}
-
-function hasSameContact(listed: RosterAdult, stored: StoredUser): boolean {
-    if (listed.email && [stored.email, stored.accountEmail].includes(listed.email)) return true;
-    const nameAndPhoneKey = buildNameAndPhoneKey(listed);
-    return nameAndPhoneKey !== null && nameAndPhoneKey === buildNameAndPhoneKey(stored);
-}
-
-function compareGuardians(
-    draft: PlanDraft,
-    listed: RosterStudent,
-    stored: StoredStudent,
-): Comparison['guardians'] {
-    const pairs = listed.links.flatMap((link) =>
-        draft.listStoredLinks(stored).map(({ guardian }) => [link.guardian, guardian] as const),
-    );
-    if (pairs.length === 0) return 'unknown';
-    if (pairs.some(([first, second]) => hasSameContact(first, second))) return 'same_contact';
-    return pairs.some(([first, second]) => isSameName(first.name, second.name))
-        ? 'same_name'
-        : 'different';
-}
-
-function compareClass(
-    draft: PlanDraft,
-    listed: RosterStudent,
-    stored: StoredStudent,
-): Comparison['schoolClass'] {
-    const storedLabel = draft.getClassLabel(stored.classId);
-    if (!storedLabel) return 'unknown';
-    const listedLabel = listed.classLabel ?? (isGradeLabel(storedLabel) ? listed.gradeLabel : null);
-    if (!listedLabel) return 'unknown';
-    return listedLabel.toLowerCase() === storedLabel.toLowerCase() ? 'same' : 'different';
-}
-
-/** Tells a corrected name from a reused id, such as the row numbers of two class lists. */
-function isSameIdHolder(draft: PlanDraft, listed: RosterStudent, stored: StoredStudent): boolean {
-    if (isSameName(listed.name, stored.name)) return true;
-    if (!hasCommonNameWord(listed.name, stored.name)) return false;
-    const guardians = compareGuardians(draft, listed, stored);
-    const isInSameClass = compareClass(draft, listed, stored) !== 'different';
-    const hasSameFirstName =
-        buildNameKey(listed.name).split(' ')[0] === buildNameKey(stored.name).split(' ')[0];
-    if (guardians === 'same_contact') return isInSameClass || hasSameFirstName;
-    return guardians !== 'different' && isInSameClass;
-}
-
 function matchByIds(draft: PlanDraft): StudentMatches {
     const matches: StudentMatches = { storedByListed: new Map(), rejectionsByListed: new Map() };
     const storedById = new Map(
         draft.snapshot.students.map((stored) => [stored.platformId, stored]),
     );
+    const listedNameKeys = new Set(draft.roster.students.map(({ name }) => buildNameKey(name)));
+    const storedNameKeys = new Set(draft.snapshot.students.map(({ name }) => buildNameKey(name)));
+
+    function isSameChild(listed: RosterStudent, stored: StoredStudent): boolean {
+        if (isSameName(listed.name, stored.name)) return true;
+        // If either name appears on the other side too, the ids have moved between children.
+        const hasIdMoved =
+            listedNameKeys.has(buildNameKey(stored.name)) ||
+            storedNameKeys.has(buildNameKey(listed.name));
+        return !hasIdMoved && isCorrectedName(draft, listed, stored);
+    }
+
     for (const listed of draft.roster.students) {
         const stored = listed.platformId && storedById.get(listed.platformId);
         if (!stored) continue;
-        if (isSameIdHolder(draft, listed, stored)) {
+        if (isSameChild(listed, stored)) {
             matches.storedByListed.set(listed, stored);
         } else {
             matches.rejectionsByListed.set(
@@ -127,9 +88,7 @@ function listNamesakePairs(draft: PlanDraft, matches: StudentMatches): NamesakeP
                 comparison: {
                     guardians: compareGuardians(draft, listed, stored),
                     schoolClass: compareClass(draft, listed, stored),
-                    hasDifferentId:
-                        !areIdsReplaced &&
-                        isConflict(normalizeId(listed.platformId), normalizeId(stored.platformId)),
+                    id: areIdsReplaced ? 'unknown' : compareIds(listed, stored),
                     isExpected: options.isComplete && stored.state === 'enrolled',
                 },
             })),
@@ -147,7 +106,7 @@ function listUnambiguousPairs(pairs: NamesakePair[]): NamesakePair[] {
 
 function isDoubtful({ stored, comparison }: NamesakePair): boolean {
     if (NAMESAKE_RULES.some((rule) => rule(comparison))) return true;
-    if (comparison.hasDifferentId) return false;
+    if (comparison.id === 'different') return false;
     return (
         comparison.schoolClass === 'same' ||
         comparison.guardians === 'same_name' ||

@@ -1,7 +1,7 @@
 import { emailSchema, phoneSchema } from '../../../../contract/fields';
 import { AdultIndex } from './adult-index';
 import { isSameName } from './names';
-import type { RosterAdult, RosterStudent, SchoolRoster } from './types';
+import type { RosterAdult, RosterLink, SchoolRoster } from './types';
 import { RowError, truncateText } from './values';
 
 /** What offices type where a form demands an address. Such addresses are shared by many families. */
@@ -9,6 +9,17 @@ const PLACEHOLDER_EMAIL_PATTERN = /^(none|no[._-]?e?mail|no[._-]?reply|na|unknow
 
 /** An adult as the source gives them, with contact details not yet validated. */
 export type AdultMention = Omit<RosterAdult, 'email' | 'phone'> & { email: string; phone: string };
+
+/** Keeps one link to each guardian, and drops a mention without an address if another has that name. */
+function removeRepeatedLinks(links: RosterLink[]): RosterLink[] {
+    return links.filter(({ guardian }, index) =>
+        links.every(({ guardian: other }, otherIndex) => {
+            if (other === guardian) return index <= otherIndex;
+            if (guardian.email || !isSameName(other.name, guardian.name)) return true;
+            return !other.email && index < otherIndex;
+        }),
+    );
+}
 
 /** Collects one school's roster from any source. */
 export class RosterBuilder {
@@ -52,20 +63,17 @@ export class RosterBuilder {
         return adult && this.guardianIndex.addMention(adult);
     }
 
-    addLink(student: RosterStudent, guardian: RosterAdult, relation: string): void {
-        const isRepeated = student.links.some(
-            (link) =>
-                link.guardian === guardian ||
-                (!guardian.email && isSameName(link.guardian.name, guardian.name)),
-        );
-        if (!isRepeated) student.links.push({ guardian, relation });
-    }
-
     addTeacher(mention: AdultMention): RosterAdult | undefined {
         const adult = this.parseAdult(mention);
         const teacher = adult && this.teacherIndex.addMention(adult);
         if (teacher && !this.roster.teachers.includes(teacher)) this.roster.teachers.push(teacher);
         return teacher;
+    }
+
+    build(): SchoolRoster {
+        for (const student of this.roster.students)
+            student.links = removeRepeatedLinks(student.links);
+        return this.roster;
     }
 
     private parseAdult(mention: AdultMention): RosterAdult | undefined {

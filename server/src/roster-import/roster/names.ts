@@ -23,6 +23,10 @@ export function isSameName(first: string | null, second: string | null): boolean
     return first === second || buildNameKey(first) === buildNameKey(second);
 }
 
+export function hasSameFirstName(first: string, second: string): boolean {
+    return splitNameWords(first)[0] === splitNameWords(second)[0];
+}
+
 export function hasCommonNameWord(first: string, second: string): boolean {
     const secondWords = splitNameWords(second);
     return (

@@ -1,8 +1,10 @@
 import { nameSchema } from '../../../../contract/fields';
 import { MAX_PLATFORM_ID_LENGTH } from '../../../../contract/roster-import';
 
-const MAX_CLASS_LABEL_LENGTH = 60;
+const MAX_CLASS_LABEL_LENGTH = 120;
 const MAX_QUOTED_LENGTH = 60;
+const GRADE_LABEL_PATTERN =
+    /^((grade|year) (-?\d+|[a-z]{1,2})|\d+(st|nd|rd|th)( grade)?|nursery|reception|pre-?k|kindergarten)$/i;
 
 /** Rejects one row. The message is shown to the admin. */
 export class RowError extends Error {}
@@ -61,14 +63,13 @@ export function parseClassLabel(text: string): string | null {
 
 /** Turns the code `09` into "Grade 9". A word such as "Reception" stays as it is. */
 export function buildGradeLabel(prefix: 'Grade' | 'Year', grade: string): string | null {
-    if (/^\d{1,2}$/.test(grade)) return `${prefix} ${Number(grade)}`;
+    const gradeNumber = Number(grade.normalize('NFKC'));
+    if (grade && Number.isInteger(gradeNumber)) return `${prefix} ${gradeNumber}`;
     return /^[a-z]{1,2}$/i.test(grade)
         ? `${prefix} ${grade.toUpperCase()}`
         : parseClassLabel(grade);
 }
 
 export function isGradeLabel(label: string): boolean {
-    return /^((Grade|Year) (\d+|[a-z]{1,2})|\d+(st|nd|rd|th)( grade)?|nursery|reception|pre-?k|kindergarten)$/i.test(
-        label,
-    );
+    return GRADE_LABEL_PATTERN.test(label);
 }

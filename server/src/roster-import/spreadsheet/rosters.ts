@@ -90,7 +90,7 @@ class SchoolSheetReader {
                 continue;
             }
             const guardian = this.builder.addGuardian({ ...details, location, platformId: null });
-            if (guardian) this.builder.addLink(student, guardian, relation);
+            if (guardian) student.links.push({ guardian, relation });
         }
     }
 
@@ -106,31 +106,46 @@ class SchoolSheetReader {
     }
 }
 
+function getSchoolName(row: SpreadsheetRow, layout: SheetLayout): string {
+    return cleanText(getCell(row, layout, 'school').slice(0, MAX_PLATFORM_ID_LENGTH));
+}
+
+function groupRowsBySchool(
+    rows: SpreadsheetRow[],
+    layout: SheetLayout,
+): Map<string, SpreadsheetRow[]> {
+    const rowsByOrgKey = groupBy(rows, (row) => getSchoolName(row, layout).toLowerCase());
+    const [orgKey = '', ...otherOrgKeys] = [...rowsByOrgKey.keys()].filter(Boolean);
+    // In a file about one school, a blank school cell means that school.
+    return otherOrgKeys.length === 0 ? new Map([[orgKey, rows]]) : rowsByOrgKey;
+}
+
+function readSchoolRows(orgKey: string, rows: SpreadsheetRow[], layout: SheetLayout): SchoolRoster {
+    const schoolName = rows.map((row) => getSchoolName(row, layout)).find(Boolean);
+    const builder = new RosterBuilder(orgKey, schoolName ?? null);
+    const reader = new SchoolSheetReader(builder, layout);
+    for (const row of rows) builder.readRow(row.location, () => reader.addRow(row));
+    return builder.build();
+}
+
 /** Returns one roster for each value of the school column, or none without a name column. */
 export function buildSpreadsheetRosters(
     document: SpreadsheetDocument,
     fields: (ColumnField | null)[],
 ): SchoolRoster[] {
-    if (!hasStudentNameColumn(fields)) return [];
     const layout = { fields, contactColumns: listContactColumns(document.headers, fields) };
     const rows = document.rows.filter((row) => !isAnnotationRow(row, layout));
-    const getSchoolName = (row: SpreadsheetRow): string =>
-        cleanText(getCell(row, layout, 'school').slice(0, MAX_PLATFORM_ID_LENGTH));
-    const namesByOrgKey = new Map(
-        rows
-            .map(getSchoolName)
-            .filter(Boolean)
-            .map((name) => [name.toLowerCase(), name]),
-    );
-    // In a file about one school, a blank school cell means that school.
-    const [defaultOrgKey = ''] = namesByOrgKey.size === 1 ? namesByOrgKey.keys() : [];
-    const rowsByOrgKey = groupBy(rows, (row) => getSchoolName(row).toLowerCase() || defaultOrgKey);
+    if (rows.length === 0 || !hasStudentNameColumn(fields)) return [];
 
-    return [...rowsByOrgKey].map(([orgKey, schoolRows]) => {
-        const builder = new RosterBuilder(orgKey, namesByOrgKey.get(orgKey) ?? null);
-        const reader = new SchoolSheetReader(builder, layout);
-        builder.roster.rejectedRows.push(...document.rejectedSheets);
-        for (const row of schoolRows) builder.readRow(row.location, () => reader.addRow(row));
-        return builder.roster;
-    });
+    const rosters = [...groupRowsBySchool(rows, layout)].map(([orgKey, schoolRows]) =>
+        readSchoolRows(orgKey, schoolRows, layout),
+    );
+    // The school cell of an unreadable row cannot be trusted, so the row counts against every school.
+    const rejectedRows = [
+        ...document.rejectedSheets,
+        ...rosters.flatMap((roster) => roster.rejectedRows),
+    ];
+    const populatedRosters = rosters.filter(({ students }) => students.length > 0);
+    const keptRosters = populatedRosters.length > 0 ? populatedRosters : rosters.slice(0, 1);
+    return keptRosters.map((roster) => ({ ...roster, rejectedRows }));
 }

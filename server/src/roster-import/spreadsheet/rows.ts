@@ -11,12 +11,12 @@ import {
 import { isNegative, readContact, type Contact, type ContactColumns } from './contacts';
 import type { SpreadsheetRow } from './document';
 
-const BLANK_MARK_PATTERN = /^(#?n\/a|[-–—.?]+|#(ref|value)!|\\N)$/i;
+const BLANK_MARK_PATTERN = /^(#?n\/a|[-–—.?]+|#[a-z/0]+[!?]|\\N)$/i;
 /** Not applied to the parts of a name: Na and Null are surnames. */
 const BLANK_WORD_PATTERN = /^(none|null|nil|nan?|unknown|tbc|tbd)$/i;
 const INSTRUCTION_PATTERN = /^(required|optional)\b/i;
 const SUMMARY_PATTERN =
-    /^((grand |sub)?totals?|count|printed|generated|exported|end of)\b|^page \d|^#/i;
+    /^((grand |sub)?totals?|count|printed|generated|exported|end of)\b|^page \d|^# /i;
 const DEPARTED_PATTERN =
     /^(inactive|withdrawn|left|leaver|graduated|transferred|exited|unenrolled|archived|tobedeleted)/i;
 
