@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ApiError } from '../../contract/errors';
@@ -165,7 +165,7 @@ test('giving a field to a column takes it from the column that had it', async ()
     const phone = await launchScreen('RosterColumns', createPhoneWithImport({}));
 
     await pressButton('Kind: Not imported');
-    await pressButton('Student: full name');
+    fireEvent.press(within(screen.getByLabelText('Kind')).getByText('Student: full name'));
     await pressButton('Update the preview');
 
     expect(phone.api.getInputs(rosterImportEndpoints.updateImportOptions)).toMatchObject([

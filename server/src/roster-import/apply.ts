@@ -7,9 +7,11 @@ import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
 import {
     deleteLinks,
+    disableCachedPlans,
     insertClasses,
     insertLinks,
     lockPlannedUsers,
+    refreshStatistics,
     savePlatformSchoolId,
     updateClassTeachers,
     upsertStudents,
@@ -35,6 +37,7 @@ async function writePlan(transaction: Context, schoolId: string): Promise<void> 
         ({ studentId }) => studentId,
     );
     await markApplied(transaction, schoolId);
+    await refreshStatistics(transaction);
 
     // Last, because these take the pickup locks on which the gate waits.
     await syncPickups(transaction, schoolId, [
@@ -55,6 +58,7 @@ export async function applyRosterImport(
     request: ApplyRequest,
 ): Promise<void> {
     const outcome = await runTransaction(context, async (transaction) => {
+        await disableCachedPlans(transaction);
         await lockSchool(transaction, schoolId);
         const { status, preview, options, snapshotHash } = await requireLockedImport(
             transaction,

@@ -2,15 +2,20 @@ import type { OptionalSetupStep, SetupStatus } from '../../../contract/school';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 
+/** Looks guardians up for each student, because a join planned on stale statistics is cubic. */
 export function getSetupStatus({ database }: Context, schoolId: string): Promise<SetupStatus> {
     return database.queryOne(sql`
         WITH enrolled AS (
             SELECT id FROM students WHERE school_id = ${schoolId} AND withdrawn_at IS NULL
         ),
+        guardian_ids AS MATERIALIZED (
+            SELECT DISTINCT unnest(ARRAY(SELECT guardian_id FROM guardian_access WHERE student_id = enrolled.id)) AS id
+            FROM enrolled
+        ),
         guardians AS (
-            SELECT auth_id IS NOT NULL OR EXISTS (SELECT FROM invites WHERE user_id = users.id) AS is_invited
-            FROM users
-            WHERE id IN (SELECT guardian_id FROM guardian_access WHERE student_id IN (TABLE enrolled))
+            SELECT (SELECT auth_id IS NOT NULL FROM users WHERE id = guardian_ids.id)
+                OR EXISTS (SELECT FROM invites WHERE user_id = guardian_ids.id) AS is_invited
+            FROM guardian_ids
         )
         SELECT
             office_phone IS NOT NULL AS has_office_phone,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '../../../../contract/collections';
+import { joinDetails } from '../../../../contract/text';
 import { getDisplayName } from '../roster/adult-index';
 import { hasSameFirstName } from '../roster/names';
 import type { RosterAdult } from '../roster/types';
@@ -151,9 +152,7 @@ export class AdultPlanner {
         const id = randomUUID();
         const email = this.getAvailableEmail(adult);
         this.saveUser({ id, role: this.role, name, email, phone, platformId });
-        const detail = [LABELS_BY_ROLE[this.role], email ?? 'No e-mail', phone]
-            .filter(Boolean)
-            .join(' · ');
+        const detail = joinDetails(LABELS_BY_ROLE[this.role], email ?? 'No e-mail', phone);
         this.draft.entries.addedPeople.push({ title: name, detail });
         return id;
     }
