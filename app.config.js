@@ -1,9 +1,21 @@
+const { withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const NAVY = '#061B33';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.bellward';
 const CAMERA_PERMISSION =
-    'Bellward uses the camera to scan pickup passes and to photograph fetchers.';
+    'Bellward uses the camera to scan pickup passes, and to photograph children and the people who collect them.';
+
+/** expo-task-manager adds the `fetch` mode, and the app has no task that uses it. */
+function withoutBackgroundFetch(config) {
+    return withInfoPlist(config, (plistConfig) => {
+        const infoPlist = plistConfig.modResults;
+        infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes.filter(
+            (mode) => mode !== 'fetch',
+        );
+        return plistConfig;
+    });
+}
 
 /** `root` is the path from the Expo project's directory to the repository's. */
 module.exports = ({ root = '.' }) => ({
@@ -19,7 +31,16 @@ module.exports = ({ root = '.' }) => ({
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: true,
         entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-        infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+        infoPlist: {
+            // A debug build reaches the bundler and the API over loopback.
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+            // The share sheet's "Save Image" runs in this app's process, and requires this key.
+            NSPhotoLibraryAddUsageDescription:
+                'Bellward saves a pickup pass to your photos when you choose Save Image.',
+        },
     },
     android: {
         package: APPLICATION_ID,
@@ -55,7 +76,7 @@ module.exports = ({ root = '.' }) => ({
             {
                 cameraPermission: CAMERA_PERMISSION,
                 photosPermission:
-                    'Bellward uses the photo that you choose, so that staff can recognise who collects.',
+                    'Bellward uses the photo that you choose, so that staff can recognise a child or the person who collects them.',
                 microphonePermission: false,
             },
         ],
@@ -75,10 +96,16 @@ module.exports = ({ root = '.' }) => ({
                 isAndroidForegroundServiceEnabled: true,
             },
         ],
-        ['expo-notifications', { color: NAVY }],
+        // The app's text is English, so a right-to-left device locale must not mirror the layout.
+        ['expo-localization', { supportsRTL: false }],
+        [
+            'expo-notifications',
+            { icon: `${root}/assets/branding/notification-icon.png`, color: NAVY },
+        ],
         ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
         'expo-secure-store',
         'expo-web-browser',
+        withoutBackgroundFetch,
     ],
     extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
     experiments: { reactCompiler: true },
