@@ -19,6 +19,24 @@ const importZones = [
     },
 ];
 
+/** Node and browsers have these, so no test would notice that Hermes lacks them. */
+const APIS_MISSING_FROM_HERMES = [
+    { property: 'toSorted' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((api) => ({ ...api, message: 'Hermes, the JavaScript engine on phones, lacks this API.' }));
+const BROWSER_GLOBALS = [
+    'crypto',
+    'document',
+    'localStorage',
+    'location',
+    'navigator',
+    'sessionStorage',
+    'window',
+];
+
 module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/', 'playwright-report/']),
     expoConfig,
@@ -32,6 +50,14 @@ module.exports = defineConfig([
             'no-nested-ternary': 'error',
             // Vitest and Playwright read a fixture's dependencies from its parameter pattern.
             'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+        },
+    },
+    {
+        files: ['{app,components,contract,hooks,src}/**/*.{ts,tsx}'],
+        ignores: ['**/*.web.*'],
+        rules: {
+            'no-restricted-properties': ['error', ...APIS_MISSING_FROM_HERMES],
+            'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
         },
     },
     {

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getSupportedTimezoneName } from './timezone-names';
 
 /** Caches one format for each zone, because every request needs its school's date. */
 function createZonedFormatter(
@@ -8,7 +9,10 @@ function createZonedFormatter(
     return (instant, timeZone) => {
         const format =
             formatsByTimezone.get(timeZone) ??
-            new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
+            new Intl.DateTimeFormat('en-US', {
+                ...parts,
+                timeZone: getSupportedTimezoneName(timeZone),
+            });
         formatsByTimezone.set(timeZone, format);
         return format.format(instant);
     };

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { getSupportedTimezoneName } from '../../contract/timezone-names';
 
 /** Formats in the device's locale and one school's time zone. */
 export type Formatters = {
@@ -50,7 +51,8 @@ function createFormatters(timezone: string): Formatters {
 }
 
 export function getFormatters(timezone: string): Formatters {
-    const formatters = formattersByTimezone.get(timezone) ?? createFormatters(timezone);
+    const formatters =
+        formattersByTimezone.get(timezone) ?? createFormatters(getSupportedTimezoneName(timezone));
     formattersByTimezone.set(timezone, formatters);
     return formatters;
 }
