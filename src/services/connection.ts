@@ -1,5 +1,5 @@
-import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState, type AppStateStatus } from 'react-native';
 import { useConnectionStore } from '../state/connectionStore';
 import { invalidateAllQueries, invalidateTopics } from './queryClient';
 import { clearSession, refreshAccount } from './sessionLifecycle';
@@ -8,6 +8,8 @@ import { getSocket, subscribeToSocket } from './socket';
 /** The server drops a socket when its access changes. That reconnect should not flash the banner. */
 const OFFLINE_DELAY_MS = 2000;
 const HANDSHAKE_RETRY_DELAY_MS = 2000;
+/** After this long in the background the process may have been suspended, and its socket closed. */
+const SUSPENSION_THRESHOLD_MS = 10_000;
 
 function refreshAccountSilently(): void {
     // A failure leaves the cached account, and the next reconnect tries again.
@@ -18,6 +20,8 @@ function refreshAccountSilently(): void {
 export function startConnection(): () => void {
     const socket = getSocket();
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let networkType: NetInfoState['type'] | undefined;
+    let backgroundedAt: number | undefined;
 
     function setStatus(status: 'live' | 'offline'): void {
         clearTimeout(timer);
@@ -30,11 +34,15 @@ export function startConnection(): () => void {
         timer = setTimeout(() => setStatus('offline'), OFFLINE_DELAY_MS);
     }
 
-    /** Skips the rest of the client's backoff. */
-    function reconnectNow(): void {
-        if (useConnectionStore.getState().status !== 'offline') return;
+    /** A dead socket looks connected until its heartbeat times out, up to 45 seconds later. */
+    function reopenSocket(): void {
         socket.disconnect();
         socket.connect();
+    }
+
+    /** Skips the rest of the client's backoff. */
+    function reconnectNow(): void {
+        if (useConnectionStore.getState().status === 'offline') reopenSocket();
     }
 
     function handleConnectError(error: Error): void {
@@ -45,9 +53,31 @@ export function startConnection(): () => void {
         if (!socket.active) timer = setTimeout(reconnectNow, delayMs);
     }
 
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') reconnectNow();
-    });
+    function handleAppStateChange(appState: AppStateStatus): void {
+        if (appState === 'background') backgroundedAt ??= Date.now();
+        if (appState !== 'active') return;
+        const backgroundDurationMs = backgroundedAt ? Date.now() - backgroundedAt : 0;
+        backgroundedAt = undefined;
+        if (backgroundDurationMs >= SUSPENSION_THRESHOLD_MS) reopenSocket();
+        else reconnectNow();
+    }
+
+    function handleNetworkChange({ isConnected, type }: NetInfoState): void {
+        // A move from Wi-Fi to cellular breaks the socket, although `isConnected` stays true.
+        const isNewNetwork = networkType !== undefined && type !== networkType;
+        networkType = type;
+        if (isConnected === false) {
+            socket.disconnect();
+            setStatus('offline');
+            socket.connect();
+        } else if (isNewNetwork) {
+            reopenSocket();
+        } else {
+            reconnectNow();
+        }
+    }
+
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
     const unsubscribers = [
         subscribeToSocket('connect', () => {
             setStatus('live');
@@ -61,13 +91,7 @@ export function startConnection(): () => void {
             if (topics.includes('account')) refreshAccountSilently();
             void invalidateTopics(topics);
         }),
-        // Without this, airplane mode would go unnoticed until the socket's heartbeat timed out.
-        NetInfo.addEventListener(({ isConnected }) => {
-            if (isConnected !== false) return reconnectNow();
-            socket.disconnect();
-            setStatus('offline');
-            socket.connect();
-        }),
+        NetInfo.addEventListener(handleNetworkChange),
     ];
     markConnecting();
     socket.connect();
