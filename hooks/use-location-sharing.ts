@@ -1,5 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { startSharing, stopSharing, stopSharingForUser } from '../src/services/locationSharing';
+import { AppState } from 'react-native';
+import {
+    retryLocationUpdates,
+    startSharing,
+    stopSharing,
+    stopSharingForUser,
+} from '../src/services/locationSharing';
 import { reportLocationDenied } from '../src/services/runsApi';
 import { showErrorToast } from '../src/services/toasts';
 import { useLocationSharingStore } from '../src/state/locationSharingStore';
@@ -34,6 +40,15 @@ export function useLocationSharing(userId: string): void {
     useEffect(() => {
         if (isDenied) reportDenials();
     }, [isDenied, dataUpdatedAt]);
+
+    // The driver may be back from Settings. Android also refuses a start in the background.
+    useEffect(() => {
+        if (!isDenied) return;
+        const subscription = AppState.addEventListener('change', (appState) => {
+            if (appState === 'active') retryLocationUpdates().catch(showErrorToast);
+        });
+        return () => subscription.remove();
+    }, [isDenied]);
 
     useEffect(() => stopSharingAfterSignOut, []);
 }

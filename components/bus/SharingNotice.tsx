@@ -44,7 +44,7 @@ export default function SharingNotice({ run }: Props): ReactNode {
             tone="warning"
             icon="map-marker-off"
             title="Location is off"
-            message="The run goes on, but families cannot see where you are."
+            message="The run goes on, but families cannot see where you are. Turn on location, and allow precise location."
         >
             <WrapRow>
                 <ActionButton

@@ -45,6 +45,11 @@ export async function startLocationUpdates(): Promise<void> {
     }
 }
 
+/** Repeats a failed start if that needs no prompt. */
+export async function retryLocationUpdates(): Promise<void> {
+    if (await getDevices().location.hasPermission()) await startLocationUpdates();
+}
+
 export async function startSharing(sharedRuns: SharedRuns): Promise<void> {
     await getDevices().secureStorage.setItem(SHARED_RUNS_KEY, JSON.stringify(sharedRuns));
     await startLocationUpdates();

@@ -14,6 +14,7 @@ export function createFakeLocation() {
         setFixListener: (listener) => {
             fixListener = listener;
         },
+        hasPermission: async () => controls.isPermitted,
         requestPermission: async () => controls.isPermitted,
         startUpdates: async () => {
             timer ??= setInterval(

@@ -34,12 +34,31 @@ TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
     },
 );
 
+/** An approximate position is off by kilometres, which would give guardians a wrong ETA. */
+function isPreciseGrant({ granted, ios, android }: Location.LocationPermissionResponse): boolean {
+    return granted && ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+}
+
+async function hasPermission(): Promise<boolean> {
+    return isPreciseGrant(await Location.getForegroundPermissionsAsync());
+}
+
 export const location: LocationService = {
     setFixListener: (listener) => {
         fixListener = listener;
     },
-    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
-    startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+    hasPermission,
+    // Android pauses the activity for a request, even one that is already granted.
+    requestPermission: async () =>
+        (await hasPermission()) ||
+        isPreciseGrant(await Location.requestForegroundPermissionsAsync()),
+    startUpdates: async () => {
+        // Android would register the task and deliver nothing, even after the services are enabled.
+        if (!(await Location.hasServicesEnabledAsync())) {
+            throw new Error('Location services are disabled');
+        }
+        await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+    },
     stopUpdates: async () => {
         if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
             await Location.stopLocationUpdatesAsync(TASK_NAME);

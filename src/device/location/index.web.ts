@@ -1,5 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { PermissionStatus, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+    getForegroundPermissionsAsync,
+    PermissionStatus,
+    requestForegroundPermissionsAsync,
+} from 'expo-location';
 import type { Coordinates } from '../../../contract/geo';
 import type { FixListener, LocationService } from './types';
 
@@ -40,6 +44,7 @@ export const location: LocationService = {
     setFixListener: (listener) => {
         fixListener = listener;
     },
+    hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
     // `granted` is false when the user allowed it but there is no fix yet, so `status` decides.
     requestPermission: async () =>
         (await requestForegroundPermissionsAsync()).status === PermissionStatus.GRANTED,

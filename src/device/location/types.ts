@@ -8,6 +8,8 @@ export type FixListener = (fix: DeviceFix) => Promise<void>;
 export type LocationService = {
     /** Call it while the bundle loads: a background task runs with nothing rendered. */
     setFixListener: (listener: FixListener) => void;
+    /** Shows no prompt. */
+    hasPermission: () => Promise<boolean>;
     requestPermission: () => Promise<boolean>;
     /** Delivers a fix every few seconds, also while the device stands still. Safe to repeat. */
     startUpdates: () => Promise<void>;
