@@ -51,6 +51,7 @@ export default function ProjectorBoard({
         <Modal
             aria-label={`${classLabel} on the projector`}
             onRequestClose={onExit}
+            supportedOrientations={['portrait', 'landscape']}
             statusBarTranslucent
             navigationBarTranslucent
         >

@@ -1,4 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCameraPermission } from '../../hooks/use-camera-permission';
@@ -18,6 +19,8 @@ type Props = ScanFilterOptions;
 
 /** The camera runs for as long as this is mounted, so mount it only while its screen is focused. */
 export default function QrScanner(props: Props): ReactNode {
+    // A camera preview does not stop the screen from locking between two cars.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     const { permission, requestPermission } = useCameraPermission();
     const { handleCameraReady, handleDetection } = useScanFilter(props);
     const [hasFailed, setHasFailed] = useState(false);

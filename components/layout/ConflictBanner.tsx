@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatCount } from '../../contract/text';
+import { useAlertAnnouncement } from '../../hooks/use-alert-announcement';
 import { dismissRefusedActions } from '../../src/services/offlineQueue';
 import type { ActionKind } from '../../src/services/offlineQueueStorage';
 import { useOfflineQueueStore } from '../../src/state/offlineQueueStore';
@@ -28,9 +29,7 @@ export default function ConflictBanner(): ReactNode {
         conflicts.length > 0 &&
         `${formatCount(conflicts.length, 'action was', 'actions were')} not saved`;
 
-    useEffect(() => {
-        if (title) AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAlertAnnouncement(title);
 
     if (!title) return null;
     return (

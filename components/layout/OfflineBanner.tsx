@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../contract/text';
+import { useAlertAnnouncement } from '../../hooks/use-alert-announcement';
 import { useIsOffline } from '../../hooks/use-is-offline';
 import { useIsQueueDelayed, useWaitingActionCount } from '../../hooks/use-offline-queue';
 import { spacing, tones } from '../../src/theme';
@@ -13,8 +14,10 @@ export default function OfflineBanner(): ReactNode {
     const isOffline = useIsOffline();
     const isQueueDelayed = useIsQueueDelayed();
     const waitingCount = useWaitingActionCount();
+    const offlinePhrase = isOffline && 'You are offline';
+    useAlertAnnouncement(offlinePhrase);
     const phrases = [
-        isOffline && 'You are offline',
+        offlinePhrase,
         isQueueDelayed &&
             waitingCount > 0 &&
             `${formatCount(waitingCount, 'action')} waiting to sync`,

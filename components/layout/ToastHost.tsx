@@ -22,7 +22,6 @@ function renderToast(
         <View style={styles.frame}>
             <View
                 style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
-                role="status"
                 testID="toast"
             >
                 <AppText variant="caption" color={foreground} style={styles.message}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAlertAnnouncement } from '../../hooks/use-alert-announcement';
 import { colors, spacing, tones } from '../../src/theme';
 import AppText from './AppText';
 
@@ -9,6 +10,7 @@ type Props = FieldFrameProps & { children: ReactNode };
 
 /** A field's label above it, and its error or hint below. */
 export default function FieldFrame({ label, hint, error, children }: Props): ReactNode {
+    useAlertAnnouncement(error && `${label}: ${error}`);
     return (
         <View style={styles.frame}>
             <AppText variant="caption" color={colors.goldDark} style={styles.label}>

@@ -21,6 +21,8 @@ export default function TextField({
                 error={!!error}
                 outlineStyle={styles.outline}
                 contentStyle={inputProps.multiline && styles.multiline}
+                // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+                scrollEnabled={false}
                 {...inputProps}
             />
         </FieldFrame>

@@ -4,6 +4,7 @@ import TabBar from '../../components/layout/TabBar';
 import TabScene from '../../components/layout/TabScene';
 import { useIdentity } from '../../hooks/use-identity';
 import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { TABS_BY_ROLE } from './menus';
 import { listTabScreens } from './routes';
 
@@ -12,13 +13,16 @@ const Tabs = createBottomTabNavigator();
 export default function RoleTabs(): ReactNode {
     const { role } = useIdentity().user;
     const isDeskWidth = useIsDeskWidth();
+    // Above an open keyboard, the bar would take most of a small phone's remaining height.
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const hasTabBar = !isDeskWidth && !isKeyboardOpen;
     return (
         <Tabs.Navigator
             backBehavior="history"
             screenOptions={{ headerShown: false }}
             screenLayout={({ children }) => <TabScene>{children}</TabScene>}
             tabBar={({ state }) =>
-                !isDeskWidth && (
+                hasTabBar && (
                     <TabBar
                         tabs={TABS_BY_ROLE[role]}
                         activeScreen={state.routeNames[state.index]}

@@ -20,7 +20,12 @@ export async function captureImage(): Promise<PickedImage | null> {
             "Allow the camera in your phone's Settings, or choose a photo.",
         );
     }
-    return toPickedImage(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    try {
+        return toPickedImage(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    } catch {
+        // Android 9 and older also require the storage permission, which this app does not declare.
+        throw new ApiError('forbidden', 'The camera did not open. Choose a photo instead.');
+    }
 }
 
 /** Resolves with null when the user cancels. The system's picker needs no permission. */

@@ -4,3 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 export function announceMessage(message: string): void {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
+
+/** For the text of a view with `role="alert"`, which iOS and Android do not announce by themselves. */
+export const announceAlert = announceMessage;

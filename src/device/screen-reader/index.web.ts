@@ -15,3 +15,6 @@ export function announceMessage(message: string): void {
     liveRegion.append(line);
     setTimeout(() => line.remove(), MESSAGE_LIFETIME_MS);
 }
+
+/** A browser announces an element with `role="alert"` by itself. */
+export function announceAlert(_message: string): void {}
