@@ -12,7 +12,7 @@ import QueryBoundary from '../ui/QueryBoundary';
 
 export default function PlatformSourcePanel(): ReactNode {
     const query = useApiQuery(getPlatformConnection, {}, { topics: ['roster_import'] });
-    const sync = useApiMutation(startPlatformSync);
+    const sync = useApiMutation(startPlatformSync, { onSuccess: () => openScreen('RosterImport') });
     return (
         <QueryBoundary query={query} subject="the platform connection">
             {({ connection }) => (

@@ -25,6 +25,12 @@ function hasCompatibleName({ name }: RosterAdult, user: StoredUser): boolean {
     return name === null || user.name === user.email || hasCommonNameWord(name, user.name);
 }
 
+/** Among namesakes, the same address ranks first and a different one last. */
+function rankByEmail(adult: RosterAdult, user: StoredUser): number {
+    if (user.email === adult.email) return 0;
+    return isConflict(user.email, adult.email) ? 2 : 1;
+}
+
 /**
  * Returns the ways to recognise a stored user, strongest first. No single value is enough for a
  * guardian: a reused id or a mistyped address must not give one person's children to another.
@@ -57,10 +63,7 @@ function createCandidateListers(users: StoredUser[], role: AdultRole): Candidate
     const listByChildAndName: CandidateLister = ({ adult, coGuardians }) =>
         coGuardians
             .filter((user) => isSameName(adult.name, user.name))
-            .toSorted(
-                (first, second) =>
-                    Number(second.email === adult.email) - Number(first.email === adult.email),
-            );
+            .toSorted((first, second) => rankByEmail(adult, first) - rankByEmail(adult, second));
     const listByNameAndPhone: CandidateLister = (listed) => {
         const key = buildNameAndPhoneKey(listed.adult);
         return key ? listByName(listed).filter((user) => buildNameAndPhoneKey(user) === key) : [];
