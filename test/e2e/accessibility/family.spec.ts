@@ -92,11 +92,11 @@ test.describe('Accessibility', () => {
         await chooseOption(page, 'Ruth Bello');
         await pressButton(page, 'Back');
 
-        for (const [title, screenName] of [
-            ['Upcoming pickups', 'UpcomingPickups'],
-            ['Report an absence', 'ReportAbsence'],
-            ['Change history', 'PlanHistory'],
-        ] as const) {
+        for (const { title, screenName } of [
+            { title: 'Upcoming pickups', screenName: 'UpcomingPickups' },
+            { title: 'Report an absence', screenName: 'ReportAbsence' },
+            { title: 'Change history', screenName: 'PlanHistory' },
+        ]) {
             await pressRow(page, title);
             await auditScreen(page, screenName);
             await pressButton(page, 'Back');

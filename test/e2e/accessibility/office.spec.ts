@@ -61,7 +61,13 @@ test.describe('Accessibility', () => {
         const { admin, mother } = await addRecords(school);
         const page = await openApp(admin, { path: '/students', viewport: VIEWPORTS.small });
 
-        async function auditForm(buttonName: string, screenName: string) {
+        async function auditForm({
+            buttonName,
+            screenName,
+        }: {
+            buttonName: string;
+            screenName: string;
+        }) {
             await pressButton(page, buttonName);
             await expect(getButton(page, 'Save student')).toBeVisible();
             await auditScreen(page, screenName);
@@ -70,7 +76,7 @@ test.describe('Accessibility', () => {
 
         await expect(getListRow(page, LONG_NAME)).toBeVisible();
         await auditScreen(page, 'Students');
-        await auditForm('Add student', 'AddStudent');
+        await auditForm({ buttonName: 'Add student', screenName: 'AddStudent' });
 
         await pressButton(page, 'Upload photos');
         await auditScreen(page, 'StudentPhotos');
@@ -87,8 +93,8 @@ test.describe('Accessibility', () => {
 
         await getListRow(page, LONG_NAME).click();
         await auditScreen(page, 'Student');
-        await auditForm('Edit student', 'EditStudent');
-        await auditForm('Add sibling', 'AddSibling');
+        await auditForm({ buttonName: 'Edit student', screenName: 'EditStudent' });
+        await auditForm({ buttonName: 'Add sibling', screenName: 'AddSibling' });
 
         await pressButton(page, `Edit link to ${mother.name}`);
         await auditScreen(page, 'Student.link');

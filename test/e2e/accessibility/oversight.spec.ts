@@ -41,28 +41,28 @@ test.describe('Accessibility', () => {
         await page.getByRole('tab', { name: 'Office' }).click();
         await auditScreen(page, 'Office');
         const visits = [
-            { entry: 'Who is still here', name: 'StillHere' },
-            { entry: 'Close the day', name: 'CloseDay' },
-            { entry: 'Reports', name: 'Reports' },
+            { entry: 'Who is still here', screenName: 'StillHere' },
+            { entry: 'Close the day', screenName: 'CloseDay' },
+            { entry: 'Reports', screenName: 'Reports' },
             {
                 entry: 'Pickup record',
-                name: 'PickupRecord',
+                screenName: 'PickupRecord',
                 row: /^Maya/,
-                detailName: 'StudentRecord',
+                detailScreenName: 'StudentRecord',
             },
             {
                 entry: 'Paper sheet',
-                name: 'PaperSheet',
+                screenName: 'PaperSheet',
                 row: /Maximiliana/,
-                detailName: 'PaperRelease',
+                detailScreenName: 'PaperRelease',
             },
         ];
-        for (const { entry, name, row, detailName } of visits) {
+        for (const { entry, screenName, row, detailScreenName } of visits) {
             await pressButton(page, entry);
-            await auditScreen(page, name);
+            await auditScreen(page, screenName);
             if (row) {
                 await pressButton(page, row);
-                await auditScreen(page, detailName);
+                await auditScreen(page, detailScreenName);
                 await pressButton(page, 'Back');
             }
             await pressButton(page, 'Back');

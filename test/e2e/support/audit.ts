@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { listTextDefects, runWithLargeText } from './large-text';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
@@ -34,18 +35,30 @@ function listSmallTargets(page: Page) {
         );
 }
 
-/** Checks the open screen's accessibility. With `SCREENSHOT_DIRECTORY` set, it also saves a picture. */
+async function saveScreenshot(page: Page, name: string) {
+    const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
+    if (!screenshotDirectory) return;
+    const fileName = `${name}-${page.viewportSize()?.width}.png`;
+    await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
+}
+
+async function auditLargeText(page: Page, name: string) {
+    const defects = await runWithLargeText(page, async () => {
+        await saveScreenshot(page, `large-text/${name}`);
+        return listTextDefects(page);
+    });
+    expect.soft(defects, `text at 200% on ${name}`).toEqual([]);
+}
+
+/** Checks the open screen's accessibility. With `SCREENSHOT_DIRECTORY` set, it also saves screenshots. */
 export async function auditScreen(page: Page, name: string) {
     await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
     // Contrast is measured on what is painted, so a dialog must have finished fading in.
     for (const surface of await page.getByTestId('modal-surface').all()) {
         await expect(surface).toHaveCSS('opacity', '1');
     }
-    const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
-    if (screenshotDirectory) {
-        const fileName = `${name}-${page.viewportSize()?.width}.png`;
-        await page.screenshot({ path: path.join(screenshotDirectory, fileName) });
-    }
+    await saveScreenshot(page, name);
     expect.soft(await listAxeFindings(page), `axe findings on ${name}`).toEqual([]);
     expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+    if (process.env.LARGE_TEXT) await auditLargeText(page, name);
 }
