@@ -7,6 +7,7 @@ import { parseSettings } from '../server/src/settings';
 import { DEV_PORTS, DEV_URLS } from './addresses';
 import { startBusSimulator } from './server/bus-simulator';
 import { startDevIdentityProvider } from './server/identity-provider';
+import { assertPortsAreFree } from './server/ports';
 import { openSample } from './server/sample';
 import { startDevSchoolPlatform } from './server/school-platform';
 import { startToolsServer } from './server/tools-server';
@@ -42,6 +43,7 @@ async function startBackend(isFresh: boolean): Promise<string[]> {
 
 async function runDevelopment(): Promise<void> {
     const { values } = parseArgs({ options: { fresh: { type: 'boolean', default: false } } });
+    await assertPortsAreFree();
     const hints = await startBackend(values.fresh);
     const lines = [
         `App         ${DEV_URLS.app}  (a test login for each role is under the sign-in card)`,
