@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { isSecureOrLoopbackUrl } from '../../contract/server-url';
@@ -5,6 +6,7 @@ import { authSettingsShape } from './auth/settings';
 import { rosterImportSettingsShape } from './roster-import/settings';
 
 const requiredString = z.string('is required');
+const existingFile = z.string().refine(existsSync, 'must be the path of an existing file');
 
 const settingsSchema = z
     .object({
@@ -20,8 +22,8 @@ const settingsSchema = z
             .refine(isSecureOrLoopbackUrl, 'must be an https:// URL'),
         HOST: z.string().default('127.0.0.1'),
         PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-        TLS_CERT_FILE: z.string().optional(),
-        TLS_KEY_FILE: z.string().optional(),
+        TLS_CERT_FILE: existingFile.optional(),
+        TLS_KEY_FILE: existingFile.optional(),
         TLS_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
         /** Comma-separated origins that may call the API, for a browser app hosted elsewhere. */
         CORS_ORIGINS: z

@@ -32,7 +32,7 @@ type Fixtures = {
     openApp: (person: Person | null, options?: DeviceOptions) => Promise<Page>;
 };
 
-async function buildStorageState(origin: string, person: Person) {
+export async function buildStorageState(origin: string, person: Person) {
     const { sessionId } = await person.call(sessionEndpoints.getAccount);
     const value = JSON.stringify({ token: person.token, sessionId, actingUserId: person.id });
     return {
