@@ -1,4 +1,5 @@
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { ApiError } from '../../contract/errors';
 import type { Topic } from '../../contract/realtime';
 import { useConnectionStore } from '../state/connectionStore';
 import { ConnectionError } from './httpClient';
@@ -6,6 +7,7 @@ import { showErrorToast } from './toasts';
 
 /** A bell sends a thousand events, so refetches after the first are spaced by this interval. */
 const INVALIDATION_INTERVAL_MS = 500;
+const FAILED_FETCH_RETRY_DELAY_MS = 5000;
 
 /** `pickup_status` is raised on the device, by every `pickup:update`. */
 export type QueryTopic = Topic | 'pickup_status';
@@ -24,13 +26,47 @@ declare module '@tanstack/react-query' {
     }
 }
 
+/** Holds a query from its first transient failure until its next successful fetch. */
+const retryTimersByQuery = new WeakMap<object, ReturnType<typeof setTimeout>>();
+
+function isLive(): boolean {
+    return useConnectionStore.getState().status === 'live';
+}
+
+function isTransientError(error: Error): boolean {
+    return (
+        error instanceof ConnectionError || (error instanceof ApiError && error.code === 'internal')
+    );
+}
+
+function cancelRetry(query: object): void {
+    clearTimeout(retryTimersByQuery.get(query));
+    retryTimersByQuery.delete(query);
+}
+
+/**
+ * No later event repeats the changes that a failed fetch missed. `refetchInterval` would not do,
+ * because each live update of the data restarts it. While offline, the reconnect refetches instead.
+ */
+function scheduleRetry(query: { queryKey: QueryKey }): void {
+    const delayMs = FAILED_FETCH_RETRY_DELAY_MS * (1 + Math.random());
+    const filters = { queryKey: query.queryKey, exact: true };
+    const timer = setTimeout(() => {
+        if (isLive()) void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    }, delayMs);
+    retryTimersByQuery.set(query, timer);
+}
+
 export const queryClient = new QueryClient({
     queryCache: new QueryCache({
-        onError: (error) => {
-            const isShownByBanner =
-                error instanceof ConnectionError && useConnectionStore.getState().status !== 'live';
-            if (!isShownByBanner) showErrorToast(error);
+        onError: (error, query) => {
+            const isShownByBanner = error instanceof ConnectionError && !isLive();
+            const isRepeated = isTransientError(error) && retryTimersByQuery.has(query);
+            if (!isShownByBanner && !isRepeated) showErrorToast(error);
+            cancelRetry(query);
+            if (isTransientError(error)) scheduleRetry(query);
         },
+        onSuccess: (_data, query) => cancelRetry(query),
     }),
     // The library would otherwise hold a call while offline and send it later, unasked.
     defaultOptions: {

@@ -42,6 +42,15 @@ test('an unreachable server shows a toast', async () => {
     expect(screen.getByTestId('toast')).toHaveTextContent(/Cannot reach the server/);
 });
 
+test('a failed fetch is repeated without a tap', async () => {
+    const restoreEndpoint = await openCloseDay('unreachable');
+    restoreEndpoint();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
+});
+
 test('the offline banner shows while the socket is down', async () => {
     const phone = createPhone();
     await phone.launch('staff');
