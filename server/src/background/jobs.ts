@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context } from '../context';
@@ -6,6 +7,7 @@ import type { Sweep } from './sweeps';
 
 const POLL_INTERVAL_MS = 500;
 const MAX_RUN_MS = 2000;
+const COMPLETION_TIMEOUT_MS = 30_000;
 
 export type JobQueue = PgBoss;
 
@@ -38,8 +40,16 @@ export async function startJobQueue(
         deleteAfterMinutes: 1,
     });
     jobQueue.on('error', (error) => logger.error({ error }, 'Job queue maintenance failed'));
-    await jobQueue.start();
-    for (const job of jobs) await jobQueue.createQueue(job.name);
+    // Processes that start together would deadlock in `createQueue`.
+    const lockClient = await database.pool.connect();
+    try {
+        await lockClient.query("SELECT pg_advisory_lock(hashtext('job-queue-setup'))");
+        await jobQueue.start();
+        for (const job of jobs) await jobQueue.createQueue(job.name);
+    } finally {
+        // Destroying the connection releases its lock.
+        lockClient.release(true);
+    }
     return jobQueue;
 }
 
@@ -66,6 +76,22 @@ export function enqueueJob<Payload extends object>(
     return enqueueJobs(context, job, [payload], priority);
 }
 
+/** Outlasts a database restart, because a finished job that is left in the queue would run again. */
+async function deleteFinishedJob(
+    { jobQueue }: Context,
+    { name, id }: PgBoss.Job<never>,
+): Promise<void> {
+    const timeout = AbortSignal.timeout(COMPLETION_TIMEOUT_MS);
+    for (;;) {
+        try {
+            return await jobQueue.deleteJob(name, id);
+        } catch (error) {
+            if (timeout.aborted) throw error;
+            await sleep(POLL_INTERVAL_MS);
+        }
+    }
+}
+
 async function runJob(context: Context, job: Job<never>, queued: PgBoss.Job<never>): Promise<void> {
     try {
         await job.run(context, queued.data);
@@ -74,7 +100,7 @@ async function runJob(context: Context, job: Job<never>, queued: PgBoss.Job<neve
         await context.jobQueue.fail(job.name, queued.id);
         return;
     }
-    await context.jobQueue.deleteJob(job.name, queued.id);
+    await deleteFinishedJob(context, queued);
 }
 
 /** pg-boss's own `work` fails a whole batch for one job, and does not await its completions. */
