@@ -69,7 +69,6 @@ export class ActionQueue {
         clearTimeout(this.retryTimer);
         try {
             await this.sendWaitingActions();
-            this.retryDelayMs = FIRST_RETRY_DELAY_MS;
             if (!this.isStopped) this.options.onRetryingChange(false);
         } catch {
             if (!this.isStopped) this.scheduleRetry();
@@ -89,6 +88,7 @@ export class ActionQueue {
             const action = actions.find(isWaiting);
             if (!action) return;
             const conflicts = await this.options.send(action);
+            this.retryDelayMs = FIRST_RETRY_DELAY_MS;
             actions = await this.updateStorage(() =>
                 conflicts.length > 0 ? writeAction({ ...action, conflicts }) : deleteAction(action),
             );

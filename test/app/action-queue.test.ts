@@ -99,3 +99,20 @@ test('actions enqueued in the same tick are all sent, in order', async () => {
 
     expect(server.listReceivedIds()).toEqual(pickupIds);
 });
+
+test('each successful send resets the retry delay', async () => {
+    const pickupIds = ['first', 'second', 'third', 'fourth', 'fifth'];
+    const failures = pickupIds.flatMap(() => ['lost_request', 'none']);
+    const server = createServer(failures.map((failure) => ({ failure, latencyMs: 0 })));
+    const queue = openTab(server);
+
+    for (const pickupId of pickupIds) {
+        void queue.enqueue('user-id', {
+            kind: 'clock_in',
+            targets: [{ pickupId, studentName: 'Maya Okafor' }],
+        });
+    }
+    await jest.advanceTimersByTimeAsync(6000);
+
+    expect(server.listReceivedIds()).toEqual(pickupIds);
+});
