@@ -13,15 +13,22 @@ export type MailInbox = {
     stop: () => Promise<void>;
 };
 
-/** A real SMTP server on loopback that keeps what it receives in memory. */
-export async function startMailInbox(requestedPort = 0): Promise<MailInbox> {
+/**
+ * A real SMTP server on loopback that keeps what it receives in memory. It awaits `beforeReply`
+ * before it accepts each mail.
+ */
+export async function startMailInbox(
+    requestedPort = 0,
+    beforeReply?: () => Promise<unknown>,
+): Promise<MailInbox> {
     const mails: ReceivedMail[] = [];
     const smtpServer = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 100,
         onData: (stream, session, callback) => {
-            simpleParser(stream).then(({ subject = '', text = '' }) => {
+            simpleParser(stream).then(async ({ subject = '', text = '' }) => {
+                await beforeReply?.();
                 for (const { address } of session.envelope.rcptTo) {
                     mails.push({ to: address, subject, text, receivedAt: new Date() });
                 }
