@@ -9,13 +9,10 @@ import { applyPickupUpdate } from '../utils/pickupUpdates';
 import { getRoster, listRosterRows } from './attendanceApi';
 import { buildQueryKey, queryClient } from './queryClient';
 
-const FAILED_FETCH_RETRY_MS = 15_000;
-
 /** Applied over every response too, because a response in flight may predate an update. */
 const latestUpdatesByPickupId = new Map<string, PickupUpdate>();
 const nameCollator = new Intl.Collator();
 let startedFetchCount = 0;
-let hasLastFetchFailed = false;
 
 const buildRosterKey = (userId: string): QueryKey => buildQueryKey(getRoster, userId, {});
 
@@ -32,14 +29,8 @@ function prepareRows(rows: RosterRow[]): RosterRow[] {
 
 async function fetchRoster(userId: string): Promise<Roster> {
     startedFetchCount++;
-    try {
-        const roster = await getRoster({}, { userId });
-        hasLastFetchFailed = false;
-        return { ...roster, rows: prepareRows(roster.rows) };
-    } catch (error) {
-        hasLastFetchFailed = true;
-        throw error;
-    }
+    const roster = await getRoster({}, { userId });
+    return { ...roster, rows: prepareRows(roster.rows) };
 }
 
 export function buildRosterQuery(userId: string): UseQueryOptions<Roster> {
@@ -48,8 +39,6 @@ export function buildRosterQuery(userId: string): UseQueryOptions<Roster> {
         queryFn: () => fetchRoster(userId),
         staleTime: Infinity,
         gcTime: Infinity,
-        // No later event repeats the changes that a failed fetch missed.
-        refetchInterval: () => hasLastFetchFailed && FAILED_FETCH_RETRY_MS,
         meta: { isPersisted: true, isEventDriven: true },
     };
 }
