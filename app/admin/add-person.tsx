@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import FormScreen from '../../components/layout/FormScreen';
-import FormSelectField from '../../components/office/FormSelectField';
+import FormSelectField from '../../components/ui/FormSelectField';
 import ContactFields from '../../components/people/ContactFields';
 import { ROLE_CHOICES } from '../../components/people/roleChoices';
 import FormTextField from '../../components/ui/FormTextField';

@@ -4,7 +4,7 @@ import RestrictedPersonPanel from '../../components/custody/RestrictedPersonPane
 import RestrictionPreview from '../../components/custody/RestrictionPreview';
 import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
-import FormMultiSelectField from '../../components/office/FormMultiSelectField';
+import FormMultiSelectField from '../../components/ui/FormMultiSelectField';
 import FormTextField from '../../components/ui/FormTextField';
 import Panel from '../../components/ui/Panel';
 import { custodyTargetSchema, newRestrictionSchema } from '../../contract/custody';

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
-import FormTimeField from '../../components/setup/FormTimeField';
+import FormTimeField from '../../components/ui/FormTimeField';
 import TimezoneField from '../../components/setup/TimezoneField';
 import FormTextField from '../../components/ui/FormTextField';
 import Panel from '../../components/ui/Panel';

@@ -6,7 +6,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { assignRiders, removeRider } from '../../src/services/busRoutesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { formatStopTitle } from '../../src/utils/runLabels';
-import FormSelectField from '../office/FormSelectField';
+import FormSelectField from '../ui/FormSelectField';
 import ActionButton from '../ui/ActionButton';
 import FormDialog from '../ui/FormDialog';
 import SwitchRow from '../ui/SwitchRow';

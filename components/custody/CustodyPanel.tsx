@@ -7,7 +7,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { openScreen } from '../../src/navigation/navigate';
 import { liftRestriction } from '../../src/services/custodyApi';
 import { CUSTODY_LABELS, describeRestriction } from '../../src/utils/custodyLabels';
-import ConfirmedActionButton from '../office/ConfirmedActionButton';
+import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';

@@ -3,7 +3,7 @@ import type { SchoolPerson } from '../../contract/people';
 import { deactivatePerson, reactivatePerson } from '../../src/services/peopleApi';
 import { describePerson } from '../../src/utils/recordLabels';
 import InviteButton from '../invites/InviteButton';
-import ConfirmedActionButton from '../office/ConfirmedActionButton';
+import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import Panel from '../ui/Panel';

@@ -16,7 +16,7 @@ import FormTextField from '../ui/FormTextField';
 import OptionChip from '../ui/OptionChip';
 import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
-import FormTimeField from './FormTimeField';
+import FormTimeField from '../ui/FormTimeField';
 
 type Props = {
     title: string;

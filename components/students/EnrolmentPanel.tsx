@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Student } from '../../contract/students';
 import { useFormatters } from '../../hooks/use-formatters';
 import { restoreStudent, withdrawStudent } from '../../src/services/studentsApi';
-import ConfirmedActionButton from '../office/ConfirmedActionButton';
+import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 

@@ -6,7 +6,7 @@ import { unlinkGuardian } from '../../src/services/studentsApi';
 import { colors, radii, spacing } from '../../src/theme';
 import { CUSTODY_LABELS } from '../../src/utils/custodyLabels';
 import InviteButton from '../invites/InviteButton';
-import ConfirmedActionButton from '../office/ConfirmedActionButton';
+import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import PersonSummary from '../office/PersonSummary';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';

@@ -6,7 +6,7 @@ import { useClasses, useTeams } from '../../hooks/use-school-records';
 import { MODE_APPEARANCES } from '../../src/utils/pickupLabels';
 import { toClassChoice } from '../../src/utils/recordLabels';
 import ClassDialog from '../classes/ClassDialog';
-import FormSelectField from '../office/FormSelectField';
+import FormSelectField from '../ui/FormSelectField';
 import PhotoField from '../photo/PhotoField';
 import ActionButton from '../ui/ActionButton';
 import type { Choice } from '../ui/ChoiceList';

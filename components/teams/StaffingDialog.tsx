@@ -4,7 +4,7 @@ import { useApiForm } from '../../hooks/use-api-form';
 import { useStaff } from '../../hooks/use-school-records';
 import { updateStaffing } from '../../src/services/teamsApi';
 import { toStaffChoice } from '../../src/utils/recordLabels';
-import FormMultiSelectField from '../office/FormMultiSelectField';
+import FormMultiSelectField from '../ui/FormMultiSelectField';
 import FormDialog from '../ui/FormDialog';
 import FormTextField from '../ui/FormTextField';
 

@@ -3,7 +3,7 @@ import type { Team } from '../../contract/teams';
 import { useIdentity } from '../../hooks/use-identity';
 import { openScreen } from '../../src/navigation/navigate';
 import { deleteTeam } from '../../src/services/teamsApi';
-import ConfirmedActionButton from '../office/ConfirmedActionButton';
+import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import ActionButton from '../ui/ActionButton';
 import WrapRow from '../ui/WrapRow';
 import StaffingDialog from './StaffingDialog';

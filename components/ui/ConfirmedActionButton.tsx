@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { requestConfirmation, type Confirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import ActionButton from './ActionButton';
 
 type Props = Omit<ComponentProps<typeof ActionButton>, 'onPress' | 'isBusy'> & {
     confirmation: Confirmation;

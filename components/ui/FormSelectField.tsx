@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import SelectField from '../ui/SelectField';
+import SelectField from './SelectField';
 
 type Props<Values extends FieldValues, Parsed> = Omit<
     ComponentProps<typeof SelectField>,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import TimeField from '../ui/TimeField';
+import TimeField from './TimeField';
 
 type Props<Values extends FieldValues, Parsed> = {
     control: Control<Values, unknown, Parsed>;

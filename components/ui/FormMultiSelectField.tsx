@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import MultiSelectField from '../ui/MultiSelectField';
+import MultiSelectField from './MultiSelectField';
 
 type Props<Values extends FieldValues, Parsed> = Omit<
     ComponentProps<typeof MultiSelectField>,
