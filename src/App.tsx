@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '../components/layout/AppFrame';
 import ToastHost from '../components/layout/ToastHost';
 import Icon, { type IconName } from '../components/ui/Icon';
+import { useSpaceKeyActivation } from './device/keyboard';
 import SessionGate from './navigation/SessionGate';
 import { queryClient } from './services/queryClient';
 import { restoreSession } from './services/sessionLifecycle';
@@ -21,6 +22,7 @@ function renderPaperIcon({ name, color, size }: PaperIconProps): ReactNode {
 
 export default function App(): ReactNode {
     const isRestoring = useSessionStore((state) => state.isRestoring);
+    useSpaceKeyActivation();
 
     useEffect(() => {
         restoreSession().catch(showErrorToast).finally(SplashScreen.hide);

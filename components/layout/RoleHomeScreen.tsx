@@ -4,10 +4,11 @@ import { getLocalTime } from '../../contract/school-time';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
 import { useConnectionStore } from '../../src/state/connectionStore';
-import { radii, sizes, spacing } from '../../src/theme';
+import { colors, radii, sizes, spacing } from '../../src/theme';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
+import PullToRefresh from '../ui/PullToRefresh';
 import Backdrop from './Backdrop';
 import ScrollColumn from './ScrollColumn';
 import UserSwitcher from './UserSwitcher';
@@ -32,7 +33,10 @@ export default function RoleHomeScreen({ headerAction, isWide, children }: Props
     const timeOfDay = getLocalTime(new Date(useServerTime(15 * 60_000)), school.timezone);
     return (
         <Backdrop ground="navy">
-            <ScrollColumn isWide={isWide}>
+            <ScrollColumn
+                isWide={isWide}
+                refreshControl={<PullToRefresh tintColor={colors.gold} />}
+            >
                 <View style={styles.header}>
                     <UserSwitcher />
                     {headerAction}

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../src/theme';
 import ContentColumn from './ContentColumn';
 
-type Props = { isWide?: boolean; children: ReactNode };
+type Props = Pick<ScrollViewProps, 'refreshControl'> & { isWide?: boolean; children: ReactNode };
 
-export default function ScrollColumn({ isWide, children }: Props): ReactNode {
+export default function ScrollColumn({ isWide, refreshControl, children }: Props): ReactNode {
     return (
         // Focusable, so that a keyboard can scroll content that has no controls.
         <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
+            refreshControl={refreshControl}
             contentContainerStyle={styles.content}
         >
             <ContentColumn isWide={isWide}>{children}</ContentColumn>

@@ -6,6 +6,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { closeScreen } from '../../src/navigation/navigate';
 import { colors, sizes, spacing } from '../../src/theme';
 import AppText from '../ui/AppText';
+import PullToRefresh from '../ui/PullToRefresh';
 import RoundButton from '../ui/RoundButton';
 import Backdrop from './Backdrop';
 import ContentColumn from './ContentColumn';
@@ -23,6 +24,8 @@ export type TaskScreenProps = {
     isWide?: boolean;
     /** Set when a child, such as a virtualised list, does its own scrolling. */
     hasOwnScroll?: boolean;
+    /** Adds pull to refresh, for a screen of live data. */
+    isRefreshable?: boolean;
     children: ReactNode;
 };
 
@@ -35,6 +38,7 @@ export default function TaskScreen({
     footer,
     isWide,
     hasOwnScroll,
+    isRefreshable,
     children,
 }: TaskScreenProps): ReactNode {
     const { school } = useIdentity();
@@ -69,7 +73,12 @@ export default function TaskScreen({
                     {children}
                 </ContentColumn>
             ) : (
-                <ScrollColumn isWide={isWide}>{children}</ScrollColumn>
+                <ScrollColumn
+                    isWide={isWide}
+                    refreshControl={isRefreshable ? <PullToRefresh /> : undefined}
+                >
+                    {children}
+                </ScrollColumn>
             )}
             {footer ? <ContentColumn style={styles.footer}>{footer}</ContentColumn> : null}
             {isOnStack && <View style={{ height: insets.bottom }} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../src/services/toasts';
-import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
+import { radii, shadows, spacing, tones, type Tone } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
@@ -62,24 +62,25 @@ export default function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    // A toast lies over the title, and leaves the buttons beside it free.
     frame: {
         alignSelf: 'stretch',
-        alignItems: 'center',
-        paddingHorizontal: sizes.target + spacing.lg,
+        flexDirection: 'row',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.md,
         pointerEvents: 'box-none',
     },
+    // As wide as its message, so that a short one leaves the buttons beside the title free.
     toast: {
         flexDirection: 'row',
         alignItems: 'center',
-        width: '100%',
+        flexShrink: 1,
         maxWidth: 460,
         minHeight: 54,
-        paddingLeft: spacing.md,
+        paddingLeft: spacing.lg,
         borderRadius: radii.control,
         borderWidth: 1,
         boxShadow: shadows.high,
     },
-    message: { flex: 1, paddingVertical: spacing.sm, fontWeight: '700' },
+    message: { flexShrink: 1, paddingVertical: spacing.sm, fontSize: 14, fontWeight: '700' },
     hideButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useFocusTrap } from '../../src/device/keyboard';
 import { colors, radii, spacing } from '../../src/theme';
 import AppText from './AppText';
 import WrapRow from './WrapRow';
@@ -9,11 +10,24 @@ type Props = { title: string; onDismiss: () => void; actions: ReactNode; childre
 
 /** A centred dialog. It is open for as long as it is mounted. */
 export default function AppDialog({ title, onDismiss, actions, children }: Props): ReactNode {
+    const dialogRef = useFocusTrap(onDismiss);
     return (
         <Portal>
             <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-                    <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+                <View
+                    ref={dialogRef}
+                    role="dialog"
+                    aria-modal
+                    aria-label={title}
+                    style={styles.frame}
+                >
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        aria-level={2}
+                        maxFontSizeMultiplier={1.5}
+                        style={styles.title}
+                    >
                         {title}
                     </AppText>
                     <ScrollView

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import { colors, radii, spacing, tones } from '../../src/theme';
 import AppText from './AppText';
+import PullToRefresh from './PullToRefresh';
 import Touchable from './Touchable';
 
 export type Column<Item> = {
@@ -94,6 +95,7 @@ export default function DataList<Item>({
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             tabIndex={0}
+            refreshControl={<PullToRefresh />}
             contentContainerStyle={styles.content}
             onEndReached={onEndReached}
             ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -6,6 +6,9 @@ import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
+/** `trailing` moves under the text when it would leave less than this, as under large text. */
+const MIN_TEXT_WIDTH = 120;
+
 type Props = Pick<PressableProps, 'role' | 'aria-checked' | 'disabled' | 'testID'> & {
     title: string;
     subtitle?: string | null;
@@ -32,12 +35,14 @@ export default function ListRow({
     const content = (
         <>
             {icon ? <IconTile icon={icon} /> : leading}
-            <View style={styles.text}>
-                <AppText variant="strong">{title}</AppText>
-                {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-                {children}
+            <View style={styles.body}>
+                <View style={styles.text}>
+                    <AppText variant="strong">{title}</AppText>
+                    {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+                    {children}
+                </View>
+                {trailing ?? (onPress && <Icon name="chevron-right" color={colors.goldDark} />)}
             </View>
-            {trailing ?? (onPress && <Icon name="chevron-right" color={colors.goldDark} />)}
         </>
     );
     if (!onPress)
@@ -55,5 +60,19 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.target },
-    text: { flex: 1, gap: 2, alignItems: 'flex-start' },
+    body: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.md,
+        rowGap: spacing.sm,
+    },
+    text: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: MIN_TEXT_WIDTH,
+        gap: 2,
+        alignItems: 'flex-start',
+    },
 });
