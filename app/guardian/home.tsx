@@ -9,6 +9,7 @@ import WardCard from '../../components/wards/WardCard';
 import type { Ward } from '../../contract/wards';
 import { useWards } from '../../hooks/use-wards';
 import { openScreen } from '../../src/navigation/navigate';
+import { sortWardsByUrgency } from '../../src/utils/wardOrder';
 
 function renderWards(wards: Ward[]): ReactNode {
     if (wards.length === 0) {
@@ -21,7 +22,7 @@ function renderWards(wards: Ward[]): ReactNode {
     }
     return (
         <>
-            {wards.map((ward) => (
+            {sortWardsByUrgency(wards).map((ward) => (
                 <WardCard key={ward.id} ward={ward} />
             ))}
             {wards.some((ward) => ward.mayCollect) && (

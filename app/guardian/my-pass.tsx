@@ -22,7 +22,7 @@ export default function MyPassScreen(): ReactNode {
     // Remounting on each visit refetches the codes and hides the PIN again.
     const isFocused = useIsFocused();
     return (
-        <TaskScreen title="My pass">
+        <TaskScreen title="My pass" isRefreshable>
             <SchoolChips />
             {isFocused && <LiveOwnPass />}
         </TaskScreen>

@@ -17,7 +17,11 @@ const TITLE = 'Today’s pickup';
 
 function renderWard(ward: Ward): ReactNode {
     return (
-        <TaskScreen title={TITLE} footer={ward.mayCollect && <WardMainAction ward={ward} />}>
+        <TaskScreen
+            title={TITLE}
+            isRefreshable
+            footer={ward.mayCollect && <WardMainAction ward={ward} />}
+        >
             <Panel testID="ward-summary">
                 <WardSummary ward={ward}>
                     {ward.mayCollect && <WardPlanNotices ward={ward} />}

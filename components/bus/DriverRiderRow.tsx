@@ -30,6 +30,13 @@ export default function DriverRiderRow({ runId, rider }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    summary: { flex: 1 },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: spacing.sm,
+    },
+    // Under large text the button moves to its own line.
+    summary: { flexGrow: 1, flexBasis: 180 },
 });

@@ -45,7 +45,12 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
     }
 
     return (
-        <TaskScreen title={run.routeName} overline={run.vehicle} footer={renderFooter()}>
+        <TaskScreen
+            title={run.routeName}
+            overline={run.vehicle}
+            isRefreshable
+            footer={renderFooter()}
+        >
             {runChooser}
             <DriverRunHeader run={run} />
             <StopPanels

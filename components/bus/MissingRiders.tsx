@@ -18,7 +18,7 @@ export default function MissingRiders({ riders }: Props): ReactNode {
         <Callout
             tone="warning"
             icon="account-search"
-            message={`Missing: ${formatList(shownNames)}`}
+            message={`Still to board: ${formatList(shownNames)}`}
         />
     );
 }

@@ -39,7 +39,7 @@ export default function StopRow({ stop, location, detail, hasRiderAboard }: Prop
     return (
         <TimelineRow
             {...rowProps}
-            time={eta ? formatTime(eta) : 'Stop'}
+            time={eta ? formatTime(eta) : undefined}
             icon="map-marker"
             tone={eta ? 'info' : 'neutral'}
         />

@@ -2,15 +2,13 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIdentity } from '../../hooks/use-identity';
-import { closeScreen } from '../../src/navigation/navigate';
-import { colors, sizes, spacing } from '../../src/theme';
-import AppText from '../ui/AppText';
+import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
+import { colors, spacing } from '../../src/theme';
 import PullToRefresh from '../ui/PullToRefresh';
-import RoundButton from '../ui/RoundButton';
 import Backdrop from './Backdrop';
 import ContentColumn from './ContentColumn';
 import ScrollColumn from './ScrollColumn';
+import TaskHeader from './TaskHeader';
 
 export type TaskScreenProps = {
     title: string;
@@ -19,7 +17,7 @@ export type TaskScreenProps = {
     overline?: string;
     /** A `RoundButton` opposite Back. */
     headerAction?: ReactNode;
-    /** Pinned under the content, within a thumb's reach. */
+    /** Pinned under the content, within a thumb's reach. A wide screen at a desk has it in the header. */
     footer?: ReactNode;
     isWide?: boolean;
     /** Set when a child, such as a virtualised list, does its own scrolling. */
@@ -31,42 +29,24 @@ export type TaskScreenProps = {
 
 /** The gold screen on which a task is done. */
 export default function TaskScreen({
-    title,
-    titleLineCount,
-    overline,
     headerAction,
     footer,
     isWide,
     hasOwnScroll,
     isRefreshable,
     children,
+    ...headerProps
 }: TaskScreenProps): ReactNode {
-    const { school } = useIdentity();
+    const hasToolbar = useIsDeskWidth() && isWide;
     const isOnStack = useNavigationState((state) => state.type === 'stack');
     const insets = useSafeAreaInsets();
     return (
         <Backdrop ground="gold">
-            <ContentColumn isWide={isWide} style={styles.header}>
-                <View style={styles.headerSide}>
-                    {isOnStack && (
-                        <RoundButton icon="chevron-left" label="Back" onPress={closeScreen} />
-                    )}
-                </View>
-                <View style={styles.fill}>
-                    <AppText variant="overline" color={colors.navy} isCentered numberOfLines={1}>
-                        {overline ?? school.name}
-                    </AppText>
-                    <AppText
-                        variant="title"
-                        role="heading"
-                        isCentered
-                        numberOfLines={titleLineCount}
-                        maxFontSizeMultiplier={1.5}
-                    >
-                        {title}
-                    </AppText>
-                </View>
-                <View style={styles.headerSide}>{headerAction}</View>
+            <ContentColumn isWide={isWide}>
+                <TaskHeader {...headerProps} hasBackButton={isOnStack} isCentered={!hasToolbar}>
+                    {headerAction}
+                    {hasToolbar && footer}
+                </TaskHeader>
             </ContentColumn>
             {hasOwnScroll ? (
                 <ContentColumn isWide={isWide} style={styles.fill}>
@@ -80,21 +60,18 @@ export default function TaskScreen({
                     {children}
                 </ScrollColumn>
             )}
-            {footer ? <ContentColumn style={styles.footer}>{footer}</ContentColumn> : null}
+            {footer && !hasToolbar ? (
+                <View style={styles.footerBar}>
+                    <ContentColumn style={styles.footer}>{footer}</ContentColumn>
+                </View>
+            ) : null}
             {isOnStack && <View style={{ height: insets.bottom }} />}
         </Backdrop>
     );
 }
 
 const styles = StyleSheet.create({
-    header: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        minHeight: 64,
-        paddingVertical: spacing.sm,
-    },
-    headerSide: { minWidth: sizes.target },
     fill: { flex: 1 },
+    footerBar: { borderTopWidth: 1, borderTopColor: colors.divider },
     footer: { gap: spacing.sm, paddingVertical: spacing.md },
 });

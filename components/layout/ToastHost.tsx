@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../src/services/toasts';
-import { radii, shadows, spacing, tones, type Tone } from '../../src/theme';
+import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
@@ -20,6 +20,7 @@ function renderToast(
     const { foreground, background } = tones[tone];
     return (
         <View style={styles.frame}>
+            <View style={styles.leadingSpace} />
             <View
                 style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
                 testID="toast"
@@ -47,6 +48,7 @@ function renderToast(
                     </Touchable>
                 )}
             </View>
+            <View style={styles.trailingSpace} />
         </View>
     );
 }
@@ -65,11 +67,11 @@ const styles = StyleSheet.create({
     frame: {
         alignSelf: 'stretch',
         flexDirection: 'row',
-        justifyContent: 'center',
-        paddingHorizontal: spacing.md,
         pointerEvents: 'box-none',
     },
-    // As wide as its message, so that a short one leaves the buttons beside the title free.
+    // A short toast is centred over the title. A long one widens, but never covers Back.
+    leadingSpace: { flex: 1, minWidth: sizes.target + spacing.lg, pointerEvents: 'none' },
+    trailingSpace: { flex: 1, minWidth: spacing.md, pointerEvents: 'none' },
     toast: {
         flexDirection: 'row',
         alignItems: 'center',

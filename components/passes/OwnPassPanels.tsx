@@ -59,9 +59,11 @@ export default function OwnPassPanels({ ownPass: { date, wards, pass } }: Props)
             </Panel>
             <Panel title="This pass covers">
                 {wards.map((ward) => (
-                    <ListRow key={ward.studentId} title={ward.studentName}>
-                        <PickupStatusPill pickup={ward} />
-                    </ListRow>
+                    <ListRow
+                        key={ward.studentId}
+                        title={ward.studentName}
+                        trailing={<PickupStatusPill pickup={ward} />}
+                    />
                 ))}
                 <AppText variant="caption">
                     {`The PIN is valid until ${formatTime(pinExpiresAt)}. The QR keeps changing with no signal, and a screenshot of it will not work.`}

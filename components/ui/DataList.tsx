@@ -2,10 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
+import { useScrollEdge } from '../../hooks/use-scroll-edge';
 import { colors, radii, spacing, tones } from '../../src/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import PullToRefresh from './PullToRefresh';
 import Touchable from './Touchable';
+
+const CHEVRON_SIZE = 22;
 
 export type Column<Item> = {
     title: string;
@@ -34,6 +38,7 @@ type Props<Item> = {
 function renderCells<Item>(
     columns: Column<Item>[],
     getContent: (column: Column<Item>) => ReactNode,
+    trailing: ReactNode,
 ): ReactNode {
     return (
         <View style={styles.cells}>
@@ -45,6 +50,7 @@ function renderCells<Item>(
                     </View>
                 );
             })}
+            {trailing}
         </View>
     );
 }
@@ -63,6 +69,7 @@ export default function DataList<Item>({
     onEndReached,
 }: Props<Item>): ReactNode {
     const tableColumns = useIsDeskWidth() ? columns : undefined;
+    const scrollEdgeProps = useScrollEdge();
 
     function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
         const style = [
@@ -72,7 +79,13 @@ export default function DataList<Item>({
             isHighlighted?.(item) && styles.highlightedRow,
         ];
         const content = tableColumns
-            ? renderCells(tableColumns, (column) => column.renderCell(item))
+            ? renderCells(
+                  tableColumns,
+                  (column) => column.renderCell(item),
+                  onPressItem && (
+                      <Icon name="chevron-right" size={CHEVRON_SIZE} color={colors.goldDark} />
+                  ),
+              )
             : renderRow(item);
         if (!onPressItem)
             return (
@@ -89,6 +102,7 @@ export default function DataList<Item>({
 
     return (
         <FlashList
+            {...scrollEdgeProps}
             data={items}
             keyExtractor={getKey}
             renderItem={renderItem}
@@ -105,9 +119,13 @@ export default function DataList<Item>({
                     {header ? <View style={styles.header}>{header}</View> : null}
                     {tableColumns && items.length > 0 && (
                         <View style={[styles.row, styles.firstRow, styles.titleRow]}>
-                            {renderCells(tableColumns, ({ title }) => (
-                                <AppText variant="overline">{title}</AppText>
-                            ))}
+                            {renderCells(
+                                tableColumns,
+                                ({ title }) => (
+                                    <AppText variant="overline">{title}</AppText>
+                                ),
+                                onPressItem && <View style={styles.chevronSpace} />,
+                            )}
                         </View>
                     )}
                 </>
@@ -133,5 +151,6 @@ const styles = StyleSheet.create({
     footer: { gap: spacing.md, paddingTop: spacing.md },
     titleRow: { backgroundColor: colors.inset },
     cells: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    chevronSpace: { width: CHEVRON_SIZE },
     cell: { alignItems: 'flex-start' },
 });

@@ -23,6 +23,20 @@ function isAccessError(error: Error | null): boolean {
     return error instanceof ApiError && (error.code === 'not_found' || error.code === 'forbidden');
 }
 
+function renderFallback(
+    { error, isFetching, refetch }: Props<unknown>['query'],
+    subject: string,
+): ReactNode {
+    if (!error) return <LoadingState caption={`Loading ${subject}…`} />;
+    const textProps = { title: `Could not load ${subject}`, message: getErrorMessage(error) };
+    if (isAccessError(error)) return <EmptyState icon="link-variant-off" {...textProps} />;
+    return (
+        <EmptyState icon="cloud-alert" tone="danger" {...textProps}>
+            <ActionButton label="Retry" icon="refresh" isBusy={isFetching} onPress={refetch} />
+        </EmptyState>
+    );
+}
+
 /** Shows a query's data, its spinner or its error. Data outlives a lost signal, but not lost access. */
 export default function QueryBoundary<Data>({
     query,
@@ -30,24 +44,7 @@ export default function QueryBoundary<Data>({
     wrapFallback,
     children,
 }: Props<Data>): ReactNode {
-    const { data, error } = query;
-    if (data !== undefined && !isAccessError(error)) return children(data);
-    const fallback = error ? (
-        <EmptyState
-            icon="cloud-alert"
-            tone="danger"
-            title={`Could not load ${subject}`}
-            message={getErrorMessage(error)}
-        >
-            <ActionButton
-                label="Retry"
-                icon="refresh"
-                isBusy={query.isFetching}
-                onPress={query.refetch}
-            />
-        </EmptyState>
-    ) : (
-        <LoadingState caption={`Loading ${subject}…`} />
-    );
+    if (query.data !== undefined && !isAccessError(query.error)) return children(query.data);
+    const fallback = renderFallback(query, subject);
     return wrapFallback ? wrapFallback(fallback) : fallback;
 }

@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
     Pressable,
     StyleSheet,
     type PressableProps,
     type StyleProp,
+    type View,
     type ViewStyle,
 } from 'react-native';
 import { sizes } from '../../src/theme';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style'> & { ref?: Ref<View>; style?: StyleProp<ViewStyle> };
 
 /** A pressable area that is large enough for a thumb and shows that it was pressed. */
 export default function Touchable({ style, ...pressableProps }: Props): ReactNode {

@@ -14,6 +14,7 @@ export default function PickupFacts({ ward, formatters }: Props): ReactNode {
     const { pickup, collectedBy } = ward;
     const isOpen = OPEN_STATUSES.includes(pickup.status);
     const isEmergency = isOpen && pickup.emergency;
+    const isGuardianPickup = pickup.mode === 'guardian' && !pickup.collectorName;
     if (pickup.status === 'cancelled' && pickup.outcome !== 'walked_home') return null;
     return (
         <>
@@ -28,7 +29,7 @@ export default function PickupFacts({ ward, formatters }: Props): ReactNode {
                     isStrong
                     icon={isEmergency ? 'alert-octagon' : MODE_APPEARANCES[pickup.mode].icon}
                     tone={isEmergency ? 'danger' : undefined}
-                    text={formatPlan(pickup)}
+                    text={isGuardianPickup ? 'Guardian pickup' : formatPlan(pickup)}
                 />
             )}
             {isOpen && <WardFact icon="clock-outline" text={formatDismissal(pickup, formatters)} />}

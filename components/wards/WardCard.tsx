@@ -1,23 +1,30 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Ward } from '../../contract/wards';
+import { useToday } from '../../hooks/use-server-time';
 import { openScreen } from '../../src/navigation/navigate';
-import { colors } from '../../src/theme';
+import { colors, spacing } from '../../src/theme';
 import WardBusEta from '../bus/WardBusEta';
 import Icon from '../ui/Icon';
 import Panel from '../ui/Panel';
 import Touchable from '../ui/Touchable';
+import ArrivedHomeButton from './ArrivedHomeButton';
 import WardFact from './WardFact';
 import WardSummary from './WardSummary';
 
 type Props = { ward: Ward };
 
 export default function WardCard({ ward }: Props): ReactNode {
+    const today = useToday();
+    const canConfirmArrival =
+        ward.mayCollect && ward.date === today && ward.pickup?.status === 'released';
     return (
-        <Touchable
-            testID="ward-card"
-            onPress={() => openScreen('WardDetail', { studentId: ward.id })}
-        >
-            <Panel>
+        <Panel style={styles.card}>
+            <Touchable
+                testID="ward-card"
+                style={styles.summary}
+                onPress={() => openScreen('WardDetail', { studentId: ward.id })}
+            >
                 <WardSummary
                     ward={ward}
                     trailing={<Icon name="chevron-right" size={28} color={colors.goldDark} />}
@@ -33,7 +40,22 @@ export default function WardCard({ ward }: Props): ReactNode {
                         <WardBusEta studentId={ward.id} userId={ward.guardianId} />
                     )}
                 </WardSummary>
-            </Panel>
-        </Touchable>
+            </Touchable>
+            {canConfirmArrival && (
+                <View style={styles.action}>
+                    <ArrivedHomeButton
+                        studentId={ward.id}
+                        userId={ward.guardianId}
+                        accessibilityLabel={`Arrived home: ${ward.name}`}
+                    />
+                </View>
+            )}
+        </Panel>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { gap: 0, padding: 0 },
+    summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -21,5 +21,5 @@ export default function WardFact({ icon, text, tone, isStrong }: Props): ReactNo
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    text: { flex: 1 },
+    text: { flexShrink: 1 },
 });

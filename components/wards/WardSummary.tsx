@@ -5,7 +5,7 @@ import { joinDetails } from '../../contract/text';
 import type { Ward } from '../../contract/wards';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
-import { spacing } from '../../src/theme';
+import { colors, spacing } from '../../src/theme';
 import { getFormatters } from '../../src/utils/formatting';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import AppText from '../ui/AppText';
@@ -32,27 +32,35 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
     return (
         <View style={styles.summary}>
             <View style={styles.header}>
-                <Avatar name={ward.name} photoUrl={ward.photoUrl} size={56} />
+                <Avatar name={ward.name} photoUrl={ward.photoUrl} size={52} />
                 <View style={styles.identity}>
                     <AppText variant="heading">{ward.name}</AppText>
-                    {pickup && <PickupStatusPill pickup={pickup} />}
-                    {isOutdated && <Pill label="No update today yet" icon="sync" tone="neutral" />}
-                    {!isOutdated && !pickup && (
-                        <Pill label="No school today" icon="calendar-remove" tone="neutral" />
-                    )}
+                    <WrapRow style={styles.status}>
+                        {pickup && <PickupStatusPill pickup={pickup} />}
+                        {isOutdated && (
+                            <Pill label="No update today yet" icon="sync" tone="neutral" />
+                        )}
+                        {!isOutdated && !pickup && (
+                            <Pill label="No school today" icon="calendar-remove" tone="neutral" />
+                        )}
+                        <AppText variant="caption">{labels}</AppText>
+                    </WrapRow>
                 </View>
                 {trailing}
             </View>
-            {pickup && <PickupFacts ward={ward} formatters={formatters} />}
+            {pickup && (
+                <WrapRow style={styles.details}>
+                    <View style={styles.facts}>
+                        <PickupFacts ward={ward} formatters={formatters} />
+                    </View>
+                    <AppText
+                        variant="caption"
+                        color={colors.textTertiary}
+                        style={styles.updateTime}
+                    >{`Updated ${formatters.formatTime(pickup.updatedAt)}`}</AppText>
+                </WrapRow>
+            )}
             {pickup && children}
-            <WrapRow style={styles.footer}>
-                <AppText variant="caption" style={styles.labels}>
-                    {labels}
-                </AppText>
-                {pickup && (
-                    <AppText variant="caption">{`Updated ${formatters.formatTime(pickup.updatedAt)}`}</AppText>
-                )}
-            </WrapRow>
         </View>
     );
 }
@@ -63,9 +71,10 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.md,
-        marginBottom: spacing.xs,
     },
-    identity: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-    footer: { justifyContent: 'space-between' },
-    labels: { flexShrink: 1 },
+    identity: { flex: 1, gap: spacing.xs },
+    status: { rowGap: spacing.xs },
+    details: { alignItems: 'flex-end', justifyContent: 'flex-end', rowGap: spacing.xs },
+    facts: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
+    updateTime: { lineHeight: 22 },
 });

@@ -12,6 +12,7 @@ export const colors = {
     text: '#111827',
     textSecondary: '#374151',
     textTertiary: '#6B7280',
+    divider: 'rgba(6, 27, 51, 0.2)',
     scrim: 'rgba(6, 27, 51, 0.8)',
 } as const;
 

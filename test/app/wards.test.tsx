@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
 import { addDays } from '../../contract/school-time';
 import { wardsEndpoints, type Ward } from '../../contract/wards';
 import { TEST_DATE } from '../support/test-clock';
@@ -126,4 +126,35 @@ test('a guardian confirms the arrival after a release', async () => {
     await pressButton('Arrived home');
 
     expect(pickup.status).toBe('arrived_home');
+});
+
+test('a guardian confirms the arrival from the ward’s card', async () => {
+    const phone = createPhone();
+    const { pickup } = phone.state.students[0];
+    pickup.status = 'released';
+    await phone.launch('guardian');
+
+    await pressButton('Arrived home: Maya Okafor');
+
+    expect(pickup.status).toBe('arrived_home');
+});
+
+test('a ward who awaits pickup is listed above one who is in class', async () => {
+    const phone = createPhone();
+    phone.state.students[1].pickup.status = 'awaiting';
+
+    await phone.launch('guardian');
+
+    expect(screen.getAllByTestId('ward-card')[0]).toHaveTextContent(/Leo Okafor/);
+});
+
+test('pull to refresh refetches the wards', async () => {
+    const phone = createPhone();
+    await phone.launch('guardian');
+    phone.state.students[0].pickup.status = 'clocked_in';
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+
+    expect(getMayaCard()).toHaveTextContent(/Clocked in/);
 });

@@ -23,7 +23,7 @@ test('Bus run', async ({ server, school, openApp }) => {
     await test.step('the guardian sees the ward on the bus, and the bus on the map', async () => {
         await pressRow(driverPage, 'Open today’s run');
         await pressButton(driverPage, 'Start run');
-        await expect(getVisibleText(driverPage, 'Missing: Maya Okafor')).toBeVisible();
+        await expect(getVisibleText(driverPage, 'Still to board: Maya Okafor')).toBeVisible();
         await pressButton(driverPage, 'Board Maya Okafor');
 
         await expect(getWardCard(guardianPage, rider.name)).toContainText('On the bus');

@@ -71,7 +71,7 @@ test.describe('Accessibility', () => {
     test('a guardian’s screens', async ({ school, openApp }) => {
         const { guardian, sibling } = await addBusyFamily(school);
         const page = await openApp(guardian, { viewport: VIEWPORTS.small });
-        await expect(getWardCard(page, LONG_NAME)).toBeInViewport({ ratio: 1 });
+        await expect(getWardCard(page, sibling.name)).toBeInViewport({ ratio: 1 });
         await auditScreen(page, 'GuardianHome');
 
         await openWard(page, sibling.name);

@@ -1,0 +1,60 @@
+import type { SchoolBuilder } from '../../dev/support/school-builder';
+import { enterSignInCode, requestCode } from './pages/account';
+import { getWardCard, getWardSummary } from './pages/family';
+import { getVisibleText, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const GUARDIAN_EMAIL = 'grace@example.org';
+
+async function addFamily(school: SchoolBuilder) {
+    const guardian = await school.addPerson('guardian', { email: GUARDIAN_EMAIL });
+    const ward = await school.addStudent({ guardians: [guardian] });
+    return { guardian, ward };
+}
+
+test.describe('Links', () => {
+    test('a link opened while signed out resumes after sign-in', async ({
+        server,
+        school,
+        openApp,
+    }) => {
+        const { ward } = await addFamily(school);
+        const page = await openApp(null, { path: `/wards/${ward.id}` });
+
+        await enterSignInCode(page, await requestCode(page, server.inbox, GUARDIAN_EMAIL));
+
+        await expect(getWardSummary(page)).toContainText(ward.name);
+    });
+
+    test('Back leads home from a linked screen', async ({ school, openApp }) => {
+        const { guardian, ward } = await addFamily(school);
+        const page = await openApp(guardian, { path: `/wards/${ward.id}/upcoming` });
+
+        await pressButton(page, 'Back');
+
+        await expect(getWardCard(page, ward.name)).toBeVisible();
+    });
+
+    test('a link to another family’s ward says so', async ({ school, openApp }) => {
+        const { guardian } = await addFamily(school);
+        const otherStudent = await school.addStudent({ name: 'Noah Lindqvist' });
+
+        const page = await openApp(guardian, { path: `/wards/${otherStudent.id}` });
+
+        await expect(getVisibleText(page, 'This child is not linked to you')).toBeVisible();
+    });
+
+    test('an unknown or malformed link opens the home screen', async ({
+        server,
+        school,
+        openApp,
+    }) => {
+        const { guardian, ward } = await addFamily(school);
+        const page = await openApp(guardian);
+
+        for (const path of ['/unknown', '/messages/123', `/wards/${ward.id}/arrange?date=soon`]) {
+            await page.goto(server.url + path);
+            await expect(getWardCard(page, ward.name), path).toBeVisible();
+        }
+    });
+});
