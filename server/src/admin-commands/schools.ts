@@ -29,9 +29,6 @@ async function withMigratedDatabase(
     if (!databaseUrl) throw new Error('DATABASE_URL is required.');
     const pool = createPool(databaseUrl, 1);
     try {
-        await pool.query('SELECT').catch((error: NodeJS.ErrnoException) => {
-            throw new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
-        });
         await migrateDatabase(databaseUrl);
         return await work({ database: createDatabase(pool), clock: { now: () => new Date() } });
     } finally {
