@@ -42,7 +42,10 @@ export function mockNativeModules() {
     vi.doMock('expo-constants', () => ({ default: {} }));
     vi.doMock('expo-crypto', () => ({ randomUUID }));
     vi.doMock('react-native', () => ({
-        AccessibilityInfo: { announceForAccessibility: vi.fn() },
+        AccessibilityInfo: {
+            announceForAccessibility: vi.fn(),
+            announceForAccessibilityWithOptions: vi.fn(),
+        },
         AppState: { currentState: 'active', addEventListener: () => ({ remove: vi.fn() }) },
     }));
     vi.doMock('react-native-paper', () => ({
