@@ -57,7 +57,7 @@ export async function startDeployment() {
     ] as const;
     await Promise.allSettled(starts);
     const servers = await Promise.all(starts);
-    const proxy = await startFaultProxy(servers.map(({ port }) => port));
+    const proxy = await startFaultProxy(servers);
     registerCleanup(proxy.stop);
     const database = createDatabase(createPool(cluster.databaseUrl, 4));
     registerCleanup(() => database.pool.end());

@@ -11,13 +11,19 @@ function formatRequestHead({ method, url, headers }: IncomingMessage) {
     return [`${method} ${url} HTTP/1.1`, ...headerLines, '', ''].join('\r\n');
 }
 
-/** A round-robin load balancer on loopback. It has no health check, so a dead server gets requests. */
-export async function startFaultProxy(serverPorts: number[]) {
+/** A round-robin load balancer on loopback, which can drop replies and refuse sockets. */
+export async function startFaultProxy(servers: { port: number; isRunning: () => boolean }[]) {
     const faults = { dropsReplies: false, refusesSockets: false };
     const droppedRequestKeys = new Set<string>();
     const openSockets = new Set<Duplex>();
     let forwardedCount = 0;
-    const getNextPort = () => serverPorts[forwardedCount++ % serverPorts.length]!;
+
+    /** With no server running, it returns a port that refuses the connection. */
+    function getNextPort() {
+        const runningServers = servers.filter((server) => server.isRunning());
+        const candidates = runningServers.length > 0 ? runningServers : servers;
+        return candidates[forwardedCount++ % candidates.length]!.port;
+    }
 
     /** Drops every reply to a read, and the first reply to each distinct write. */
     function shouldDropReply({ method, url, headers }: IncomingMessage, body: Buffer) {
@@ -53,17 +59,17 @@ export async function startFaultProxy(serverPorts: number[]) {
         pipeline(socket, upstream, socket, () => openSockets.delete(socket));
     }
 
-    const server = http
+    const listener = http
         .createServer((request, response) =>
             forwardRequest(request, response).catch(() => response.destroy()),
         )
         .on('upgrade', forwardSocket);
-    await once(server.listen(0, HOST), 'listening');
+    await once(listener.listen(0, HOST), 'listening');
 
     return {
-        url: `http://${HOST}:${(server.address() as AddressInfo).port}`,
+        url: `http://${HOST}:${(listener.address() as AddressInfo).port}`,
         faults,
         closeSockets: () => openSockets.forEach((socket) => socket.destroy()),
-        stop: () => server.close().closeAllConnections(),
+        stop: () => listener.close().closeAllConnections(),
     };
 }
