@@ -4,13 +4,26 @@ import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { SchoolBuilder } from '../../support/school-builder';
 import { seedBus } from './bus';
+import { seedCalendar } from './calendar';
 import { seedCarLine } from './car-line';
 import { seedCustody } from './custody';
+import { seedHistory } from './history';
 import { seedMessages } from './messages';
 import { seedPasses } from './passes';
 import { SECOND_BELL_MINUTES, seedPeople } from './people';
 import { seedPlans } from './plans';
 import type { Sample } from './types';
+
+const SEED_STEPS = [
+    seedCalendar,
+    seedCustody,
+    seedPlans,
+    seedPasses,
+    seedBus,
+    seedMessages,
+    seedCarLine,
+    seedHistory,
+];
 
 type StoredSample = Omit<Sample, 'school'> & { schoolId: string; timezone: string };
 
@@ -43,8 +56,7 @@ async function createSample(context: Context, serverUrl: string): Promise<Sample
     await context.database.query(
         sql`INSERT INTO sample_schools (school_id) VALUES (${sample.school.id})`,
     );
-    for (const seed of [seedCustody, seedPlans, seedPasses, seedBus, seedMessages, seedCarLine])
-        await seed(sample);
+    for (const seed of SEED_STEPS) await seed(sample);
     await context.database.query(sql`
         UPDATE sample_schools
         SET logins = ${JSON.stringify(sample.logins)}, hints = ${sample.hints},
