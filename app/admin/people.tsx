@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
+import FilterBar from '../../components/office/FilterBar';
 import PersonSummary from '../../components/office/PersonSummary';
 import PersonStatusPill from '../../components/people/PersonStatusPill';
 import ActionButton from '../../components/ui/ActionButton';
@@ -8,8 +9,6 @@ import EmptyState from '../../components/ui/EmptyState';
 import Icon from '../../components/ui/Icon';
 import OptionChip from '../../components/ui/OptionChip';
 import QueryBoundary from '../../components/ui/QueryBoundary';
-import SearchField from '../../components/ui/SearchField';
-import WrapRow from '../../components/ui/WrapRow';
 import type { SchoolPerson } from '../../contract/people';
 import { ALL_ROLES, type Role } from '../../contract/roles';
 import { usePeople } from '../../hooks/use-school-records';
@@ -61,31 +60,28 @@ export default function PeopleScreen(): ReactNode {
     }
 
     const filters = (
-        <>
-            <SearchField
-                label="Search by name, e-mail or child"
-                value={searchText}
-                onChange={setSearchText}
-            />
-            <WrapRow>
-                <OptionChip label="All" isSelected={role === null} onPress={() => setRole(null)} />
-                {ALL_ROLES.map((option) => (
-                    <OptionChip
-                        key={option}
-                        label={ROLE_LABELS[option]}
-                        isSelected={option === role}
-                        onPress={() => setRole(option)}
-                    />
-                ))}
+        <FilterBar
+            searchLabel="Search by name, e-mail or child"
+            searchText={searchText}
+            onSearch={setSearchText}
+        >
+            <OptionChip label="All" isSelected={role === null} onPress={() => setRole(null)} />
+            {ALL_ROLES.map((option) => (
                 <OptionChip
-                    role="checkbox"
-                    label="Deactivated"
-                    icon="account-off"
-                    isSelected={showsDeactivated}
-                    onPress={() => setShowsDeactivated(!showsDeactivated)}
+                    key={option}
+                    label={ROLE_LABELS[option]}
+                    isSelected={option === role}
+                    onPress={() => setRole(option)}
                 />
-            </WrapRow>
-        </>
+            ))}
+            <OptionChip
+                role="checkbox"
+                label="Deactivated"
+                icon="account-off"
+                isSelected={showsDeactivated}
+                onPress={() => setShowsDeactivated(!showsDeactivated)}
+            />
+        </FilterBar>
     );
 
     return (

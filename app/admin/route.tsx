@@ -3,6 +3,7 @@ import DeleteRouteButton from '../../components/bus-routes/DeleteRouteButton';
 import RouteStopPanel from '../../components/bus-routes/RouteStopPanel';
 import SubstitutionsPanel from '../../components/bus-routes/SubstitutionsPanel';
 import QueryScreen from '../../components/layout/QueryScreen';
+import SplitColumns from '../../components/layout/SplitColumns';
 import TaskScreen from '../../components/layout/TaskScreen';
 import Callout from '../../components/ui/Callout';
 import ListRow from '../../components/ui/ListRow';
@@ -24,6 +25,7 @@ function renderRoute(busRoute: RouteDetail): ReactNode {
         <TaskScreen
             title={busRoute.name}
             overline={`${MODE_APPEARANCES[kind].label} route`}
+            isWide
             headerAction={
                 <RoundButton
                     icon="pencil"
@@ -32,27 +34,41 @@ function renderRoute(busRoute: RouteDetail): ReactNode {
                 />
             }
         >
-            <Panel>
-                {busRoute.isDriverActive ? (
-                    <ListRow
-                        icon="steering"
-                        title={driverName}
-                        subtitle={`${busRoute.vehicle} · ${formatCount(riders.length, 'rider')}`}
-                    />
-                ) : (
-                    <Callout
-                        tone="danger"
-                        title="Needs a driver"
-                        message="Edit the route to choose one, or name a substitute for a day."
-                    />
-                )}
-                <MapView kind={kind} stops={stops} />
-            </Panel>
-            {groupByStop(stops, riders).map((group) => (
-                <RouteStopPanel key={group.stop?.id ?? 'no-stop'} busRoute={busRoute} {...group} />
-            ))}
-            <SubstitutionsPanel busRoute={busRoute} />
-            <DeleteRouteButton busRoute={busRoute} />
+            <SplitColumns
+                first={
+                    <>
+                        <Panel>
+                            {busRoute.isDriverActive ? (
+                                <ListRow
+                                    icon="steering"
+                                    title={driverName}
+                                    subtitle={`${busRoute.vehicle} · ${formatCount(riders.length, 'rider')}`}
+                                />
+                            ) : (
+                                <Callout
+                                    tone="danger"
+                                    title="Needs a driver"
+                                    message="Edit the route to choose one, or name a substitute for a day."
+                                />
+                            )}
+                            <MapView kind={kind} stops={stops} />
+                        </Panel>
+                        <SubstitutionsPanel busRoute={busRoute} />
+                    </>
+                }
+                second={
+                    <>
+                        {groupByStop(stops, riders).map((group) => (
+                            <RouteStopPanel
+                                key={group.stop?.id ?? 'no-stop'}
+                                busRoute={busRoute}
+                                {...group}
+                            />
+                        ))}
+                        <DeleteRouteButton busRoute={busRoute} />
+                    </>
+                }
+            />
         </TaskScreen>
     );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import CustodyPanel from '../../components/custody/CustodyPanel';
+import SplitColumns from '../../components/layout/SplitColumns';
 import TaskScreen from '../../components/layout/TaskScreen';
 import EnrolmentPanel from '../../components/students/EnrolmentPanel';
 import FamilyPanels from '../../components/students/FamilyPanels';
@@ -12,13 +12,12 @@ import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import { useStudentRecord } from '../../hooks/use-school-records';
 import { openScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
-import { spacing } from '../../src/theme';
 
 export default function StudentScreen({ route }: ScreenProps<'Student'>): ReactNode {
     const { studentId } = route.params;
     const query = useStudentRecord(studentId);
     const isDeskWidth = useIsDeskWidth();
-    const columnStyle = [styles.stack, isDeskWidth && styles.deskColumn];
+
     return (
         <TaskScreen
             title="Student"
@@ -33,25 +32,24 @@ export default function StudentScreen({ route }: ScreenProps<'Student'>): ReactN
         >
             <QueryBoundary query={query} subject="the student">
                 {(student) => (
-                    <View key={student.id} style={[styles.stack, isDeskWidth && styles.deskRow]}>
-                        <View style={columnStyle}>
-                            <StudentProfilePanel student={student} />
-                            <FamilyPanels student={student} />
-                        </View>
-                        <View style={columnStyle}>
-                            <CustodyPanel student={student} />
-                            <PickupLinksPanel student={student} />
-                            <EnrolmentPanel student={student} />
-                        </View>
-                    </View>
+                    <SplitColumns
+                        key={student.id}
+                        first={
+                            <>
+                                <StudentProfilePanel student={student} />
+                                <FamilyPanels student={student} />
+                            </>
+                        }
+                        second={
+                            <>
+                                <CustodyPanel student={student} />
+                                <PickupLinksPanel student={student} />
+                                <EnrolmentPanel student={student} />
+                            </>
+                        }
+                    />
                 )}
             </QueryBoundary>
         </TaskScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    stack: { gap: spacing.md },
-    deskRow: { flexDirection: 'row' },
-    deskColumn: { flex: 1 },
-});

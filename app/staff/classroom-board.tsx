@@ -63,7 +63,7 @@ export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBo
     }
 
     return (
-        <TaskScreen title="Classroom board">
+        <TaskScreen title="Classroom board" isWide>
             <QueryBoundary query={query} subject="the class">
                 {renderBoard}
             </QueryBoundary>

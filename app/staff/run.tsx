@@ -4,6 +4,7 @@ import RunOverview from '../../components/bus/RunOverview';
 import StopPanels from '../../components/bus/StopPanels';
 import TakeBackButton from '../../components/bus/TakeBackButton';
 import QueryScreen from '../../components/layout/QueryScreen';
+import SplitColumns from '../../components/layout/SplitColumns';
 import TaskScreen from '../../components/layout/TaskScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import { isAboard, type RunDetail } from '../../contract/runs';
@@ -25,18 +26,24 @@ function renderRun(run: RunDetail | undefined): ReactNode {
         );
     }
     return (
-        <TaskScreen title={run.routeName} overline={TITLE}>
-            <RunOverview run={run} />
-            <StopPanels
-                run={run}
-                renderRider={(rider) => (
-                    <RiderSummary
-                        rider={rider}
-                        trailing={
-                            isAboard(rider) && <TakeBackButton runId={run.id} rider={rider} />
-                        }
+        <TaskScreen title={run.routeName} overline={TITLE} isWide>
+            <SplitColumns
+                first={<RunOverview run={run} />}
+                second={
+                    <StopPanels
+                        run={run}
+                        renderRider={(rider) => (
+                            <RiderSummary
+                                rider={rider}
+                                trailing={
+                                    isAboard(rider) && (
+                                        <TakeBackButton runId={run.id} rider={rider} />
+                                    )
+                                }
+                            />
+                        )}
                     />
-                )}
+                }
             />
         </TaskScreen>
     );

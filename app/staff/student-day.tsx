@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import CustodyWarning from '../../components/custody/CustodyWarning';
 import StudentGatePanel from '../../components/gate/StudentGatePanel';
+import SplitColumns from '../../components/layout/SplitColumns';
 import TaskScreen from '../../components/layout/TaskScreen';
 import PickupTimeline from '../../components/pickup/PickupTimeline';
 import StudentActions from '../../components/student-day/StudentActions';
@@ -27,8 +28,9 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
     const row = roster?.rows.find((candidate) => candidate.studentId === studentId);
     const day = dayQuery.data;
 
-    return (
-        <TaskScreen title="Student's day">
+    const summary = (
+        <>
+            {' '}
             {row && (
                 <Panel>
                     <StudentSummary row={row} />
@@ -45,20 +47,28 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
             )}
             {row && <StudentGatePanel studentId={studentId} />}
             {row && <StudentExceptions row={row} />}
-            <QueryBoundary query={dayQuery} subject="this student's details">
-                {({ collectors, guardians, events }) => (
-                    <>
-                        <StudentAdults
-                            studentId={studentId}
-                            collectors={row ? collectors : null}
-                            guardians={guardians}
-                        />
-                        <Panel title="Timeline">
-                            <PickupTimeline events={events} />
-                        </Panel>
-                    </>
-                )}
-            </QueryBoundary>
+        </>
+    );
+    const details = (
+        <QueryBoundary query={dayQuery} subject="this student's details">
+            {({ collectors, guardians, events }) => (
+                <>
+                    <StudentAdults
+                        studentId={studentId}
+                        collectors={row ? collectors : null}
+                        guardians={guardians}
+                    />
+                    <Panel title="Timeline">
+                        <PickupTimeline events={events} />
+                    </Panel>
+                </>
+            )}
+        </QueryBoundary>
+    );
+
+    return (
+        <TaskScreen title="Student's day" isWide>
+            <SplitColumns first={summary} second={details} />
         </TaskScreen>
     );
 }

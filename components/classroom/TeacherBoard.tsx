@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../contract/text';
-import { tones } from '../../src/theme';
+import { spacing, tones } from '../../src/theme';
 import type { BoardSections, BoardStudent } from '../../src/utils/classroomCalls';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import CustodyPill from '../custody/CustodyPill';
+import SplitColumns from '../layout/SplitColumns';
 import RosterMarks from '../roster/RosterMarks';
 import RosterStudent from '../roster/RosterStudent';
 import AppText from '../ui/AppText';
@@ -12,6 +13,7 @@ import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
 import Pill from '../ui/Pill';
+import WrapRow from '../ui/WrapRow';
 import PlanChangeRow from './PlanChangeRow';
 import SentButton from './SentButton';
 
@@ -33,9 +35,11 @@ function renderCalled({ row, call, sentTo, unseenChangeAt }: BoardStudent): Reac
             leading={<Avatar name={row.studentName} photoUrl={row.photoUrl} />}
             trailing={<SentButton row={row} destination={call.destination} />}
         >
-            <Pill label={call.destination} icon={call.icon} tone="info" />
-            {unseenChangeAt && <Pill label="New plan" icon="swap-horizontal" tone="warning" />}
-            {row.hasCustodyWarning && <CustodyPill />}
+            <WrapRow style={styles.marks}>
+                <Pill label={call.destination} icon={call.icon} tone="info" />
+                {unseenChangeAt && <Pill label="New plan" icon="swap-horizontal" tone="warning" />}
+                {row.hasCustodyWarning && <CustodyPill />}
+            </WrapRow>
         </ListRow>
     );
 }
@@ -77,7 +81,7 @@ export default function TeacherBoard({
             tone="warning"
         />
     );
-    return (
+    const actionPanels = (
         <>
             {!hasCalls && changesPanel}
             <Panel title={`Called · ${called.length}`} accessory={changesPill} aria-live="polite">
@@ -87,6 +91,10 @@ export default function TeacherBoard({
                 )}
             </Panel>
             {hasCalls && changesPanel}
+        </>
+    );
+    const otherPanels = (
+        <>
             {sent.length > 0 && (
                 <Panel title={`On the way · ${sent.length}`}>{sent.map(renderSent)}</Panel>
             )}
@@ -100,9 +108,11 @@ export default function TeacherBoard({
             )}
         </>
     );
+    return <SplitColumns first={actionPanels} second={otherPanels} />;
 }
 
 const styles = StyleSheet.create({
+    marks: { gap: spacing.xs, maxWidth: '100%' },
     changes: {
         borderWidth: 2,
         borderColor: tones.warning.foreground,

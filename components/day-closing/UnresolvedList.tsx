@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { DayClosing, UnresolvedPickup } from '../../contract/day-closing';
 import { formatCount } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { resolvePickups } from '../../src/services/oversightApi';
 import { formatPlan } from '../../src/utils/pickupLabels';
+import { createSearchMatcher } from '../../src/utils/search';
 import UnresolvedDaysCallout from '../overview/UnresolvedDaysCallout';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import ActionButton from '../ui/ActionButton';
@@ -14,6 +15,7 @@ import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
 import ReasonDialog from '../ui/ReasonDialog';
+import SearchField from '../ui/SearchField';
 import ResolutionDialog from './ResolutionDialog';
 
 const COLUMNS: Column<UnresolvedPickup>[] = [
@@ -32,9 +34,38 @@ export default function UnresolvedList({ closing }: Props): ReactNode {
     const { formatDateTime } = useFormatters();
     const [selectedPickup, setSelectedPickup] = useState<UnresolvedPickup | null>(null);
     const [isMarkingAbsent, setIsMarkingAbsent] = useState(false);
+    const [searchText, setSearchText] = useState('');
+    const isMatch = createSearchMatcher(searchText);
     const scheduledIds = unresolvedPickups
         .filter(({ status }) => status === 'scheduled')
         .map(({ id }) => id);
+
+    function renderEmptyState(): ReactElement {
+        if (pickupCount === 0)
+            return (
+                <EmptyState
+                    icon="calendar-blank"
+                    title="No dismissal on this day"
+                    message="There is nothing to close."
+                />
+            );
+        if (unresolvedPickups.length > 0)
+            return (
+                <EmptyState icon="magnify" title="Nobody matches" message="Try another spelling." />
+            );
+        return (
+            <EmptyState
+                icon="check-decagram"
+                tone="success"
+                title="Every child is accounted for"
+                message={
+                    closedAt
+                        ? `Closed by ${closedByName}, ${formatDateTime(closedAt)}.`
+                        : 'The day is ready to close.'
+                }
+            />
+        );
+    }
 
     const summary = unresolvedPickups.length > 0 && (
         <Panel
@@ -48,13 +79,20 @@ export default function UnresolvedList({ closing }: Props): ReactNode {
                     onPress={() => setIsMarkingAbsent(true)}
                 />
             )}
+            <SearchField
+                label="Search by name or route"
+                value={searchText}
+                onChange={setSearchText}
+            />
         </Panel>
     );
 
     return (
         <>
             <DataList
-                items={unresolvedPickups}
+                items={unresolvedPickups.filter((pickup) =>
+                    isMatch(`${pickup.studentName} ${formatPlan(pickup)}`),
+                )}
                 getKey={({ id }) => id}
                 columns={COLUMNS}
                 renderRow={(pickup) => (
@@ -73,26 +111,7 @@ export default function UnresolvedList({ closing }: Props): ReactNode {
                         {summary}
                     </>
                 }
-                emptyState={
-                    pickupCount === 0 ? (
-                        <EmptyState
-                            icon="calendar-blank"
-                            title="No dismissal on this day"
-                            message="There is nothing to close."
-                        />
-                    ) : (
-                        <EmptyState
-                            icon="check-decagram"
-                            tone="success"
-                            title="Every child is accounted for"
-                            message={
-                                closedAt
-                                    ? `Closed by ${closedByName}, ${formatDateTime(closedAt)}.`
-                                    : 'The day is ready to close.'
-                            }
-                        />
-                    )
-                }
+                emptyState={renderEmptyState()}
             />
             {selectedPickup && (
                 <ResolutionDialog pickup={selectedPickup} onClose={() => setSelectedPickup(null)} />

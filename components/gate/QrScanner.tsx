@@ -5,8 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCameraPermission } from '../../hooks/use-camera-permission';
 import { useScanFilter, type ScanFilterOptions } from '../../hooks/use-scan-filter';
 import { prepareQrDecoder } from '../../src/device/qr-decoder';
-import { colors, radii } from '../../src/theme';
+import { colors, radii, spacing } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import CameraDeniedNotice from './CameraDeniedNotice';
 
@@ -57,6 +58,9 @@ export default function QrScanner(props: Props): ReactNode {
                         style={StyleSheet.absoluteFill}
                     />
                     <View accessible role="img" aria-label="QR scanner" style={styles.target} />
+                    <AppText variant="caption" color={colors.white} isCentered style={styles.hint}>
+                        Point the camera at the pass
+                    </AppText>
                 </>
             )}
             {permission?.status === 'undetermined' && (
@@ -77,6 +81,14 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         overflow: 'hidden',
         borderRadius: radii.card,
+        backgroundColor: colors.navy,
+    },
+    hint: {
+        position: 'absolute',
+        right: 0,
+        bottom: 0,
+        left: 0,
+        padding: spacing.xs,
         backgroundColor: colors.navy,
     },
     target: {

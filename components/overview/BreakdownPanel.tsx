@@ -25,13 +25,15 @@ export default function BreakdownPanel({
                         onPress={() => onPressGroup(label)}
                         style={styles.group}
                     >
-                        <View style={styles.track}>
-                            <View style={[styles.bar, { flex: rows.length / maxCount }]} />
+                        <View style={styles.label}>
+                            <AppText variant="strong">{label}</AppText>
+                            <View style={styles.track}>
+                                <View style={[styles.bar, { flex: rows.length / maxCount }]} />
+                            </View>
                         </View>
-                        <AppText variant="strong" style={styles.label}>
-                            {label}
+                        <AppText variant="heading" style={styles.count}>
+                            {rows.length}
                         </AppText>
-                        <AppText variant="heading">{rows.length}</AppText>
                         <Icon name="chevron-right" color={colors.goldDark} />
                     </Touchable>
                 ))}
@@ -41,18 +43,19 @@ export default function BreakdownPanel({
 }
 
 const styles = StyleSheet.create({
-    panel: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+    panel: { flexGrow: 1 },
     groups: { gap: spacing.xs },
     group: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.md,
-        overflow: 'hidden',
+        paddingVertical: spacing.sm,
         borderRadius: radii.control,
         backgroundColor: colors.inset,
     },
-    track: { position: 'absolute', inset: 0, flexDirection: 'row' },
-    bar: { backgroundColor: colors.border },
-    label: { flex: 1 },
+    label: { flex: 1, gap: spacing.xs },
+    track: { flexDirection: 'row' },
+    bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.gold },
+    count: { minWidth: spacing.section, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -14,7 +14,7 @@ type Props = { section: MenuSection };
 
 export default function MenuPanel({ section }: Props): ReactNode {
     return (
-        <Panel title={section.title}>
+        <Panel title={section.title} style={styles.panel}>
             <WrapRow style={styles.tiles}>
                 {section.entries.map(({ screen, label, icon }) => (
                     <Touchable key={screen} onPress={() => openScreen(screen)} style={styles.tile}>
@@ -31,6 +31,7 @@ export default function MenuPanel({ section }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    panel: { flexGrow: 1 },
     tiles: { alignItems: 'stretch' },
     tile: {
         flexGrow: 1,

@@ -8,9 +8,8 @@ import {
     type PickupState,
     type RosterScope,
 } from '../../src/utils/rosterFilters';
+import FilterBar from '../office/FilterBar';
 import type { Choice } from '../ui/ChoiceList';
-import SearchField from '../ui/SearchField';
-import WrapRow from '../ui/WrapRow';
 import ChooserChip from './ChooserChip';
 
 export type RosterFiltersProps = {
@@ -44,36 +43,33 @@ export default function RosterFilters({
     onStatusChange,
 }: RosterFiltersProps): ReactNode {
     return (
-        <>
-            <SearchField
-                label="Search students"
-                value={scope.searchText}
-                onChange={(searchText) => onScopeChange({ ...scope, searchText })}
+        <FilterBar
+            searchLabel="Search students"
+            searchText={scope.searchText}
+            onSearch={(searchText) => onScopeChange({ ...scope, searchText })}
+        >
+            <ChooserChip
+                label="Class"
+                allTitle="All classes"
+                value={scope.classLabel}
+                listChoices={() => buildChoices(listClassLabels(rows, ownClassLabels))}
+                onChange={(classLabel) => onScopeChange({ ...scope, classLabel })}
             />
-            <WrapRow>
-                <ChooserChip
-                    label="Class"
-                    allTitle="All classes"
-                    value={scope.classLabel}
-                    listChoices={() => buildChoices(listClassLabels(rows, ownClassLabels))}
-                    onChange={(classLabel) => onScopeChange({ ...scope, classLabel })}
-                />
-                <ChooserChip
-                    label="Team"
-                    allTitle="All teams"
-                    value={scope.teamName}
-                    listChoices={() => buildChoices(listLabels(rows, 'teamName'))}
-                    onChange={(teamName) => onScopeChange({ ...scope, teamName })}
-                />
-                <ChooserChip
-                    label="Status"
-                    allTitle="Any status"
-                    value={states.join() || null}
-                    valueText={formatStates(states)}
-                    listChoices={listStateChoices}
-                    onChange={onStatusChange}
-                />
-            </WrapRow>
-        </>
+            <ChooserChip
+                label="Team"
+                allTitle="All teams"
+                value={scope.teamName}
+                listChoices={() => buildChoices(listLabels(rows, 'teamName'))}
+                onChange={(teamName) => onScopeChange({ ...scope, teamName })}
+            />
+            <ChooserChip
+                label="Status"
+                allTitle="Any status"
+                value={states.join() || null}
+                valueText={formatStates(states)}
+                listChoices={listStateChoices}
+                onChange={onStatusChange}
+            />
+        </FilterBar>
     );
 }

@@ -3,11 +3,10 @@ import { formatCount } from '../../contract/text';
 import { useClasses } from '../../hooks/use-school-records';
 import { colors } from '../../src/theme';
 import { toClassChoice } from '../../src/utils/recordLabels';
+import FilterBar from '../office/FilterBar';
 import AppText from '../ui/AppText';
 import ChooserDialog from '../ui/ChooserDialog';
 import OptionChip from '../ui/OptionChip';
-import SearchField from '../ui/SearchField';
-import WrapRow from '../ui/WrapRow';
 
 const ALL_CLASSES = { value: '', title: 'All classes' };
 
@@ -25,12 +24,11 @@ export default function StudentFilters({ filter, matchCount, onChange }: Props):
     const classLabel = classes.find(({ id }) => id === filter.classId)?.label ?? ALL_CLASSES.title;
     return (
         <>
-            <SearchField
-                label="Search by student, guardian or ID"
-                value={filter.searchText}
-                onChange={(searchText) => onChange({ ...filter, searchText })}
-            />
-            <WrapRow>
+            <FilterBar
+                searchLabel="Search by student, guardian or ID"
+                searchText={filter.searchText}
+                onSearch={(searchText) => onChange({ ...filter, searchText })}
+            >
                 <OptionChip
                     role="button"
                     label={classLabel}
@@ -47,7 +45,7 @@ export default function StudentFilters({ filter, matchCount, onChange }: Props):
                 <AppText variant="caption" color={colors.navy} aria-live="polite">
                     {formatCount(matchCount, 'student')}
                 </AppText>
-            </WrapRow>
+            </FilterBar>
             {isChoosingClass && (
                 <ChooserDialog
                     title="Class"

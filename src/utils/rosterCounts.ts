@@ -22,17 +22,20 @@ function groupRows(rows: RosterRow[], getLabel: (row: RosterRow) => string): Ros
         );
 }
 
-/** Every child by status; and those still in the building by class, gate and route. */
-export function buildBreakdowns(rows: RosterRow[]): RosterBreakdown[] {
+export function buildStatusBreakdown(rows: RosterRow[]): RosterBreakdown {
     const rowsByStatus = groupBy(rows, ({ status }) => status);
     const statusGroups = pickupStatusSchema.options.flatMap((status) =>
         groupRows(rowsByStatus.get(status) ?? [], ({ outcome }) => getStatusLabel(status, outcome)),
     );
+    return { title: 'Everyone, by status', groups: statusGroups };
+}
+
+/** The children who are still in the building, by class, gate and route. */
+export function buildPresenceBreakdowns(rows: RosterRow[]): RosterBreakdown[] {
     const presentRows = rows.filter(({ status }) => PRESENT_STATUSES.includes(status));
     const gateRows = presentRows.filter(({ routeId }) => routeId === null);
     const riderRows = presentRows.filter(({ routeId }) => routeId !== null);
     return [
-        { title: 'Everyone, by status', groups: statusGroups },
         {
             title: 'Still here, by class',
             groups: groupRows(presentRows, (row) => row.classLabel ?? 'No class'),

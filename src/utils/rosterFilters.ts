@@ -3,7 +3,6 @@ import {
     cancelOutcomeSchema,
     DEPARTED_STATUSES,
     pickupStatusSchema,
-    PRESENT_STATUSES,
     type CancelOutcome,
     type PickupStatus,
 } from '../../contract/pickup-status';
@@ -31,12 +30,17 @@ export const STATE_OPTIONS: (StatusAppearance & { state: PickupState })[] = [
     })),
 ];
 
-/** Every pickup is in exactly one group. */
-export const STATE_GROUPS: { label: string; states: readonly PickupState[] }[] = [
-    { label: 'Not in', states: ['scheduled'] },
-    { label: 'At school', states: PRESENT_STATUSES },
-    { label: 'Left', states: [...DEPARTED_STATUSES, 'walked_home'] },
-    { label: 'Away', states: ['absent', 'other'] },
+/** The counts on Home and on the roster. Every pickup is in exactly one group. */
+export const STATE_GROUPS: (StatusAppearance & { states: readonly PickupState[] })[] = [
+    { label: 'Not in yet', icon: 'calendar-clock', tone: 'neutral', states: ['scheduled'] },
+    { label: 'In class', icon: 'school', tone: 'info', states: ['clocked_in'] },
+    { label: 'Awaiting', icon: 'bell-ring', tone: 'warning', states: ['awaiting', 'verified'] },
+    {
+        label: 'Left or away',
+        icon: 'check-circle',
+        tone: 'success',
+        states: [...DEPARTED_STATUSES, ...cancelOutcomeSchema.options],
+    },
 ];
 
 const labelCollator = new Intl.Collator(undefined, { numeric: true });

@@ -35,7 +35,7 @@ describe('Roster', () => {
         await openRoster();
         await pressButton('Clock in Maya Okafor');
 
-        await pressButton('At school: 1', 'checkbox');
+        await pressButton('In class: 1', 'checkbox');
 
         expect(screen.getByTestId('list-row')).toHaveTextContent(/Maya Okafor/);
     });

@@ -71,7 +71,7 @@ test("Two offline tabs keep each other's clock-ins", async ({ school, openApp })
     await firstTab.close();
     await secondTab.context().setOffline(false);
 
-    await expect(secondTab.getByRole('checkbox', { name: 'At school: 2' })).toBeVisible();
+    await expect(secondTab.getByRole('checkbox', { name: 'In class: 2' })).toBeVisible();
 });
 
 test('Corrections', async ({ school, openApp }) => {
@@ -135,7 +135,7 @@ test.describe('Tap budgets', () => {
         await pressButton(page, 'Clock in a class');
         await pressButton(page.getByRole('dialog'), /^2 Maple/);
 
-        await expect(page.getByRole('checkbox', { name: 'At school: 2' })).toBeVisible();
+        await expect(page.getByRole('checkbox', { name: 'In class: 2' })).toBeVisible();
         await expect(getListRow(page, 'Wen Chen')).toContainText('Scheduled');
     });
 });

@@ -28,7 +28,7 @@ test('Car line', async ({ server, school, openApp }) => {
         await expect(guardianPage.getByText('1 car ahead at Garden gate')).toBeVisible();
         await expect(gatePage.getByTestId('list-row')).toHaveText([/Mei Chen/, /Grace Okafor/]);
         await expect(getVisibleText(classroomPage, 'Garden gate')).toBeVisible();
-        await expect(getButton(officePage, 'Awaiting pickup: 2')).toBeVisible();
+        await expect(getButton(officePage, 'Awaiting: 2')).toBeVisible();
     });
 
     await test.step('the gate sees that the teacher has sent the child', async () => {
@@ -46,7 +46,7 @@ test('Car line', async ({ server, school, openApp }) => {
         await pressButton(gatePage, 'Verify Grace Okafor');
         await enterPin(gatePage, await revealPin(guardianPage));
         await pressRelease(gatePage);
-        await expect(getButton(officePage, 'Awaiting pickup: 0')).toBeVisible();
+        await expect(getButton(officePage, 'Awaiting: 0')).toBeVisible();
         await expect(getVisibleText(classroomPage, 'Left or away · 1')).toBeVisible();
         await pressButton(gatePage, 'Back');
         await expect(gatePage.getByText('No cars at Garden gate')).toBeVisible();

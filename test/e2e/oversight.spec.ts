@@ -36,7 +36,7 @@ test('Day close', async ({ server, school, openApp }) => {
     await pressButton(officePage, 'Record hand-over');
     await expect(getWardCard(guardianPage, 'Maya Okafor')).toContainText('Released');
     await expect(guardianPage.getByText(/emergency/i)).toHaveCount(0);
-    await expect(getButton(gatePage, 'Left or absent: 2')).toBeVisible();
+    await expect(getButton(gatePage, 'Left or away: 2')).toBeVisible();
 
     await pressButton(officePage, 'Close the day');
     await expect(getVisibleText(officePage, /Closed by Alma Reyes/)).toBeVisible();

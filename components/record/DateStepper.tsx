@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addDays } from '../../contract/school-time';
+import { useToday } from '../../hooks/use-server-time';
+import { sizes, spacing } from '../../src/theme';
+import DateField from '../ui/DateField';
+import RoundButton from '../ui/RoundButton';
+
+type Props = { date: string; onChange: (date: string) => void };
+
+/** Chooses today or an earlier date, from a calendar or one day at a time. */
+export default function DateStepper({ date, onChange }: Props): ReactNode {
+    const today = useToday();
+    return (
+        <View style={styles.row}>
+            <View style={styles.field}>
+                <DateField
+                    label="Date"
+                    value={date}
+                    onChange={onChange}
+                    isDateDisabled={(day) => day > today}
+                />
+            </View>
+            <View style={styles.step}>
+                <RoundButton
+                    icon="arrow-left"
+                    label="Day before"
+                    onPress={() => onChange(addDays(date, -1))}
+                />
+            </View>
+            <View style={styles.step}>
+                {date < today && (
+                    <RoundButton
+                        icon="arrow-right"
+                        label="Day after"
+                        onPress={() => onChange(addDays(date, 1))}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    field: { flex: 1 },
+    step: { width: sizes.target, paddingBottom: 6 },
+});
