@@ -55,14 +55,21 @@ export function listTeamMembers(
     `);
 }
 
-export async function withdrawOpenEmergency(
+export function withdrawOpenEmergency(
     { database, clock }: Context,
     pickupId: string,
     userId: string,
-): Promise<void> {
-    await database.query(sql`
+): Promise<{ id: string } | undefined> {
+    return database.queryFirst(sql`
         UPDATE emergencies SET withdrawn_by = ${userId}, withdrawn_at = ${clock.now()}, follow_up_at = NULL
         WHERE pickup_id = ${pickupId} AND withdrawn_at IS NULL
+        RETURNING id
+    `);
+}
+
+export async function restoreEmergency({ database }: Context, emergencyId: string): Promise<void> {
+    await database.query(sql`
+        UPDATE emergencies SET withdrawn_by = NULL, withdrawn_at = NULL WHERE id = ${emergencyId}
     `);
 }
 

@@ -16,6 +16,7 @@ import {
     insertPaperEmergency,
     insertPaperRelease,
     listTeamMembers,
+    restoreEmergency,
     withdrawOpenEmergency,
 } from './queries';
 
@@ -33,7 +34,6 @@ async function nameCollector(
         reason: PAPER_RELEASE_REASON,
         excludedGuardianIds: [],
     });
-    await withdrawOpenEmergency(transaction, pickup.id, userId);
     await insertPaperEmergency(transaction, { pickupId: pickup.id, fetcherId, userId });
     await replanPickups(transaction, { schoolId, date: pickup.date }, [pickup.id]);
 }
@@ -94,11 +94,14 @@ export async function recordPaperRelease(
         );
     }
 
+    // A pickup has one emergency at a time, so the paper one displaces any that staff raised.
+    const raisedEmergency = await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
     await nameCollector(transaction, actor, pickup, release);
     await moveToReleased(transaction, actor, pickup, release);
     await insertPaperRelease(transaction, pickup.id, teamMember);
-    // If the release is ever undone, no unannounced emergency may be left standing.
+    // An undone release must leave the raised emergency and its exclusions in force, and no other.
     await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
+    if (raisedEmergency) await restoreEmergency(transaction, raisedEmergency.id);
     await invalidateStudents(
         transaction,
         actor.schoolId,

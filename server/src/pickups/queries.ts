@@ -19,8 +19,7 @@ export const PICKUP_ROWS = sql`(
         END AS collector_name,
         pickups.plan_source = 'emergency' AS emergency,
         CASE WHEN pickups.plan_source = 'emergency' THEN (
-            SELECT reason FROM emergencies WHERE pickup_id = pickups.id
-            ORDER BY withdrawn_at DESC NULLS FIRST, raised_at DESC LIMIT 1
+            SELECT reason FROM emergencies WHERE pickup_id = pickups.id AND fetcher_id = pickups.fetcher_id LIMIT 1
         ) END AS emergency_reason
     FROM pickups
     JOIN students ON students.id = pickups.student_id

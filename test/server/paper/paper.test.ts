@@ -8,6 +8,7 @@ import { arrangePicker } from '../../support/family-scenarios';
 import {
     addAwaitingStudent,
     listReleases,
+    raiseEmergency,
     releaseFamily,
     restrictPerson,
 } from '../../support/gate-scenarios';
@@ -119,6 +120,25 @@ describe('a paper release', () => {
             status: 'awaiting',
             emergency: false,
             fetcherId: null,
+        });
+    });
+
+    test('leaves an emergency that staff raised in force when undone', async ({
+        server,
+        school,
+    }) => {
+        const { recordRelease, admin, staff, pickupId, student } = await addPaperScenario(
+            server,
+            school,
+        );
+        const { fetcherId, reason } = await raiseEmergency(staff, student);
+        await recordRelease();
+
+        await undoLastMove(admin, pickupId);
+
+        expect(await school.getPickup(student)).toMatchObject({
+            fetcherId,
+            emergencyReason: reason,
         });
     });
 
