@@ -54,6 +54,8 @@ const riderSchema = z.object({
     photoUrl: z.string().nullable(),
     stopId: idSchema.nullable(),
     mustBeMet: z.boolean(),
+    /** People whom a custody restriction stops from meeting the child. The notes stay with staff. */
+    restrictedNames: z.array(z.string()),
     clubName: z.string().nullable(),
     status: pickupStatusSchema,
     state: riderStateSchema,

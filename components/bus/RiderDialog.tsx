@@ -14,6 +14,7 @@ import Avatar from '../ui/Avatar';
 import Pill from '../ui/Pill';
 import WrapRow from '../ui/WrapRow';
 import MustBeMetPill from './MustBeMetPill';
+import RestrictedNamesPill from './RestrictedNamesPill';
 
 type Props = { runId: string; rider: Rider; onClose: () => void };
 
@@ -38,6 +39,7 @@ export default function RiderDialog({ runId, rider, onClose }: Props): ReactNode
                         <PickupStatusPill pickup={{ status: rider.status, outcome: null }} />
                     )}
                     {rider.mustBeMet && <MustBeMetPill />}
+                    <RestrictedNamesPill names={rider.restrictedNames} />
                     <WaitingPill pickupId={rider.pickupId} />
                 </WrapRow>
             </View>

@@ -9,6 +9,7 @@ import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Pill from '../ui/Pill';
 import MustBeMetPill from './MustBeMetPill';
+import RestrictedNamesPill from './RestrictedNamesPill';
 
 type Props = { rider: Rider; trailing?: ReactNode };
 
@@ -31,6 +32,7 @@ export default function RiderSummary({ rider, trailing }: Props): ReactNode {
                 <Pill {...RIDER_APPEARANCES[rider.state]} />
             )}
             {rider.mustBeMet && <MustBeMetPill />}
+            <RestrictedNamesPill names={rider.restrictedNames} />
         </ListRow>
     );
 }

@@ -40,6 +40,7 @@ async function createBusPhone() {
     return {
         ...phone,
         runId,
+        listRuns: () => callAsDriver(runEndpoints.listDriverRuns),
         startRun: () => callAsDriver(runEndpoints.startRun, { runId }),
         endRun: () => callAsDriver(runEndpoints.endRun, { runId, isVehicleChecked: true }),
         boardRider: () =>
@@ -146,6 +147,18 @@ describe('location sharing', () => {
 });
 
 describe('Board and Drop', () => {
+    test("a rider's row names who may not collect them", async () => {
+        const phone = await createBusPhone();
+        const runs = await phone.listRuns();
+        runs[0]!.riders[0]!.restrictedNames = ['Victor Hale'];
+        phone.api.handle(runEndpoints.listDriverRuns, () => runs);
+        await phone.launch('driver');
+
+        await pressButton(/Open today’s run/);
+
+        expect(screen.getByText('Victor Hale may not collect')).toBeOnTheScreen();
+    });
+
     test('a double tap on Board does not drop the child', async () => {
         const phone = await launchDriverOnRun();
 

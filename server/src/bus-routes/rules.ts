@@ -11,6 +11,7 @@ import { notifyGuardians, notifyRecipients } from '../notifications/send';
 import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
+import { announceAssignment, announceDriverChange } from './announcements';
 import {
     deleteRunLocations,
     isRunActive,
@@ -96,6 +97,8 @@ export function saveRoute(context: Context, schoolId: string, fields: RouteField
         ) {
             await deleteRunLocations(transaction, fields.routeId);
         }
+        if (previous && previous.driverId !== fields.driverId)
+            await announceDriverChange(transaction, previous);
         await updateDefaultModes(transaction, fields.routeId, fields.kind);
         const studentIds = riders.map(({ studentId }) => studentId);
         await publishRouteChange(transaction, schoolId, studentIds);
@@ -127,12 +130,14 @@ export async function assignRiders(
     route: BusRoute,
     assignment: Assignment,
 ): Promise<void> {
-    requireFound(
+    const stop = requireFound(
         route.stops.find(({ id }) => id === assignment.stopId),
         'stop',
     );
     await requireSchoolRecords(transaction, route.schoolId, 'students', assignment.studentIds);
+    const previousRiders = await listAssignedRiders(transaction, route.id);
     await updateAssignments(transaction, route, assignment);
+    await announceAssignment(transaction, route, stop, previousRiders);
     await publishRouteChange(transaction, route.schoolId, assignment.studentIds);
 }
 

@@ -20,7 +20,7 @@ const NOTIFICATION_BY_MOVE: Record<Exclude<PickupMove, 'cancel'>, MoveNotificati
     confirm_arrival: { kind: 'status_change', predicate: 'has arrived home' },
     board: { kind: 'boarding', predicate: 'is on board' },
     drop: { kind: 'drop_off', predicate: 'was dropped off' },
-    return_to_school: { kind: 'status_change', predicate: 'is back at school and awaiting pickup' },
+    return_to_school: { kind: 'late_pickup', predicate: 'is back at school and awaiting pickup' },
     reinstate: { kind: 'correction', predicate: 'is at school after all, and is clocked in' },
     undo_clock_in: { kind: 'correction', predicate: 'was clocked in by mistake' },
     undo_release: { kind: 'correction', predicate: STILL_AT_SCHOOL },
@@ -47,4 +47,12 @@ export function getMoveNotification(move: PickupMove, outcome?: CancelOutcome): 
 /** Without it, "left school" would read as happening now. */
 export function buildLateEntryPostscript(date: string): string {
     return `The office recorded this afterwards, for ${formatDateInText(date)}.`;
+}
+
+/** For an undo on an earlier `date`, where "is still at school" would be false. */
+export function buildLateUndoWording(date: string): { predicate: string; postscript: string } {
+    return {
+        predicate: 'had a step on their pickup record undone',
+        postscript: buildLateEntryPostscript(date),
+    };
 }

@@ -16,6 +16,10 @@ export function listRiders(
             pickups.club_name, students.name, students.must_be_met,
             classes.label AS class_label, build_photo_url(students.photo_id) AS photo_url,
             coalesce(last_event.device_time, last_event.server_time) AS moved_at,
+            ARRAY(
+                SELECT DISTINCT person_name FROM custody_restrictions
+                WHERE student_id = students.id AND lifted_at IS NULL
+            ) AS restricted_names,
             CASE WHEN pickups.status IN ('on_bus', 'arrived_home')
                 THEN boardings.stop_id ELSE students.stop_id
             END AS stop_id,

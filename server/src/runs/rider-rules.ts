@@ -5,6 +5,7 @@ import { requireFound } from '../http/errors';
 import { notifyGuardians, notifyOffice } from '../notifications/send';
 import { advanceToAwaiting, movePickups, type MoveRequest } from '../pickups/move';
 import { lockPickups } from '../pickups/queries';
+import { syncPickups } from '../pickups/sync';
 import type { Actor } from '../session/authenticate';
 import { invalidateRun } from './audience';
 import { startRun } from './lifecycle';
@@ -121,5 +122,7 @@ export function takeBackRider(
         });
         if (moved.length === 0) throw new ApiError('conflict', `${rider.name} is not on board.`);
         await updateUnmet(transaction, pickup.id, true);
+        // The plan is frozen while the child is aboard, so it may have missed a change.
+        await syncPickups(transaction, actor.schoolId, [pickup.studentId]);
     });
 }

@@ -46,7 +46,15 @@ export function registerBusHandlers(api: MemoryApi) {
             riders: route.riders.map((rider) => {
                 const { id: pickupId, status } = getStudent(rider.studentId).pickup;
                 const state = RIDER_STATE_BY_STATUS[status] ?? 'expected';
-                return { ...rider, pickupId, status, state, clubName: null, movedAt: null };
+                return {
+                    ...rider,
+                    pickupId,
+                    status,
+                    state,
+                    clubName: null,
+                    movedAt: null,
+                    restrictedNames: [],
+                };
             }),
         }));
     }
