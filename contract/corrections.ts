@@ -12,7 +12,7 @@ export const correctionSchema = pickupEventSchema
     .pick({ pickupId: true, move: true, outcome: true })
     .extend({
         eventId: z.number(),
-        /** Null for an admin, who may undo it for the rest of the day. */
+        /** Null for an admin, whose right does not expire. */
         expiresAt: timestampSchema.nullable(),
     });
 export type Correction = z.infer<typeof correctionSchema>;

@@ -40,8 +40,10 @@ export type RecordRow = z.infer<typeof recordRowSchema>;
 const failedAttemptSchema = z.object({
     id: idSchema,
     pickupId: idSchema.nullable(),
+    staffId: idSchema,
     staffName: z.string(),
     method: z.enum(['qr', 'pin']),
+    success: z.boolean(),
     refusal: refusalReasonSchema,
     at: timestampSchema,
 });

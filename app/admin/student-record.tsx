@@ -43,7 +43,7 @@ export default function StudentRecordScreen({ route }: ScreenProps<'StudentRecor
                         <>
                             <HandOverPanel record={record} />
                             <Panel title="Everything that happened">
-                                <RecordTimeline entries={listRecordEntries(record)} />
+                                <RecordTimeline entries={listRecordEntries(record)} date={date} />
                             </Panel>
                         </>
                     ) : (

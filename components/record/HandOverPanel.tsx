@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UNRESOLVED_STATUSES } from '../../contract/pickup-status';
 import { HAND_OVER_METHOD_LABELS, type PickupRecord } from '../../contract/record';
 import { joinDetails } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useToday } from '../../hooks/use-server-time';
+import { openScreen } from '../../src/navigation/navigate';
 import { spacing } from '../../src/theme';
 import PickupStatusPill from '../pickup/PickupStatusPill';
+import UndoButton from '../pickup/UndoButton';
+import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
@@ -14,6 +19,7 @@ type Props = { record: PickupRecord };
 export default function HandOverPanel({ record }: Props): ReactNode {
     const { formatTime } = useFormatters();
     const { method, releasedAt } = record;
+    const isEarlierDate = record.date < useToday();
     const valuesByLabel = {
         'Collected by': joinDetails(record.collectorName, record.collectorRelation),
         'On the authority of': method && (record.authorisedByName ?? 'The default plan'),
@@ -40,6 +46,14 @@ export default function HandOverPanel({ record }: Props): ReactNode {
                     </View>
                 ))}
             </WrapRow>
+            {isEarlierDate && UNRESOLVED_STATUSES.includes(record.status) && (
+                <ActionButton
+                    label="Close that day"
+                    icon="flag-checkered"
+                    onPress={() => openScreen('CloseDay', { date: record.date })}
+                />
+            )}
+            <UndoButton pickupId={record.id} studentName={record.studentName} />
         </Panel>
     );
 }

@@ -7,7 +7,9 @@ import { listGuardianAccess } from '../access/guardians';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { runTransaction } from '../database/transaction';
+import { reopenEndedDay } from '../day-closing/rules';
 import { movePickups } from '../pickups/move';
+import { buildLateUndoWording } from '../pickups/move-notification';
 import { listPickupEvents, listPickups, lockPickups, type NamedPickup } from '../pickups/queries';
 import { syncPickups } from '../pickups/sync';
 import { reopenRun } from '../runs/run-queries';
@@ -42,6 +44,11 @@ async function requirePickupAccess(
     throw new ApiError('not_found', 'This pickup was not found.');
 }
 
+/** Only an admin corrects the record of an earlier date. */
+function isCorrectableDate({ role, today }: Actor, date: string): boolean {
+    return date === today || role === 'admin';
+}
+
 async function listCandidatePickupIds(
     context: Context,
     actor: Actor,
@@ -56,7 +63,7 @@ async function listCandidatePickupIds(
         sql`id = ${pickupId} AND school_id = ${actor.schoolId}`,
     );
     const { date } = await requirePickupAccess(context, actor, pickup);
-    return date === actor.today ? [pickupId] : [];
+    return isCorrectableDate(actor, date) ? [pickupId] : [];
 }
 
 export async function listCorrections(
@@ -78,7 +85,7 @@ export async function listCorrections(
 
 async function applyUndo(
     transaction: Context,
-    { schoolId, userId }: Actor,
+    { schoolId, userId, today }: Actor,
     pickup: NamedPickup,
     { event, move, reason }: Undo & { reason: string },
 ): Promise<void> {
@@ -90,10 +97,13 @@ async function applyUndo(
         pickupIds: [id],
         actorId: userId,
         reason,
+        ...(date !== today && buildLateUndoWording(date)),
     });
     if (move === 'undo_release') await markReleaseUndone(transaction, id);
-    if (move === 'undo_drop' && routeId) await reopenRun(transaction, routeId, date);
     if (event.move === 'cancel') await withdrawReportedAbsence(transaction, schoolId, pickup);
+    if (date !== today) return reopenEndedDay(transaction, schoolId, date);
+
+    if (move === 'undo_drop' && routeId) await reopenRun(transaction, routeId, date);
     // The plan of a departed child is frozen, so it may have missed a change or a custody bar.
     await syncPickups(transaction, schoolId, [studentId]);
 }
@@ -109,8 +119,8 @@ export function undoMove(
         const events = await listPickupEvents(transaction, [pickupId]);
         if (isEventUndone(events, eventId)) return;
 
-        if (pickup.date !== actor.today) {
-            throw new ApiError('conflict', "Only today's steps can be undone.");
+        if (!isCorrectableDate(actor, pickup.date)) {
+            throw new ApiError('conflict', "Only the office can undo another day's steps.");
         }
         const undo = findUndo(events);
         if (undo?.event.id !== eventId) {

@@ -102,6 +102,10 @@ export function signOutWalker(context: Context, actor: Actor, action: PickupActi
         const problem = await findWalkerProblem(transaction, pickup);
         if (problem) throw new ApiError('conflict', problem);
         await advanceToAwaiting(transaction, request);
-        await movePickups(transaction, { ...request, outcome: 'walked_home' });
+        await movePickups(transaction, {
+            ...request,
+            outcome: 'walked_home',
+            isWalkerSignOut: true,
+        });
     });
 }

@@ -16,10 +16,14 @@ export type LateAlert = {
     studentName: string;
 };
 
+/** Zero for a date on which no child was clocked in, as before a school's first dismissal. */
 const UNRESOLVED_COUNT = sql`(
-    SELECT count(*) FROM pickups
+    SELECT CASE
+        WHEN bool_and(status = 'scheduled' OR outcome IS NOT DISTINCT FROM 'absent') THEN 0
+        ELSE count(*) FILTER (WHERE status = ANY (${UNRESOLVED_STATUSES}))
+    END
+    FROM pickups
     WHERE school_id = opened_days.school_id AND date = opened_days.date
-        AND status = ANY (${UNRESOLVED_STATUSES})
 )`;
 
 export function listUnresolvedPickups(
@@ -33,6 +37,7 @@ export function listUnresolvedPickups(
     );
 }
 
+/** A closing lapses when a later move makes one of the date's pickups unresolved again. */
 export function getDaySummary(
     { database }: Context,
     schoolId: string,
@@ -42,6 +47,13 @@ export function getDaySummary(
         SELECT counted.pickup_count, opened_days.closed_at, users.name AS closed_by_name
         FROM (SELECT count(*) AS pickup_count FROM pickups WHERE school_id = ${schoolId} AND date = ${date}) counted
         LEFT JOIN opened_days ON opened_days.school_id = ${schoolId} AND opened_days.date = ${date}
+            AND NOT EXISTS (
+                SELECT FROM pickups
+                WHERE school_id = ${schoolId} AND date = ${date} AND opened_days.closed_at < (
+                    SELECT max(server_time) FROM pickup_events
+                    WHERE pickup_id = pickups.id AND to_status = ANY (${UNRESOLVED_STATUSES})
+                )
+            )
         LEFT JOIN users ON users.id = opened_days.closed_by
     `);
 }
@@ -72,6 +84,16 @@ export async function markDayClosed(
         VALUES (${actor.schoolId}, ${date}, ${now}, ${actor.userId}, ${now})
         ON CONFLICT (school_id, date)
         DO UPDATE SET closed_by = excluded.closed_by, closed_at = excluded.closed_at
+    `);
+}
+
+export async function markDayUnresolved(
+    { database }: Context,
+    schoolId: string,
+    date: string,
+): Promise<void> {
+    await database.query(sql`
+        UPDATE opened_days SET ended_unresolved = true WHERE school_id = ${schoolId} AND date = ${date}
     `);
 }
 

@@ -8,7 +8,7 @@ import { movePickups, type MoveRequest } from '../pickups/move';
 import { buildLateEntryPostscript } from '../pickups/move-notification';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
-import { getDaySummary, listUnresolvedPickups, markDayClosed } from './queries';
+import { getDaySummary, listUnresolvedPickups, markDayClosed, markDayUnresolved } from './queries';
 
 const MOVE_BY_RESOLUTION: Record<Resolution, Pick<MoveRequest, 'move' | 'outcome'>> = {
     absent: { move: 'cancel', outcome: 'absent' },
@@ -67,4 +67,14 @@ export async function closeDay(context: Context, actor: Actor, date: string): Pr
     }
     await markDayClosed(context, actor, date);
     context.realtime.invalidate([rooms.forAdmins(actor.schoolId)], ['school']);
+}
+
+/** Call it after correcting a pickup of an earlier `date`, which may need an answer again. */
+export async function reopenEndedDay(
+    context: Context,
+    schoolId: string,
+    date: string,
+): Promise<void> {
+    await markDayUnresolved(context, schoolId, date);
+    context.realtime.invalidate([rooms.forAdmins(schoolId)], ['school']);
 }

@@ -1,8 +1,10 @@
 import pMap from 'p-map';
+import type { Topic } from '../../../contract/realtime';
 import type { Sweep } from '../background/sweeps';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { runTransaction } from '../database/transaction';
+import { rooms } from '../realtime/commands';
 import { movePickups } from './move';
 import { syncPickups } from './sync';
 
@@ -10,12 +12,16 @@ import { syncPickups } from './sync';
 const BELL_BATCH_SIZE = 150;
 const BELL_CONCURRENCY = 2;
 
+const DATED_TOPICS: Topic[] = ['pickups', 'plans', 'runs'];
+
 type SchoolDate = { schoolId: string; date: string };
+type UnopenedDay = SchoolDate & { isFirstSync: boolean };
 
 /** A day is synced throughout its first minute, to catch a change that committed across midnight. */
-function listUnopenedDays({ database, clock }: Context): Promise<SchoolDate[]> {
+function listUnopenedDays({ database, clock }: Context): Promise<UnopenedDay[]> {
     return database.query(sql`
-        SELECT schools.id AS school_id, today.date
+        SELECT schools.id AS school_id, today.date,
+            NOT EXISTS (SELECT FROM opened_days WHERE school_id = schools.id AND date = today.date) AS is_first_sync
         FROM schools
         CROSS JOIN LATERAL (SELECT (${clock.now()}::timestamptz AT TIME ZONE timezone)::date AS date) today
         WHERE NOT EXISTS (
@@ -26,13 +32,18 @@ function listUnopenedDays({ database, clock }: Context): Promise<SchoolDate[]> {
     `);
 }
 
-async function openDay(transaction: Context, { schoolId, date }: SchoolDate): Promise<void> {
+async function openDay(
+    transaction: Context,
+    { schoolId, date, isFirstSync }: UnopenedDay,
+): Promise<void> {
     await transaction.database.query(sql`
         INSERT INTO opened_days (school_id, date, synced_at)
         VALUES (${schoolId}, ${date}, ${transaction.clock.now()})
         ON CONFLICT (school_id, date) DO UPDATE SET synced_at = excluded.synced_at
     `);
     await syncPickups(transaction, schoolId);
+    // On a date with no school, syncPickups changes nothing and so invalidates nothing.
+    if (isFirstSync) transaction.realtime.invalidate([rooms.forSchool(schoolId)], DATED_TOPICS);
 }
 
 function listDueBatches({

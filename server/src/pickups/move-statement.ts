@@ -22,6 +22,8 @@ export type MoveRequest = {
     deviceTime?: string;
     /** Recorded for staff. */
     reason?: string;
+    /** Replaces the move's own predicate in the guardians' sentence. */
+    predicate?: string;
     /** Continues the guardians' sentence, as in "with Ana Ruiz at North gate". */
     detail?: string;
     /** A sentence added to every guardian's notification. */
@@ -30,6 +32,8 @@ export type MoveRequest = {
     collectingGuardianId?: string;
     /** Required by `cancel`, and only by it. */
     outcome?: CancelOutcome;
+    /** Makes a `cancel` a hand-over. The office's later answer that a child walked home is none. */
+    isWalkerSignOut?: boolean;
 };
 
 export type MovedPickup = Pick<
@@ -70,14 +74,20 @@ const MOVES_TOWARDS_RELEASE: readonly PickupMove[] = ['clock_in', 'reinstate', '
 const HAND_OVER_MOVES: readonly PickupMove[] = ['release', 'emergency_release', 'board'];
 
 function buildReleaseAssignments(
-    { move, outcome, actorId, deviceTime }: MoveRequest,
+    { move, isWalkerSignOut, actorId, deviceTime }: MoveRequest,
     now: Date,
 ): Sql {
-    if (HAND_OVER_MOVES.includes(move) || outcome === 'walked_home') {
+    if (HAND_OVER_MOVES.includes(move) || isWalkerSignOut) {
         return sql`, released_by = ${actorId}, released_at = ${deviceTime ?? now}`;
     }
     const isBackWithSchool = OPEN_STATUSES.includes(PICKUP_MOVES[move].to);
     return isBackWithSchool ? sql`, released_by = NULL, released_at = NULL` : emptySql;
+}
+
+/** An early sign-out moves the pickup's dismissal time. Undoing it resolves the plan again. */
+function buildDismissalAssignment({ move, deviceTime }: MoveRequest, now: Date): Sql {
+    if (PICKUP_MOVES[move].to !== 'released') return emptySql;
+    return sql`, dismissal_at = least(dismissal_at, ${deviceTime ?? now})`;
 }
 
 function buildPlanAssignments({ collectingGuardianId }: MoveRequest): Sql {
@@ -116,6 +126,7 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             SET status = ${to}, outcome = ${outcome},
                 updated_at = greatest(${now}, updated_at + interval '1 millisecond')
                 ${buildReleaseAssignments(request, now)}
+                ${buildDismissalAssignment(request, now)}
                 ${buildPlanAssignments(request)}
             FROM movable
             WHERE pickups.id = movable.id
@@ -135,7 +146,7 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
                 is_for_collectors, body)
             SELECT access.guardian_id, ${kind}, moved.id, moved.student_id, ${now},
                 access.may_collect AND ${detail !== undefined},
-                concat_ws(' ', students.name, ${predicate}::text,
+                concat_ws(' ', students.name, ${request.predicate ?? predicate}::text,
                     CASE WHEN access.may_collect THEN ${detail}::text END) || ${ending}::text
             FROM moved
             JOIN students ON students.id = moved.student_id

@@ -47,9 +47,10 @@ export function listRecordRows(
         LEFT JOIN users releaser ON releaser.id = coalesce(releases.released_by, pickups.released_by)
         CROSS JOIN LATERAL (
             SELECT CASE
+                WHEN pickups.released_at IS NULL THEN NULL
                 WHEN releases.id IS NOT NULL THEN releases.method
                 WHEN pickups.outcome = 'walked_home' THEN 'walk'
-                WHEN pickups.released_at IS NOT NULL THEN 'bus'
+                ELSE 'bus'
             END AS method
         ) hand_over
         WHERE pickups.school_id = ${schoolId} AND pickups.date BETWEEN ${fromDate} AND ${toDate}
@@ -60,8 +61,8 @@ export function listRecordRows(
 
 function selectFailedAttempts(filter: Sql): Sql {
     return sql`
-        SELECT attempts.id, attempts.pickup_id, users.name AS staff_name, attempts.method,
-            attempts.refusal, attempts.at
+        SELECT attempts.id, attempts.pickup_id, attempts.staff_id, users.name AS staff_name,
+            attempts.method, attempts.success, attempts.refusal, attempts.at
         FROM verification_attempts attempts
         JOIN users ON users.id = attempts.staff_id
         WHERE NOT attempts.success AND ${filter}

@@ -2,7 +2,7 @@ import type { DateRange, DayReport } from '../../../contract/record';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 
-/** An early sign-out has a negative wait. It counts as a hand-over, but not towards the times. */
+/** A hand-over before the bell has no wait. It counts as a hand-over, but not towards the times. */
 export function listDayReports(
     { database }: Context,
     schoolId: string,
@@ -13,7 +13,7 @@ export function listDayReports(
             count(pickups.released_at) AS hand_over_count,
             coalesce(max(wait.minutes) FILTER (WHERE wait.minutes BETWEEN 0 AND late_after_minutes), 0)
                 AS dismissal_minutes,
-            coalesce(percentile_cont(0.5) WITHIN GROUP (ORDER BY wait.minutes) FILTER (WHERE wait.minutes >= 0), 0)
+            coalesce(percentile_cont(0.5) WITHIN GROUP (ORDER BY wait.minutes) FILTER (WHERE wait.minutes > 0), 0)
                 AS median_wait_minutes,
             count(*) FILTER (WHERE coalesce(
                 wait.minutes > late_after_minutes,

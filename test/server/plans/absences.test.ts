@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { plansEndpoints } from '../../../contract/plans';
 import { addDays } from '../../../contract/school-time';
+import { addClassroom, clockIn } from '../../support/attendance-scenarios';
 import {
     addFamily,
     arrangePicker,
@@ -83,4 +84,15 @@ test('a guardian cannot take back an absence that the school marked', async ({ s
     await expect(
         guardian.call(withdrawAbsence, { studentId: maya.id, date: TEST_DATE }),
     ).rejects.toThrow('Only staff can correct that');
+});
+
+test('of a simultaneous absence report and clock-in, one is refused', async ({ school }) => {
+    const { teacher, guardian, student } = await addClassroom(school);
+
+    const results = await Promise.allSettled([
+        guardian.call(reportAbsence, { studentIds: [student.id], date: TEST_DATE }),
+        clockIn(school, teacher, [student]),
+    ]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
 });

@@ -87,7 +87,13 @@ describe('the record', () => {
             date: TEST_DATE,
         });
         expect(unattributedAttempts).toMatchObject([
-            { refusal: 'wrong_pin', staffName: staff.name },
+            {
+                pickupId: null,
+                staffId: staff.id,
+                staffName: staff.name,
+                success: false,
+                refusal: 'wrong_pin',
+            },
         ]);
     });
 });
