@@ -8,11 +8,15 @@ import StudentChooser from '../../components/roster/StudentChooser';
 import Panel from '../../components/ui/Panel';
 import PickerField from '../../components/ui/PickerField';
 import { emergencyFormSchema } from '../../contract/emergencies';
+import { OPEN_STATUSES } from '../../contract/pickup-status';
 import { useApiForm } from '../../hooks/use-api-form';
 import { useGateStudent } from '../../hooks/use-gate-student';
 import { replaceScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
 import { raiseEmergency } from '../../src/services/emergenciesApi';
+
+/** A child who was marked absent may be at school after all. */
+const STATUSES_BEFORE_RELEASE = [...OPEN_STATUSES, 'cancelled'] as const;
 
 export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmergency'>): ReactNode {
     const [emergencyId] = useState(() => randomUUID());
@@ -47,6 +51,7 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
                     renderDialog={(close) => (
                         <StudentChooser
                             title="Which child?"
+                            statuses={STATUSES_BEFORE_RELEASE}
                             onChoose={chooseStudent}
                             onClose={close}
                         />

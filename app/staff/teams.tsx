@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
+import PlatformSourcePanel from '../../components/roster-import/PlatformSourcePanel';
 import TeamCard from '../../components/teams/TeamCard';
 import ActionButton from '../../components/ui/ActionButton';
 import Callout from '../../components/ui/Callout';
@@ -59,6 +60,7 @@ export default function TeamsScreen(): ReactNode {
             <QueryBoundary query={query} subject="the teams">
                 {renderTeams}
             </QueryBoundary>
+            {isAdmin && <PlatformSourcePanel />}
         </TaskScreen>
     );
 }

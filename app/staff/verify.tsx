@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import EmergencyLink from '../../components/emergency/EmergencyLink';
 import GateChooser from '../../components/gate/GateChooser';
 import MatchCardScreen from '../../components/gate/MatchCardScreen';
 import PinEntry from '../../components/gate/PinEntry';
@@ -22,7 +23,8 @@ function VerifyFlow({ studentId }: { studentId?: string }): ReactNode {
     const navigation = useNavigation<NavigationProp<ScreenParams, 'Verify'>>();
     const isFocused = useIsFocused();
     const isOffline = useIsOffline();
-    const studentName = useGateStudent(studentId)?.studentName ?? 'the chosen child';
+    const student = useGateStudent(studentId);
+    const studentName = student?.studentName ?? 'the chosen child';
     const [isChoosingStudent, setIsChoosingStudent] = useState(false);
     const check = useCodeCheck(() => setIsChoosingStudent(true));
 
@@ -76,6 +78,8 @@ function VerifyFlow({ studentId }: { studentId?: string }): ReactNode {
                     onPress={() => navigation.setParams({ studentId: undefined })}
                 />
             ) : null}
+            {/* The person named in an emergency has no code to show. */}
+            {student?.emergencyId ? <EmergencyLink emergencyId={student.emergencyId} /> : null}
             {check.unassignedAttemptId ? (
                 <ActionButton
                     label={STUDENT_QUESTION}

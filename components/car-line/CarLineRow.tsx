@@ -57,6 +57,9 @@ export default function CarLineRow({
                     <RosterStudent key={row.id} row={row} subtitle={row.classLabel ?? undefined}>
                         <WrapRow style={styles.marks}>
                             {renderProgress(entry.gate, sentTo)}
+                            {row.emergency && (
+                                <Pill label="Emergency" icon="alert-octagon" tone="danger" />
+                            )}
                             {row.hasCustodyWarning && <CustodyPill />}
                         </WrapRow>
                     </RosterStudent>

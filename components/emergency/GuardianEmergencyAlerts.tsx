@@ -3,6 +3,7 @@ import type { WardEmergency } from '../../contract/emergencies';
 import type { School } from '../../contract/session';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useIdentity } from '../../hooks/use-identity';
+import { useServerEvent } from '../../hooks/use-server-event';
 import { useStudentUpdate } from '../../hooks/use-student-update';
 import { listWardEmergencies } from '../../src/services/emergenciesApi';
 import WardEmergencyCard from './WardEmergencyCard';
@@ -19,6 +20,7 @@ function SchoolAlerts({ userId, school }: { userId: string; school: School }): R
         { userId, topics: ['emergencies', 'pickups'] },
     );
     useStudentUpdate(query.data, query.refetch);
+    useServerEvent('emergency', () => void query.refetch());
     return query.data
         ?.filter(needsAttention)
         .map((emergency) => (

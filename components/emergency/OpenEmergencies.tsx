@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../hooks/use-api-query';
+import { useServerEvent } from '../../hooks/use-server-event';
 import { useStudentUpdate } from '../../hooks/use-student-update';
 import { openScreen } from '../../src/navigation/navigate';
 import { listEmergencies } from '../../src/services/emergenciesApi';
@@ -13,6 +14,7 @@ import EmergencyStatePill from './EmergencyStatePill';
 export default function OpenEmergencies(): ReactNode {
     const query = useApiQuery(listEmergencies, {}, { topics: ['emergencies', 'pickups'] });
     useStudentUpdate(query.data, query.refetch);
+    useServerEvent('emergency', () => void query.refetch());
     const emergencies = query.data?.filter(
         ({ state, needsCalls }) => state !== 'departed' || needsCalls,
     );

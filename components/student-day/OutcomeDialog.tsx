@@ -14,7 +14,7 @@ const WORDING_BY_KIND = {
     },
     other: {
         formatTitle: (name: string) => `Cancel the pickup of ${name}?`,
-        message: 'Nobody can collect the child afterwards, and the guardians are told.',
+        message: "The child is taken out of today's dismissal, and the guardians are told.",
         suggestions: ['On a school trip', 'Moved to after-school care'],
         submitLabel: 'Cancel pickup',
         isDestructive: true,

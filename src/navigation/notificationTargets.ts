@@ -6,9 +6,12 @@ import { navigationRef, openScreen } from './navigate';
 const OFFICE_SCREEN_BY_KIND: Partial<Record<NotificationKind, MenuScreenName>> = {
     approval_request: 'Approvals',
     late_pickup: 'StillHere',
-    day_unresolved: 'CloseDay',
+    // Home links to the unresolved date, where CloseDay would open today's.
+    day_unresolved: 'StaffHome',
     join_request: 'Invites',
     deletion_request: 'DeletionRequests',
+    // With no run as its subject, the problem is a route that has lost its driver.
+    bus_problem: 'Routes',
 };
 
 const EMERGENCY_KINDS: NotificationKind[] = [
@@ -16,7 +19,6 @@ const EMERGENCY_KINDS: NotificationKind[] = [
     'emergency_objection',
     'emergency_unseen',
 ];
-const RUN_KINDS: NotificationKind[] = ['bus_delay', 'bus_change', 'bus_problem'];
 
 function openGuardianTarget({ kind, studentId }: UserNotification): void {
     // An emergency, with "I object", is at the top of the home screen.
@@ -27,10 +29,11 @@ function openGuardianTarget({ kind, studentId }: UserNotification): void {
 function openStaffTarget({ kind, studentId, subjectId }: UserNotification, role: Role): void {
     const officeScreen = role === 'admin' && OFFICE_SCREEN_BY_KIND[kind];
     const emergencyId = EMERGENCY_KINDS.includes(kind) && subjectId;
-    if (officeScreen) openScreen(officeScreen);
+    if (subjectId && kind === 'bus_problem') openScreen('Run', { runId: subjectId });
+    else if (officeScreen) openScreen(officeScreen);
     else if (emergencyId) openScreen('Emergency', { emergencyId });
     else if (studentId) openScreen('StudentDay', { studentId });
-    else openScreen(RUN_KINDS.includes(kind) ? 'Runs' : 'Alerts');
+    else openScreen('Alerts');
 }
 
 /** Opens the screen on which a user in `role` can act on `notification`. */

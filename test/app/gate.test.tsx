@@ -384,6 +384,46 @@ describe('an emergency', () => {
         expect(screen.getByText('Choose a child.')).toBeOnTheScreen();
     });
 
+    test('the form offers a child who is marked absent', async () => {
+        const phone = createPhone();
+        Object.assign(phone.state.students[0].pickup, { status: 'cancelled', outcome: 'absent' });
+        await phone.launch('staff');
+        await navigate(() => openScreen('RaiseEmergency'));
+
+        await pressButton(/^Child/);
+
+        expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
+    });
+
+    test("the emergency event lists it on the staff's home screen", async () => {
+        const phone = createPhone();
+        const emergency = buildEmergency(phone);
+        await phone.launch('staff');
+        phone.api.handle(emergenciesEndpoints.listEmergencies, () => [emergency]);
+
+        act(() =>
+            phone.socket.emitFromServer('emergency', { ...emergency, emergencyId: emergency.id }),
+        );
+
+        expect(await screen.findByText('Named to collect: Joseph Adler')).toBeOnTheScreen();
+    });
+
+    test('Verify for that child links to it', async () => {
+        const phone = createPhone();
+        const { id: emergencyId, studentId, studentName } = buildEmergency(phone);
+        phone.api.handle(verificationEndpoints.getGateStudent, () => ({
+            studentName,
+            emergencyId,
+            pinLockedAt: null,
+            guardians: [],
+        }));
+        await phone.launch('staff');
+
+        await navigate(() => openScreen('Verify', { studentId }));
+
+        expect(screen.getByRole('button', { name: 'Open emergency pickup' })).toBeOnTheScreen();
+    });
+
     test('Release first asks for an ID check', async () => {
         const phone = createPhone();
         const emergency = buildEmergency(phone);

@@ -258,6 +258,8 @@ describe('taps', () => {
         ['staff', 'emergency_unseen', 'Emergency'],
         ['admin', 'pass_rejected', 'StudentDay'],
         ['admin', 'approval_request', 'Approvals'],
+        ['admin', 'bus_problem', 'Run'],
+        ['admin', 'day_unresolved', 'StaffHome'],
         ['driver', 'bus_change', 'DriverRun'],
     ])('a cold start as %s from the %s banner opens %s', async (role, kind, screenName) => {
         const { phone, push, storeNotification } = createScenario();

@@ -206,3 +206,9 @@ test('a staff member can manage only the team that they lead', async () => {
 
     expect(screen.getByLabelText(/^Manage members/)).toHaveAccessibleName(/Front team/);
 });
+
+test('Teams offers an admin "Sync from school platform"', async () => {
+    await launchOffice('Teams');
+
+    expect(screen.getByRole('button', { name: 'Sync from school platform' })).toBeOnTheScreen();
+});
