@@ -55,4 +55,8 @@ export const pickupEventSchema = z.object({
 export type PickupEvent = z.infer<typeof pickupEventSchema>;
 
 /** Sent with every action that the offline queue may replay. */
-export const queuedActionSchema = z.object({ actionId: idSchema, deviceTime: timestampSchema });
+export const queuedActionSchema = z.object({
+    actionId: idSchema,
+    // Normalised to UTC, because PostgreSQL refuses some offsets and precisions that ISO 8601 allows.
+    deviceTime: timestampSchema.transform((text) => new Date(text).toISOString()),
+});
