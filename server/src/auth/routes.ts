@@ -41,12 +41,12 @@ export const authRoutes = [
         },
     ),
 
-    defineRedirectRoute(authEndpoints.receiveSocialRedirect, ({ context, input }) =>
-        relayAuthorizationResponse(context, input),
+    defineRedirectRoute(authEndpoints.receiveSocialRedirect, ({ context, input, serverOrigin }) =>
+        relayAuthorizationResponse(context, input, serverOrigin),
     ),
 
-    defineRedirectRoute(authEndpoints.receiveSocialFormPost, ({ context, input }) =>
-        relayAuthorizationResponse(context, input),
+    defineRedirectRoute(authEndpoints.receiveSocialFormPost, ({ context, input, serverOrigin }) =>
+        relayAuthorizationResponse(context, input, serverOrigin),
     ),
 
     defineRoute(authEndpoints.exchangeSocialCode, async ({ context, input, ipAddress }) => {

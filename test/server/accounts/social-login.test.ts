@@ -50,14 +50,17 @@ async function followRedirect(url: string | URL, options?: RequestInit) {
     return new URL(response.headers.get('location')!);
 }
 
-function getProviderUrl(providerId: string, returnUrl = APP_URL) {
+function getProviderUrl(providerId: string, returnUrl = APP_URL, options?: RequestInit) {
     const query = new URLSearchParams({
         providerId,
         redirect_uri: returnUrl,
         state: 'state-of-the-app',
         code_challenge: createHash('sha256').update(CODE_VERIFIER).digest('base64url'),
     });
-    return followRedirect(`${server.url}/api${authEndpoints.startSocialLogin.path}?${query}`);
+    return followRedirect(
+        `${server.url}/api${authEndpoints.startSocialLogin.path}?${query}`,
+        options,
+    );
 }
 
 /** Plays the browser, from the app to the provider and back. */
@@ -161,6 +164,17 @@ test('a login cannot return to another site', async () => {
     await expect(getProviderUrl('oidc', 'https://other.example/social-login')).rejects.toThrow(
         'not started by Bellward',
     );
+});
+
+test('a login started under a forged host does not redirect to that host', async () => {
+    const providerUrl = await getProviderUrl('oidc', 'http://other.example/social-login', {
+        headers: { 'x-forwarded-host': 'other.example' },
+    });
+    const query = new URLSearchParams({ state: providerUrl.searchParams.get('state')! });
+
+    await expect(
+        followRedirect(`${server.url}/api${authEndpoints.receiveSocialRedirect.path}?${query}`),
+    ).rejects.toThrow('not started by Bellward');
 });
 
 test('a person who declines is sent back to the app', async () => {

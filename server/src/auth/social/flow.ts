@@ -114,8 +114,11 @@ function buildReturnUrl(request: AuthorizationRequest, result: Record<string, st
 export async function relayAuthorizationResponse(
     context: Context,
     { state, code, error = 'server_error' }: AuthorizationResponse,
+    serverOrigin: string,
 ): Promise<string> {
     const login = await decryptLogin(context, state);
+    // The request that started the login may have forged its Host header.
+    assertOwnApp(context, serverOrigin, login.request.redirect_uri);
     if (!code) return buildReturnUrl(login.request, { error });
     return buildReturnUrl(login.request, {
         code: await encryptLogin(context, { ...login, providerCode: code }),
