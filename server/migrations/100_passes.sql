@@ -54,6 +54,7 @@ CREATE TABLE passes (
 CREATE INDEX ON passes (holder_id, date);
 CREATE INDEX ON passes (fetcher_id) WHERE fetcher_id IS NOT NULL;
 CREATE INDEX ON passes (session_id, date);
+CREATE INDEX ON passes (issued_by, date) WHERE fetcher_id IS NOT NULL;
 
 -- Whoever issued a pass knows its codes, so it covers only children whom the issuing guardian may
 -- collect too. Returns on whose authority the holder collects, or no row if they may not.
@@ -98,7 +99,7 @@ CREATE TABLE verification_attempts (
     refusal text CHECK ((refusal IS NULL) = success),
     at timestamptz NOT NULL
 );
-CREATE INDEX ON verification_attempts (pickup_id);
+CREATE INDEX ON verification_attempts (pickup_id) WHERE pickup_id IS NOT NULL;
 CREATE INDEX ON verification_attempts (staff_id, at);
 
 CREATE TABLE pin_locks (

@@ -3,6 +3,7 @@ import { ApiError } from '../../../contract/errors';
 import { listGuardianAccess } from '../access/guardians';
 import type { Context } from '../context';
 import { sql } from '../database/database';
+import type { Actor } from '../session/authenticate';
 
 function createNameError(message: string): ApiError {
     return new ApiError('conflict', message, { fetcherName: message });
@@ -17,6 +18,37 @@ export async function requireExcludedGuardians(
     const guardianIds = guardians.map(({ guardianId }) => guardianId);
     if (excludedGuardianIds.some((id) => !guardianIds.includes(id))) {
         throw new ApiError('not_found', 'This guardian was not found.');
+    }
+}
+
+/** A restricted or excluded parent who works at the school must not decide who takes their child. */
+export async function assertActorUnrestricted(
+    { database }: Context,
+    { authId, today }: Actor,
+    studentId: string,
+): Promise<void> {
+    const restrictedUsers = await database.query(sql`
+        SELECT FROM users
+        WHERE auth_id = ${authId} AND (
+            EXISTS (
+                SELECT FROM custody_restrictions custody
+                WHERE student_id = ${studentId} AND lifted_at IS NULL
+                    AND is_custody_match(custody, users.id, users.name_words)
+            )
+            OR id IN (
+                SELECT exclusions.guardian_id
+                FROM pickups
+                JOIN emergencies ON emergencies.pickup_id = pickups.id AND emergencies.withdrawn_at IS NULL
+                JOIN emergency_exclusions exclusions ON exclusions.emergency_id = emergencies.id
+                WHERE pickups.student_id = ${studentId} AND pickups.date = ${today}
+            )
+        )
+    `);
+    if (restrictedUsers.length > 0) {
+        throw new ApiError(
+            'forbidden',
+            'You may not collect this child, so a colleague must handle their emergency pickup.',
+        );
     }
 }
 

@@ -10,6 +10,7 @@ import {
     recordHandOver,
     signOutEarly,
 } from '../verification/hand-over';
+import { assertActorUnrestricted } from './field-rules';
 import { lockEmergency, type EmergencyRow } from './queries';
 import { assertNotEnded } from './rules';
 
@@ -45,6 +46,7 @@ export async function releaseEmergency(
         emergency.fetcherId === fetcherId;
     if (isRetry) return;
     assertReleasable(actor, emergency, fetcherId);
+    await assertActorUnrestricted(transaction, actor, emergency.studentId);
 
     const { pickupId, fetcherName, fetcherRelation, raisedBy } = emergency;
     const pickups = [{ id: pickupId, holderRelation: fetcherRelation, authorisedBy: raisedBy }];

@@ -7,7 +7,11 @@ import type { Actor } from '../session/authenticate';
 import { toRefusalError } from '../verification/attempts';
 import { lockStudentPickup } from '../verification/queries';
 import { announceEmergency, type EmergencyChange } from './alerts';
-import { assertFetcherAllowed, requireExcludedGuardians } from './field-rules';
+import {
+    assertActorUnrestricted,
+    assertFetcherAllowed,
+    requireExcludedGuardians,
+} from './field-rules';
 import { listEmergencies, lockEmergency, requireEmergency, type EmergencyRow } from './queries';
 import {
     archiveEmergencyVersion,
@@ -51,6 +55,7 @@ async function applyEmergency(
     change: EmergencyChange,
 ): Promise<EmergencyRow> {
     const { studentId } = request;
+    await assertActorUnrestricted(transaction, actor, studentId);
     await requireExcludedGuardians(transaction, studentId, request.excludedGuardianIds);
     const fetcherId = await insertEmergencyFetcher(transaction, actor, studentId, request);
     await assertFetcherAllowed(transaction, fetcherId, request);
@@ -110,6 +115,7 @@ export async function withdrawEmergency(
     const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
     if (emergency.state === 'withdrawn') return;
     assertNotEnded(actor, emergency);
+    await assertActorUnrestricted(transaction, actor, emergency.studentId);
     await markEmergencyWithdrawn(transaction, actor, emergencyId);
     await syncPickups(transaction, actor.schoolId, [emergency.studentId]);
     await announceEmergency(transaction, emergency, 'withdrawn');

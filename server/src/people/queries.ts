@@ -163,3 +163,15 @@ export async function deleteStaffAssignments({ database }: Context, userId: stri
         UPDATE teams SET lead_id = NULL WHERE lead_id = ${userId}
     `);
 }
+
+/** Whoever issued a fetcher's pass knows its PIN. A school's date can be one day behind UTC. */
+export async function revokeIssuedPasses(
+    { database, clock }: Context,
+    userId: string,
+): Promise<void> {
+    await database.query(sql`
+        UPDATE passes SET revoked_at = ${clock.now()}
+        WHERE issued_by = ${userId} AND fetcher_id IS NOT NULL AND revoked_at IS NULL
+            AND date >= ${clock.now()}::timestamptz::date - 1
+    `);
+}

@@ -13,6 +13,7 @@ import {
     findUserInRole,
     isLastAdmin,
     lockSchool,
+    revokeIssuedPasses,
     setUserActive,
     setUserRole,
 } from './queries';
@@ -65,6 +66,7 @@ export async function deactivateUser(
     await assertNotLastAdmin(transaction, schoolId, person);
     await setUserActive(transaction, userId, false);
     await deleteStaffAssignments(transaction, userId);
+    await revokeIssuedPasses(transaction, userId);
     if (person.role === 'driver' && person.active)
         await removeDriver(transaction, schoolId, userId);
     const wardIds = person.wards.map(({ id }) => id);

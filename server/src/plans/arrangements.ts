@@ -1,10 +1,13 @@
 import type { PlanResult } from '../../../contract/plans';
+import { invalidateStudents } from '../access/guardians';
 import type { Context } from '../context';
+import { lockOwnFetcher } from '../fetchers/queries';
 import { storeFetcher } from '../fetchers/rules';
 import { listAbsentStudentIds } from './absence-queries';
 import { applyPlanChange } from './apply-change';
 import { replaceArrangements, withdrawArrangements } from './arrangement-queries';
 import type { FamilyScope } from './authority';
+import { recordAndNotify } from './change-log';
 import {
     assertChangeable,
     assertChoiceAllowed,
@@ -63,6 +66,7 @@ export async function arrangeOneTimePicker(
     { date, fetcherId, name, relation }: PickerArrangement,
 ): Promise<PlanResult> {
     const { studentIds } = scope;
+    const previous = await lockOwnFetcher(transaction, scope.guardianId, fetcherId);
     await storeFetcher(transaction, scope, {
         fetcherId,
         name,
@@ -70,6 +74,13 @@ export async function arrangeOneTimePicker(
         kind: 'one_time',
         studentIds,
     });
+    if (previous && (previous.name !== name || previous.relation !== relation)) {
+        await recordAndNotify(transaction, scope, studentIds, {
+            kind: 'fetcher_edited',
+            fetcherId,
+        });
+        await invalidateStudents(transaction, scope.actor.schoolId, studentIds, ['pickups']);
+    }
     return saveArrangement(transaction, scope, { date, mode: 'one_time', fetcherId });
 }
 
