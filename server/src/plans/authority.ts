@@ -4,8 +4,17 @@ import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
 import { syncPickups } from '../pickups/sync';
+import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
 import type { Actor } from '../session/authenticate';
 import { findGuardian, listGuardianWards, lockStudents, type GuardianWard } from './family-queries';
+
+/** Each change is stored for good, notifies the other guardians, and makes staff screens refetch. */
+const CHANGE_LIMIT: RateLimit = {
+    name: 'family-change',
+    maxCount: 200,
+    windowSeconds: 600,
+    message: 'You have made 200 changes in ten minutes. Wait a few minutes, or call the office.',
+};
 
 /** The guardian on whose authority `actor` acts, and that guardian's wards. */
 export type Authority = {
@@ -73,12 +82,13 @@ export async function lockWards(
 }
 
 /** Runs `work` in a transaction, with the wards of `input` locked and the actor's rights checked. */
-export function runFamilyTransaction<Result>(
+export async function runFamilyTransaction<Result>(
     request: { context: Context; actor: Actor; input: ScopeInput },
     work: (transaction: Context, scope: FamilyScope) => Promise<Result>,
 ): Promise<Result> {
     const { context, actor, input } = request;
     const studentIds = 'studentId' in input ? [input.studentId] : [...new Set(input.studentIds)];
+    await consumeRateLimit(context, CHANGE_LIMIT, actor.userId);
     return runTransaction(context, async (transaction) => {
         // Rights are read after the locks, so a custody bar that committed meanwhile is seen.
         await lockWards(transaction, actor.schoolId, studentIds);

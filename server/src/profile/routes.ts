@@ -3,6 +3,7 @@ import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { rooms } from '../realtime/commands';
+import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
 import {
     deleteDevice,
     getPrivacy,
@@ -12,10 +13,19 @@ import {
 } from './queries';
 import { updateProfile } from './rules';
 
+/** Each former name is stored, and each change makes the office refetch its list of people. */
+const UPDATE_LIMIT: RateLimit = {
+    name: 'profile-update',
+    maxCount: 30,
+    windowSeconds: 3600,
+    message: 'You can change your details 30 times an hour. Try again later.',
+};
+
 export const profileRoutes = [
-    defineRoute(profileEndpoints.updateProfile, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) => updateProfile(transaction, actor, input)),
-    ),
+    defineRoute(profileEndpoints.updateProfile, async ({ context, actor, input }) => {
+        await consumeRateLimit(context, UPDATE_LIMIT, actor.authId);
+        await runTransaction(context, (transaction) => updateProfile(transaction, actor, input));
+    }),
 
     defineRoute(profileEndpoints.getPrivacy, ({ context, actor }) =>
         getPrivacy(context, actor.userId),
