@@ -84,7 +84,12 @@ export async function insertRestrictions(
         INSERT INTO custody_restrictions
             (student_id, kind, guardian_id, person_name, note, created_by, created_at, matched_ids)
         SELECT students.id, ${kind}, ${guardianId}, ${personName}, ${note}, ${actor.userId}, ${clock.now()},
-            ARRAY(SELECT id FROM users WHERE ${isMatch} UNION ALL SELECT id FROM fetchers WHERE ${isMatch})
+            ARRAY(
+                SELECT id FROM users WHERE ${isMatch}
+                UNION ALL
+                SELECT id FROM fetchers WHERE ${isMatch}
+                    AND id IN (SELECT fetcher_id FROM fetcher_approvals WHERE student_id = ANY (${studentIds}))
+            )
         FROM students
         WHERE students.id = ANY (${studentIds}) AND NOT EXISTS (
             SELECT FROM custody_restrictions

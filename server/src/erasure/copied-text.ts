@@ -92,7 +92,7 @@ function listStudentScopes(subject: ErasureSubject): TextScope[] {
     // Staff still need the name on an emergency whose child is waiting, to check it against an ID.
     const isPastEmergencyFetcher = sql`id IN (
         SELECT emergencies.fetcher_id FROM emergencies JOIN pickups ON pickups.id = pickup_id
-        WHERE ${isOwnStudent} AND (withdrawn_at IS NOT NULL OR status <> ALL (${OPEN_STATUSES}))
+        WHERE ${filter} AND (withdrawn_at IS NOT NULL OR status <> ALL (${OPEN_STATUSES}))
     )`;
     return [
         { table: 'pickup_events', column: 'detail', filter },
