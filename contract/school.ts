@@ -10,6 +10,7 @@ import {
     timeOfDaySchema,
 } from './fields';
 import { ALL_ROLES } from './roles';
+import { getSupportedTimezoneName } from './timezone-names';
 import { addDays } from './school-time';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -27,7 +28,9 @@ export const WEEKDAY_NAMES = [
 
 /** Abbreviations and offsets are refused, because PostgreSQL and `Intl` interpret them differently. */
 export const timezoneSchema = createTextSchema(64).refine(
-    (name) => /^(UTC|[a-z]+\/[\w/+-]+)$/i.test(name) && IANAZone.isValidZone(name),
+    (name) =>
+        /^(UTC|[a-z]+\/[\w/+-]+)$/i.test(name) &&
+        IANAZone.isValidZone(getSupportedTimezoneName(name)),
     'Choose a time zone such as America/New_York.',
 );
 

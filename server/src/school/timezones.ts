@@ -1,5 +1,6 @@
 import { ApiError } from '../../../contract/errors';
 import { getLocalDate } from '../../../contract/school-time';
+import { listTimezoneNames } from '../../../contract/timezone-names';
 import type { Context } from '../context';
 import type { Actor } from '../session/authenticate';
 import { hasPickupsInProgress, listDatabaseTimezones } from './queries';
@@ -7,20 +8,27 @@ import { hasPickupsInProgress, listDatabaseTimezones } from './queries';
 const GEOGRAPHIC_ZONE_PATTERN =
     /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
-export async function listSelectableTimezones(context: Context): Promise<string[]> {
+export async function listSelectableTimezones(
+    context: Pick<Context, 'database'>,
+): Promise<string[]> {
     const names = await listDatabaseTimezones(context);
     return names.filter((name) => GEOGRAPHIC_ZONE_PATTERN.test(name));
 }
 
-/** Returns PostgreSQL's spelling. A zone that it lacks would fail the sweeps of every school. */
+/**
+ * Returns the canonical name of `timezone`. A name that PostgreSQL lacks would fail the sweeps of
+ * every school, and Hermes on iOS throws for US/Eastern, Etc/GMT+5 and other aliases.
+ */
 export async function resolveTimezone(
     context: Pick<Context, 'database'>,
     timezone: string,
 ): Promise<string> {
-    const names = await listDatabaseTimezones(context);
-    const resolvedName = names.find((name) => name.toLowerCase() === timezone.toLowerCase());
+    const icuName = new Intl.DateTimeFormat('en-US', { timeZone: timezone }).resolvedOptions()
+        .timeZone;
+    const acceptedNames = ['UTC', ...(await listSelectableTimezones(context))];
+    const resolvedName = listTimezoneNames(icuName).find((name) => acceptedNames.includes(name));
     if (resolvedName) return resolvedName;
-    const message = `The database does not know the time zone ${timezone}. Choose another name for it.`;
+    const message = `The time zone ${timezone} is not supported. Choose a nearby city's.`;
     throw new ApiError('invalid_input', message, { timezone: message });
 }
 

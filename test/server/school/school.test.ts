@@ -44,18 +44,23 @@ describe('school details', () => {
         });
     });
 
-    test('a time zone is stored in its standard spelling', async ({ admin }) => {
-        await admin.call(schoolEndpoints.updateSchoolDetails, {
-            ...DETAILS,
-            timezone: 'europe/london',
-        });
+    test.for([
+        ['europe/london', 'Europe/London'],
+        ['US/Central', 'America/Chicago'],
+        ['Asia/Calcutta', 'Asia/Kolkata'],
+        ['Etc/UTC', 'UTC'],
+    ] as const)(
+        'the time zone %s is stored as %s',
+        async ([timezone, expectedTimezone], { admin }) => {
+            await admin.call(schoolEndpoints.updateSchoolDetails, { ...DETAILS, timezone });
 
-        expect((await admin.call(sessionEndpoints.getAccount)).schools).toMatchObject([
-            { timezone: 'Europe/London' },
-        ]);
-    });
+            expect((await admin.call(sessionEndpoints.getAccount)).schools).toMatchObject([
+                { timezone: expectedTimezone },
+            ]);
+        },
+    );
 
-    test.for(['Mars/Olympus', '+05:00', 'EST'])(
+    test.for(['Mars/Olympus', '+05:00', 'EST', 'Etc/GMT+5'])(
         'the time zone %s is refused',
         async (timezone, { admin }) => {
             await expect(
