@@ -52,6 +52,7 @@ module.exports = ({ root = '.' }) => ({
         },
         blockedPermissions: [
             'SYSTEM_ALERT_WINDOW',
+            'ACCESS_WIFI_STATE',
             'RECORD_AUDIO',
             'READ_EXTERNAL_STORAGE',
             'WRITE_EXTERNAL_STORAGE',

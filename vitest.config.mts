@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
     test: {
-        include: ['test/{server,contract}/**/*.test.ts'],
+        include: ['test/{server,contract,native}/**/*.test.ts'],
         setupFiles: ['test/support/seed-properties.ts'],
         // Test files share loaded modules. Each has its own server and database.
         isolate: false,
