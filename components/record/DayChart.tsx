@@ -34,6 +34,7 @@ export default function DayChart({ reports, metric, label }: Props): ReactNode {
     }));
     return (
         <View
+            accessible
             role="img"
             aria-label={`${label} by day. The figures are listed below.`}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
