@@ -5,6 +5,9 @@ import { createInterface } from 'node:readline';
 
 export const BUILT_SERVER_FILE = path.join(__dirname, '../../server/dist/main.js');
 
+/** As in `npm start`. With no limit, V8 lets a large machine's heap grow to four times its live size. */
+const HEAP_LIMIT_FLAG = '--max-old-space-size=1536';
+
 export type ServerProcess = {
     url: string;
     port: number;
@@ -16,7 +19,7 @@ export type ServerProcess = {
 /** Starts a server in its own process, and resolves once it has logged the port that it listens on. */
 export async function startServerProcess(
     environment: Record<string, string>,
-    nodeArgs: string[] = [BUILT_SERVER_FILE],
+    nodeArgs: string[] = [HEAP_LIMIT_FLAG, BUILT_SERVER_FILE],
 ): Promise<ServerProcess> {
     const child = spawn(process.execPath, nodeArgs, {
         env: { ...process.env, ...environment },

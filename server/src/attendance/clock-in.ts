@@ -7,6 +7,7 @@ import { sql } from '../database/database';
 import { movePickups, type MovedPickup } from '../pickups/move';
 import { listPickupEvents, listPickups, type NamedPickup } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
+import { moveToClockedIn } from './clock-in-batch';
 import { describeConflict } from './conflicts';
 import { findDeviceTimeProblem } from './device-time';
 import { listReplayedPickupIds } from './queries';
@@ -109,9 +110,8 @@ export async function clockIn(
     const requestedIds = [...new Set(request.pickupIds)];
     const moved = findDeviceTimeProblem(context, actor, request.deviceTime)
         ? []
-        : await movePickups(context, {
+        : await moveToClockedIn(context, {
               ...request,
-              move: 'clock_in',
               schoolId: actor.schoolId,
               date: actor.today,
               pickupIds: requestedIds,

@@ -5,10 +5,10 @@ import type { PickupUpdate } from '../../../contract/realtime';
 import type { Context } from '../context';
 import { rooms } from '../realtime/commands';
 import { getMoveNotification } from './move-notification';
-import type { MovedPickup, MoveRequest, MoveResult } from './move-statement';
+import type { MovedPickup, MoveDetails, MoveResult } from './move-statement';
 
 function buildUpdate(
-    { move, outcome }: MoveRequest,
+    { move, outcome }: MoveDetails,
     { id, studentId, updatedAt }: MovedPickup,
 ): PickupUpdate {
     return {
@@ -22,14 +22,14 @@ function buildUpdate(
 
 function emitToGuardians(
     { realtime }: Context,
-    request: MoveRequest,
+    details: MoveDetails,
     { pickups, notifications }: MoveResult,
     sentAt: string,
 ): void {
-    const { kind } = getMoveNotification(request.move, request.outcome);
+    const { kind } = getMoveNotification(details.move, details.outcome);
     const notificationsByPickupId = groupBy(notifications, ({ pickupId }) => pickupId);
     for (const pickup of pickups) {
-        const update = buildUpdate(request, pickup);
+        const update = buildUpdate(details, pickup);
         const { pickupId, studentId } = update;
         for (const { id, userId, sequence, body } of notificationsByPickupId.get(pickupId) ?? []) {
             const notification: UserNotification = {
@@ -52,20 +52,20 @@ function emitToGuardians(
 
 export function emitMove(
     context: Context,
-    request: MoveRequest,
+    details: MoveDetails,
     result: MoveResult,
     now: Date,
 ): void {
-    const updates = result.pickups.map((pickup) => buildUpdate(request, pickup));
+    const updates = result.pickups.map((pickup) => buildUpdate(details, pickup));
     const [firstUpdate] = updates;
     if (!firstUpdate) return;
-    emitToGuardians(context, request, result, now.toISOString());
+    emitToGuardians(context, details, result, now.toISOString());
 
-    const staffRooms = [rooms.forStaff(request.schoolId)];
+    const staffRooms = [rooms.forStaff(details.schoolId)];
     if (updates.length === 1) context.realtime.emit(staffRooms, 'pickup:update', firstUpdate);
     else context.realtime.emit(staffRooms, 'pickup:batch', updates);
 
     if (result.pickups.some(({ routeId }) => routeId !== null)) {
-        context.realtime.invalidate([rooms.forDrivers(request.schoolId)], ['runs']);
+        context.realtime.invalidate([rooms.forDrivers(details.schoolId)], ['runs']);
     }
 }

@@ -9,17 +9,21 @@ import type { Pickup } from '../../../contract/pickups';
 import { emptySql, sql, type Sql } from '../database/database';
 import { getMoveNotification } from './move-notification';
 
-export type MoveRequest = {
-    move: PickupMove;
-    schoolId: string;
-    /** Pickups of any other date are left alone, so that a stale screen cannot move yesterday's. */
-    date: string;
+/** Who moves which pickups. */
+export type MoveAction = {
     pickupIds: readonly string[];
     /** Null when the server makes the move. */
     actorId: string | null;
     /** A pickup that has already had this move under this id is left alone. */
     actionId?: string;
     deviceTime?: string;
+};
+
+export type MoveDetails = {
+    move: PickupMove;
+    schoolId: string;
+    /** Pickups of any other date are left alone, so that a stale screen cannot move yesterday's. */
+    date: string;
     /** Recorded for staff. */
     reason?: string;
     /** Replaces the move's own predicate in the guardians' sentence. */
@@ -36,13 +40,15 @@ export type MoveRequest = {
     isWalkerSignOut?: boolean;
 };
 
+export type MoveRequest = MoveDetails & MoveAction;
+
 export type MovedPickup = Pick<
     Pickup,
     'id' | 'studentId' | 'routeId' | 'dismissalAt' | 'updatedAt'
 >;
 
 export type MoveResult = {
-    pickups: MovedPickup[];
+    pickups: (MovedPickup & { actionIndex: number })[];
     notifications: Pick<UserNotification, 'id' | 'userId' | 'sequence' | 'pickupId' | 'body'>[];
 };
 
@@ -73,49 +79,65 @@ const MOVES_TOWARDS_RELEASE: readonly PickupMove[] = ['clock_in', 'reinstate', '
 
 const HAND_OVER_MOVES: readonly PickupMove[] = ['release', 'emergency_release', 'board'];
 
-function buildReleaseAssignments(
-    { move, isWalkerSignOut, actorId, deviceTime }: MoveRequest,
-    now: Date,
-): Sql {
+function buildReleaseAssignments({ move, isWalkerSignOut }: MoveDetails): Sql {
     if (HAND_OVER_MOVES.includes(move) || isWalkerSignOut) {
-        return sql`, released_by = ${actorId}, released_at = ${deviceTime ?? now}`;
+        return sql`, released_by = movable.actor_id, released_at = movable.occurred_at`;
     }
     const isBackWithSchool = OPEN_STATUSES.includes(PICKUP_MOVES[move].to);
     return isBackWithSchool ? sql`, released_by = NULL, released_at = NULL` : emptySql;
 }
 
 /** An early sign-out moves the pickup's dismissal time. Undoing it resolves the plan again. */
-function buildDismissalAssignment({ move, deviceTime }: MoveRequest, now: Date): Sql {
+function buildDismissalAssignment({ move }: MoveDetails): Sql {
     if (PICKUP_MOVES[move].to !== 'released') return emptySql;
-    return sql`, dismissal_at = least(dismissal_at, ${deviceTime ?? now})`;
+    return sql`, dismissal_at = least(dismissal_at, movable.occurred_at)`;
 }
 
-function buildPlanAssignments({ collectingGuardianId }: MoveRequest): Sql {
+function buildPlanAssignments({ collectingGuardianId }: MoveDetails): Sql {
     if (!collectingGuardianId) return emptySql;
     return sql`, mode = 'guardian', plan_source = 'default', fetcher_id = NULL, route_id = NULL,
         authorised_by = ${collectingGuardianId}`;
 }
 
-export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
-    const { move, actionId, outcome, detail } = request;
+/** One row for each pickup of each action. */
+function buildRequestedRows(actions: readonly MoveAction[]): Sql {
+    const rows = actions.flatMap((action, actionIndex) =>
+        action.pickupIds.map((pickupId) => ({ pickupId, actionIndex, action })),
+    );
+    return sql`unnest(
+        ${rows.map(({ pickupId }) => pickupId)}::uuid[],
+        ${rows.map(({ actionIndex }) => actionIndex)}::integer[],
+        ${rows.map(({ action }) => action.actorId)}::uuid[],
+        ${rows.map(({ action }) => action.actionId)}::uuid[],
+        ${rows.map(({ action }) => action.deviceTime)}::timestamptz[]
+    ) requested (id, action_index, actor_id, action_id, device_time)`;
+}
+
+export function buildMoveStatement(
+    details: MoveDetails,
+    actions: readonly MoveAction[],
+    now: Date,
+): Sql {
+    const { move, outcome, detail } = details;
     const { from, to } = PICKUP_MOVES[move];
     const { kind, predicate } = getMoveNotification(move, outcome);
-    const ending = request.postscript ? `. ${request.postscript}` : '.';
+    const ending = details.postscript ? `. ${details.postscript}` : '.';
     const voidVerifications = MOVES_TOWARDS_RELEASE.includes(move)
         ? emptySql
         : sql`voided AS (DELETE FROM open_verifications WHERE pickup_id IN (SELECT id FROM moved)),`;
 
     return sql`
         WITH movable AS (
-            SELECT pickups.id, pickups.status, pickups.route_id
-            FROM unnest(${request.pickupIds}::uuid[]) requested (id)
+            SELECT requested.*, pickups.status AS from_status, pickups.route_id,
+                coalesce(requested.device_time, ${now}) AS occurred_at
+            FROM ${buildRequestedRows(actions)}
             JOIN pickups USING (id)
-            WHERE pickups.school_id = ${request.schoolId}
-                AND pickups.date = ${request.date}
+            WHERE pickups.school_id = ${details.schoolId}
+                AND pickups.date = ${details.date}
                 AND pickups.status = ANY (${from})
                 AND NOT EXISTS (
                     SELECT FROM pickup_events
-                    WHERE pickup_id = pickups.id AND action_id = ${actionId} AND move = ${move}
+                    WHERE pickup_id = pickups.id AND action_id = requested.action_id AND move = ${move}
                 )
                 ${GUARD_BY_MOVE[move] ?? emptySql}
             ORDER BY pickups.id
@@ -125,20 +147,19 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
             UPDATE pickups
             SET status = ${to}, outcome = ${outcome},
                 updated_at = greatest(${now}, updated_at + interval '1 millisecond')
-                ${buildReleaseAssignments(request, now)}
-                ${buildDismissalAssignment(request, now)}
-                ${buildPlanAssignments(request)}
+                ${buildReleaseAssignments(details)}
+                ${buildDismissalAssignment(details)}
+                ${buildPlanAssignments(details)}
             FROM movable
             WHERE pickups.id = movable.id
-            RETURNING pickups.id, student_id, dismissal_at, updated_at, movable.route_id,
-                movable.status AS from_status
+            RETURNING movable.*, student_id, dismissal_at, updated_at
         ),
         ${voidVerifications}
         recorded AS (
             INSERT INTO pickup_events (pickup_id, move, from_status, to_status, outcome, actor_id,
                 action_id, reason, detail, device_time, server_time)
-            SELECT id, ${move}, from_status, ${to}, ${outcome}, ${request.actorId},
-                ${actionId}, ${request.reason}, ${detail}, ${request.deviceTime}, ${now}
+            SELECT id, ${move}, from_status, ${to}, ${outcome}, actor_id,
+                action_id, ${details.reason}, ${detail}, device_time, ${now}
             FROM moved
         ),
         notified AS (
@@ -146,7 +167,7 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
                 is_for_collectors, body)
             SELECT access.guardian_id, ${kind}, moved.id, moved.student_id, ${now},
                 access.may_collect AND ${detail !== undefined},
-                concat_ws(' ', students.name, ${request.predicate ?? predicate}::text,
+                concat_ws(' ', students.name, ${details.predicate ?? predicate}::text,
                     CASE WHEN access.may_collect THEN ${detail}::text END) || ${ending}::text
             FROM moved
             JOIN students ON students.id = moved.student_id
@@ -156,7 +177,7 @@ export function buildMoveStatement(request: MoveRequest, now: Date): Sql {
         SELECT
             to_json(ARRAY(
                 SELECT json_build_object('id', id, 'studentId', student_id, 'routeId', route_id,
-                    'dismissalAt', dismissal_at, 'updatedAt', updated_at)
+                    'dismissalAt', dismissal_at, 'updatedAt', updated_at, 'actionIndex', action_index)
                 FROM moved
             )) AS pickups,
             to_json(ARRAY(SELECT notified FROM notified)) AS notifications`;

@@ -102,6 +102,7 @@ export async function startProcessBus(
     }
 
     function publish(command: RealtimeCommand): void {
+        if (peerPids.length === 0) return;
         pendingCommands.push(command);
         if (pendingCommands.length === 1) lastOperation = lastOperation.then(flushCommands);
     }
@@ -111,6 +112,8 @@ export async function startProcessBus(
         peerPids = await listPeerPids(client);
         const hasLostPeer = previousPids.some((pid) => !peerPids.includes(pid));
         if (hasLostPeer) onCommand({ type: 'reauthenticate_all' });
+        // A process on its own publishes nothing, so its first peer has missed up to one interval.
+        if (previousPids.length === 0) publish({ type: 'reauthenticate_all' });
     }
 
     async function recoverConnection(): Promise<void> {

@@ -104,6 +104,11 @@ export function createSocketServer(): SocketServer {
             handlers.forEach((handler) => registerHandler(context, socket, handler));
         });
         io.attach(httpServer);
+        // Nothing reads the handshake's HTTP request, and 10,000 of them hold much memory.
+        io.engine.on(
+            'connection',
+            (connection: { request: unknown }) => (connection.request = null),
+        );
     }
 
     return { applyCommand, attach, close: () => io.close() };

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import DataLoader from 'dataloader';
 import type { Role } from '../../../contract/roles';
 import type { Context } from '../context';
+import { batchCalls } from '../database/batching';
 import { sql } from '../database/database';
 
 export type SessionRow = {
@@ -11,8 +11,6 @@ export type SessionRow = {
 };
 
 type SessionKey = { token: string; userId: string | null };
-
-const loadersByContext = new WeakMap<Context, DataLoader<SessionKey, SessionRow | null>>();
 
 export function hashToken(token: string): Buffer {
     return hash('sha256', token, 'buffer');
@@ -44,16 +42,7 @@ async function listSessions(
 }
 
 /**
- * `user` is null unless `userId` is an active user of the session's account. Requests that arrive
- * in one turn of the event loop share a query. Nothing is cached, so a revocation applies at once.
+ * `user` is null unless `userId` is an active user of the session's account. Nothing is cached, so
+ * a revocation applies at once.
  */
-export function findSession(context: Context, key: SessionKey): Promise<SessionRow | null> {
-    const loader =
-        loadersByContext.get(context) ??
-        new DataLoader((keys: readonly SessionKey[]) => listSessions(context, keys), {
-            cache: false,
-            batchScheduleFn: setImmediate,
-        });
-    loadersByContext.set(context, loader);
-    return loader.load(key);
-}
+export const findSession = batchCalls(listSessions);

@@ -1,5 +1,7 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { sessionEndpoints } from '../../../contract/session';
+import type { Person } from '../../../dev/support/school-builder';
+import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { rooms } from '../../../server/src/realtime/commands';
 import { consumeRateLimit } from '../../../server/src/security/rate-limit';
@@ -7,10 +9,21 @@ import { startServer, type RunningServer } from '../../../server/src/server';
 import { connectTestSocket } from '../../support/test-socket';
 import { test as baseTest } from '../fixtures';
 
+/** A process finds a new peer within a second. */
+function waitUntilLinked({ realtime }: Context, peerUrl: string, person: Person) {
+    return vi.waitFor(async () => {
+        const { received } = await connectTestSocket(peerUrl, person);
+        realtime.invalidate([rooms.forUser(person.id)], ['account']);
+        await vi.waitUntil(() => received.length > 0, 300);
+    }, 15_000);
+}
+
 const test = baseTest.extend<{ peer: RunningServer & { url: string } }>({
-    peer: async ({ server }, provide) => {
+    peer: async ({ server, school }, provide) => {
         const peer = await startServer(server.context);
-        await provide({ ...peer, url: `http://127.0.0.1:${peer.port}` });
+        const url = `http://127.0.0.1:${peer.port}`;
+        await waitUntilLinked(server.context, url, await school.addPerson('guardian'));
+        await provide({ ...peer, url });
         await peer.stop();
     },
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { runTransaction } from '../../../server/src/database/transaction';
-import { advanceToAwaiting, movePickups } from '../../../server/src/pickups/move';
+import { advanceToAwaiting, movePickups, runMoveActions } from '../../../server/src/pickups/move';
 import { listPickupEvents } from '../../../server/src/pickups/queries';
 import { test } from '../fixtures';
 
@@ -53,6 +53,26 @@ test('concurrent identical moves record one event', async ({ server, school }) =
     await Promise.all(
         [1, 2, 3, 4].map(() => movePickups(server.context, { ...request, move: 'clock_in' })),
     );
+
+    expect(await listPickupEvents(server.context, request.pickupIds)).toHaveLength(1);
+});
+
+test('actions that share a statement each get their own pickups', async ({ server, school }) => {
+    const { request: first } = await addFamily(school);
+    const { request: second } = await addFamily(school);
+
+    const moved = await runMoveActions(server.context, { ...first, move: 'clock_in' }, [
+        first,
+        second,
+    ]);
+
+    expect(moved).toMatchObject([[{ id: first.pickupIds[0] }], [{ id: second.pickupIds[0] }]]);
+});
+
+test('two actions on one pickup in one statement record one event', async ({ server, school }) => {
+    const { request } = await addFamily(school);
+
+    await runMoveActions(server.context, { ...request, move: 'clock_in' }, [request, request]);
 
     expect(await listPickupEvents(server.context, request.pickupIds)).toHaveLength(1);
 });
