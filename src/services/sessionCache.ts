@@ -1,9 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+    persistQueryClientRestore,
+    persistQueryClientSave,
+    type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { accountSchema, type Account } from '../../contract/session';
 import { queryClient } from './queryClient';
+
+/** The roster is about a megabyte, and during a dismissal an event changes it every second. */
+const EVENT_SAVE_DELAY_MS = 5000;
 
 let stopPersisting: (() => void) | undefined;
 
@@ -19,6 +26,36 @@ export function writeCachedAccount(account: Account): Promise<void> {
     return AsyncStorage.setItem(buildAccountKey(account.sessionId), JSON.stringify(account));
 }
 
+/** The library's own subscription would rewrite the whole cache whenever any query changes state. */
+function subscribeToPersistedChanges(save: () => void): () => void {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function saveNow(): void {
+        clearTimeout(timer);
+        timer = undefined;
+        save();
+    }
+
+    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+        const { isPersisted, isEventDriven } = event.query.meta ?? {};
+        if (!isPersisted) return;
+        const action = event.type === 'updated' ? event.action : undefined;
+        if (isEventDriven && action?.type === 'success' && action.manual) {
+            timer ??= setTimeout(saveNow, EVENT_SAVE_DELAY_MS);
+        } else if (
+            event.type === 'removed' ||
+            action?.type === 'success' ||
+            action?.type === 'setState'
+        ) {
+            saveNow();
+        }
+    });
+    return () => {
+        clearTimeout(timer);
+        unsubscribe();
+    };
+}
+
 /** Restores the queries marked `isPersisted`, and keeps saving them until `clearQueries`. */
 export async function restorePersistedQueries(sessionId: string): Promise<void> {
     stopPersistingQueries();
@@ -30,7 +67,7 @@ export async function restorePersistedQueries(sessionId: string): Promise<void> 
         setItem: async (key: string, value: string) =>
             isStopped || AsyncStorage.setItem(key, value),
     };
-    const [unsubscribe, restoration] = persistQueryClient({
+    const options: PersistQueryClientOptions = {
         queryClient,
         persister: createAsyncStoragePersister({ storage, key: buildQueriesKey(sessionId) }),
         buster: Constants.expoConfig?.version,
@@ -40,13 +77,14 @@ export async function restorePersistedQueries(sessionId: string): Promise<void> 
             shouldDehydrateQuery: ({ meta, state }) =>
                 !!meta?.isPersisted && state.data !== undefined,
         },
-    });
+    };
+    const unsubscribe = subscribeToPersistedChanges(() => void persistQueryClientSave(options));
     stopPersisting = () => {
         isStopped = true;
         unsubscribe();
     };
     // The library discards a cache that it cannot read.
-    await restoration.catch(() => {});
+    await persistQueryClientRestore(options).catch(() => {});
 }
 
 export function stopPersistingQueries(): void {

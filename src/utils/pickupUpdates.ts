@@ -9,6 +9,8 @@ export function applyPickupUpdate<Target extends LivePickup>(
     update: PickupUpdate,
 ): Target {
     const { pickupId, status, outcome, updatedAt } = update;
-    const isNewer = pickup.id === pickupId && Date.parse(updatedAt) > Date.parse(pickup.updatedAt);
+    // The roster applies every known update again for each event, so most end here, unparsed.
+    if (pickup.id !== pickupId || updatedAt === pickup.updatedAt) return pickup;
+    const isNewer = Date.parse(updatedAt) > Date.parse(pickup.updatedAt);
     return isNewer ? { ...pickup, status, outcome, updatedAt } : pickup;
 }
