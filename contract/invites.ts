@@ -27,6 +27,8 @@ const issuedInviteSchema = z.object({
     code: z.string(),
     role: roleSchema,
     personName: z.string().nullable(),
+    /** The class and name of a child in whose schoolbag the letter can go home. */
+    wardLabel: z.string().nullable(),
     mailedTo: z.string().nullable(),
     /** The person had been invited before. */
     isReminder: z.boolean(),

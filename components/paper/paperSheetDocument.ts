@@ -36,6 +36,10 @@ const HEAD = html`<title>Dismissal sheet</title>
             text-align: left;
             vertical-align: top;
         }
+        .heading {
+            border: 0;
+            padding-left: 0;
+        }
         tr {
             break-inside: avoid;
         }
@@ -59,7 +63,7 @@ function renderRow(row: PaperRow, { formatTime }: Formatters): Html {
     </tr>`;
 }
 
-/** One page for each class, with blank columns to fill in at the gate. */
+/** Each class starts a page. Its heading is in `thead`, which is repeated on its later pages. */
 export function buildPaperSheetDocument(
     rows: PaperRow[],
     caption: string,
@@ -68,17 +72,21 @@ export function buildPaperSheetDocument(
     const sections = [...groupBy(rows, ({ classLabel }) => classLabel ?? 'No class')].map(
         ([classLabel, classRows]) =>
             html`<section>
-                <h1>${classLabel}</h1>
-                <p>${caption}. Check ID for anyone you do not know. Shred after use.</p>
                 <table>
                     <thead>
                         <tr>
-                            <th>Student</th>
-                            <th>Plan</th>
+                            <td colspan="6" class="heading">
+                                <h1>${classLabel}</h1>
+                                ${caption}. Check ID for anyone you do not know. Shred after use.
+                            </td>
+                        </tr>
+                        <tr>
+                            <th width="16%">Student</th>
+                            <th width="19%">Plan</th>
                             <th>Who may collect</th>
-                            <th width="20%">Collected by</th>
+                            <th width="16%">Collected by</th>
                             <th width="7%">Time</th>
-                            <th width="9%">Staff</th>
+                            <th width="7%">Staff</th>
                         </tr>
                     </thead>
                     ${classRows.map((row) => renderRow(row, formatters))}

@@ -11,13 +11,13 @@ function renderLetter(school: School, invite: IssuedInvite): Html {
             ? 'It holds your pickup pass, lets you say who collects your child, and tells you the moment they leave school.'
             : 'It shows who takes each child home today, and records every hand-over.';
     return html`<article>
-        <p class="school">${school.name}</p>
+        <header><strong>${school.name}</strong><span>${invite.wardLabel ?? ''}</span></header>
         <h1>Your invitation to Bellward</h1>
         <p>${invite.personName ? `Dear ${invite.personName},` : 'Hello,'}</p>
         <p>We use Bellward at dismissal. ${purpose}</p>
         <ol>
             <li>Open the Bellward app, or go to <strong>${invite.appUrl}</strong></li>
-            <li>Sign in with the e-mail address that the school has for you.</li>
+            <li>Sign in with your e-mail address. If the school has one for you, use that one.</li>
             <li>Enter this invite code:</li>
         </ol>
         <p class="code">${invite.code}</p>
@@ -26,7 +26,13 @@ function renderLetter(school: School, invite: IssuedInvite): Html {
     </article>`;
 }
 
-/** One page for each invite. */
+function compareWards(first: IssuedInvite, second: IssuedInvite): number {
+    return (first.wardLabel ?? '').localeCompare(second.wardLabel ?? '', undefined, {
+        numeric: true,
+    });
+}
+
+/** One page for each invite, in class order, so that the stack can be handed to teachers. */
 export function renderInviteLetters(school: School, invites: IssuedInvite[]): Html {
     return html`<!doctype html>
         <html lang="en">
@@ -45,9 +51,11 @@ export function renderInviteLetters(school: School, invites: IssuedInvite[]): Ht
                 article + article {
                     break-before: page;
                 }
-                .school {
+                header {
+                    display: flex;
+                    justify-content: space-between;
+                    gap: 10mm;
                     border-bottom: 2px solid ${colors.gold};
-                    font-weight: 800;
                 }
                 .code {
                     padding: 8mm;
@@ -59,6 +67,6 @@ export function renderInviteLetters(school: School, invites: IssuedInvite[]): Ht
                     text-align: center;
                 }
             </style>
-            ${invites.map((invite) => renderLetter(school, invite))}
+            ${[...invites].sort(compareWards).map((invite) => renderLetter(school, invite))}
         </html>`;
 }

@@ -22,6 +22,7 @@ export type Invitee = {
     role: Role;
     userId?: string;
     personName?: string;
+    wardLabel?: string | null;
     mailedTo?: string | null;
     isReminder?: boolean;
 };
@@ -44,10 +45,11 @@ export async function createInvites(
     const now = context.clock.now();
     const expiresAt = addMinutes(now, INVITE_VALIDITY_DAYS * 24 * 60).toISOString();
     const invites = invitees.map(
-        ({ role, personName = null, mailedTo = null, isReminder = false }) => ({
+        ({ role, personName = null, wardLabel = null, mailedTo = null, isReminder = false }) => ({
             code: generateInviteCode(),
             role,
             personName,
+            wardLabel,
             mailedTo,
             isReminder,
             expiresAt,

@@ -69,6 +69,7 @@ export type InviteCandidate = {
     userId: string;
     role: Role;
     personName: string;
+    wardLabel: string | null;
     email: string | null;
     isReminder: boolean;
     wasMailedByRequest: boolean;
@@ -81,6 +82,13 @@ export function listInviteCandidates(
 ): Promise<InviteCandidate[]> {
     return database.query(sql`
         SELECT id AS user_id, role, name AS person_name, email,
+            (
+                SELECT min(concat_ws(' · ', classes.label, students.name))
+                FROM guardian_access access
+                JOIN students ON students.id = access.student_id
+                LEFT JOIN classes ON classes.id = students.class_id
+                WHERE access.guardian_id = users.id AND access.may_collect
+            ) AS ward_label,
             EXISTS (SELECT FROM invites WHERE user_id = users.id) AS is_reminder,
             EXISTS (
                 SELECT FROM invites WHERE user_id = users.id AND request_id = ${requestId} AND is_mailed

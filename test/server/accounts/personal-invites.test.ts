@@ -11,7 +11,8 @@ import {
     INVITE_CODE_PATTERN,
     signInByMail,
 } from '../../support/account-scenarios';
-import { listNotificationBodies } from '../../support/family-scenarios';
+import { addUnjoinedGuardian, listNotificationBodies } from '../../support/family-scenarios';
+import { restrictPerson } from '../../support/gate-scenarios';
 import type { TestServer } from '../../support/test-server';
 import { test as serverTest } from '../fixtures';
 
@@ -177,6 +178,33 @@ test('a retried mailing mails nobody twice', async ({ server, admin }) => {
     await mailInvite(server, admin, person, requestId);
 
     expect(await mailInvite(server, admin, person, requestId)).toHaveLength(1);
+});
+
+async function createLetter(admin: Person, userId: string) {
+    const request = { requestId: randomUUID(), userIds: [userId], sendsMail: false };
+    const [invite] = await admin.call(inviteEndpoints.invitePeople, request);
+    return invite;
+}
+
+test('a guardian’s letter names their child and class', async ({ school, admin }) => {
+    const student = await school.addStudent({
+        classId: await school.addClass({ label: '2 Maple' }),
+    });
+    const guardianId = await addUnjoinedGuardian(school, student);
+
+    const letter = await createLetter(admin, guardianId);
+
+    expect(letter).toMatchObject({ wardLabel: '2 Maple · Maya Okafor' });
+});
+
+test('the letter of a guardian who may not collect names no child', async ({ school, admin }) => {
+    const student = await school.addStudent();
+    const guardianId = await addUnjoinedGuardian(school, student);
+    await restrictPerson(school, student, { id: guardianId, name: 'Ngozi Adeyemi' }, 'view_only');
+
+    const letter = await createLetter(admin, guardianId);
+
+    expect(letter).toMatchObject({ wardLabel: null });
 });
 
 test('the overview shows whose invite has expired', async ({ server, admin }) => {
