@@ -35,7 +35,8 @@ export type CodeCheck = CheckState & {
 export const OFFLINE_NOTICE: GateNotice = {
     tone: 'warning',
     title: 'Connect to verify',
-    message: 'Every code is checked by the server, so this needs a signal.',
+    message:
+        'Every code is checked by the server, so this needs a signal. If it stays off, use the office’s paper sheet.',
 };
 
 function verifyCode(input: CodeInput): Promise<VerificationResult> {

@@ -10,6 +10,7 @@ import OptionChip from '../../components/ui/OptionChip';
 import Panel from '../../components/ui/Panel';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import WrapRow from '../../components/ui/WrapRow';
+import type { DayReport } from '../../contract/record';
 import { addDays } from '../../contract/school-time';
 import { joinDetails } from '../../contract/text';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -39,8 +40,21 @@ const CHARTS = [
     },
 ] as const;
 
-function formatMinutes(minutes: number): string {
-    return `${Math.round(minutes)} min`;
+function formatMinutes(
+    report: DayReport,
+    metric: 'dismissalMinutes' | 'medianWaitMinutes',
+): string {
+    return report.handOverCount > 0 ? `${Math.round(report[metric])} min` : '–';
+}
+
+function formatSummary(report: DayReport): string {
+    const lateText = report.lateCount > 0 ? `${report.lateCount} late` : null;
+    if (report.handOverCount === 0) return joinDetails('Nobody handed over', lateText);
+    return joinDetails(
+        `${report.handOverCount} in ${formatMinutes(report, 'dismissalMinutes')}`,
+        `${formatMinutes(report, 'medianWaitMinutes')} median wait`,
+        lateText,
+    );
 }
 
 export default function ReportsScreen(): ReactNode {
@@ -70,22 +84,18 @@ export default function ReportsScreen(): ReactNode {
                             { title: 'Handed over', renderCell: (report) => report.handOverCount },
                             {
                                 title: 'Length',
-                                renderCell: (report) => formatMinutes(report.dismissalMinutes),
+                                renderCell: (report) => formatMinutes(report, 'dismissalMinutes'),
                             },
                             {
                                 title: 'Median wait',
-                                renderCell: (report) => formatMinutes(report.medianWaitMinutes),
+                                renderCell: (report) => formatMinutes(report, 'medianWaitMinutes'),
                             },
                             { title: 'Late pickups', renderCell: (report) => report.lateCount },
                         ]}
                         renderRow={(report) => (
                             <ListRow
                                 title={formatDate(report.date)}
-                                subtitle={joinDetails(
-                                    `${report.handOverCount} in ${formatMinutes(report.dismissalMinutes)}`,
-                                    `${formatMinutes(report.medianWaitMinutes)} median wait`,
-                                    `${report.lateCount} late`,
-                                )}
+                                subtitle={formatSummary(report)}
                             />
                         )}
                         onPressItem={({ date }) => openScreen('PickupRecord', { date })}

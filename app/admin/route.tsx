@@ -36,25 +36,22 @@ function renderRoute(busRoute: RouteDetail): ReactNode {
         >
             <SplitColumns
                 first={
-                    <>
-                        <Panel>
-                            {busRoute.isDriverActive ? (
-                                <ListRow
-                                    icon="steering"
-                                    title={driverName}
-                                    subtitle={`${busRoute.vehicle} · ${formatCount(riders.length, 'rider')}`}
-                                />
-                            ) : (
-                                <Callout
-                                    tone="danger"
-                                    title="Needs a driver"
-                                    message="Edit the route to choose one, or name a substitute for a day."
-                                />
-                            )}
-                            <MapView kind={kind} stops={stops} />
-                        </Panel>
-                        <SubstitutionsPanel busRoute={busRoute} />
-                    </>
+                    <Panel>
+                        {busRoute.isDriverActive ? (
+                            <ListRow
+                                icon="steering"
+                                title={driverName}
+                                subtitle={`${busRoute.vehicle} · ${formatCount(riders.length, 'rider')}`}
+                            />
+                        ) : (
+                            <Callout
+                                tone="danger"
+                                title="Needs a driver"
+                                message="Edit the route to choose one, or name a substitute for a day."
+                            />
+                        )}
+                        <MapView kind={kind} stops={stops} />
+                    </Panel>
                 }
                 second={
                     <>
@@ -65,6 +62,7 @@ function renderRoute(busRoute: RouteDetail): ReactNode {
                                 {...group}
                             />
                         ))}
+                        <SubstitutionsPanel busRoute={busRoute} />
                         <DeleteRouteButton busRoute={busRoute} />
                     </>
                 }

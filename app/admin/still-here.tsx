@@ -3,7 +3,6 @@ import TaskScreen from '../../components/layout/TaskScreen';
 import BreakdownPanels from '../../components/overview/BreakdownPanels';
 import DayCounts from '../../components/overview/DayCounts';
 import LatePickupsCallout from '../../components/overview/LatePickupsCallout';
-import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useRoster } from '../../hooks/use-roster';
 import { buildPresenceBreakdowns, buildStatusBreakdown } from '../../src/utils/rosterCounts';
@@ -14,17 +13,11 @@ export default function StillHereScreen(): ReactNode {
     return (
         <TaskScreen title="Who is still here" isWide>
             <QueryBoundary query={roster} subject="today’s counts">
-                {({ rows }) =>
-                    rows.length === 0 ? (
-                        <EmptyState
-                            icon="calendar-blank"
-                            title="No dismissal today"
-                            message="Live counts appear here on school days."
-                        />
-                    ) : (
-                        <>
-                            <LatePickupsCallout rows={rows} />
-                            <DayCounts rows={rows} />
+                {({ rows }) => (
+                    <>
+                        <LatePickupsCallout rows={rows} />
+                        <DayCounts rows={rows} />
+                        {rows.length > 0 && (
                             <BreakdownPanels
                                 breakdowns={[
                                     ...buildPresenceBreakdowns(rows),
@@ -32,9 +25,9 @@ export default function StillHereScreen(): ReactNode {
                                 ]}
                                 minColumnWidth={400}
                             />
-                        </>
-                    )
-                }
+                        )}
+                    </>
+                )}
             </QueryBoundary>
         </TaskScreen>
     );

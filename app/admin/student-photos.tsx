@@ -44,7 +44,7 @@ export default function StudentPhotosScreen(): ReactNode {
                 <EmptyState
                     icon="image-multiple"
                     title="Upload many photos at once"
-                    message={`Name each file after the student's ID, such as ${exampleId ?? '10482'}.jpg. You see what matches before anything is uploaded.`}
+                    message={`Name each file after the student’s ID, such as ${exampleId ?? '10482'}.jpg. You see what matches before anything is uploaded.`}
                 >
                     <ActionButton
                         label="Choose files"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import AddCarButtons from '../../components/car-line/AddCarButtons';
 import GateQueue from '../../components/car-line/GateQueue';
 import TaskScreen from '../../components/layout/TaskScreen';
+import AdminShortcut from '../../components/office/AdminShortcut';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -33,7 +34,9 @@ export default function CarLineScreen({ route }: ScreenProps<'CarLine'>): ReactN
                             icon="boom-gate"
                             title="No gates yet"
                             message="Each gate gets its own line once the office has set up a pickup team."
-                        />
+                        >
+                            <AdminShortcut label="Add team" screen="TeamForm" />
+                        </EmptyState>
                     )
                 }
             </QueryBoundary>

@@ -24,7 +24,7 @@ export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBo
                 <EmptyState
                     icon="human-male-board"
                     title="No class today"
-                    message="A class's board appears here on school days, once it has students."
+                    message="A class’s board appears here on school days, once it has students."
                 />
             );
         }

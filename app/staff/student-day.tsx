@@ -50,7 +50,7 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
         </>
     );
     const details = (
-        <QueryBoundary query={dayQuery} subject="this student's details">
+        <QueryBoundary query={dayQuery} subject="this student’s details">
             {({ collectors, guardians, events }) => (
                 <>
                     <StudentAdults
@@ -67,7 +67,7 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
     );
 
     return (
-        <TaskScreen title="Student's day" isWide>
+        <TaskScreen title="Student’s day" isWide>
             <SplitColumns first={summary} second={details} />
         </TaskScreen>
     );

@@ -67,7 +67,7 @@ export default function ClassDialog({ schoolClass, onSaved, onClose }: Props): R
                 render={({ field, fieldState }) => (
                     <TimeField
                         label="Own dismissal time"
-                        hint={`Leave empty for the school's time, ${formatTimeOfDay(school.dismissalTime)}.`}
+                        hint={`Leave empty for the school’s time, ${formatTimeOfDay(school.dismissalTime)}.`}
                         value={field.value}
                         onChange={field.onChange}
                         error={fieldState.error?.message}
@@ -82,7 +82,7 @@ export default function ClassDialog({ schoolClass, onSaved, onClose }: Props): R
                     confirmation={{
                         title: `Delete ${schoolClass.label}?`,
                         message:
-                            "Its students stay enrolled with no class, and are dismissed at the school's time.",
+                            'Its students stay enrolled with no class, and are dismissed at the school’s time.',
                         confirmLabel: 'Delete',
                         isDestructive: true,
                     }}

@@ -51,7 +51,7 @@ export default function CustodyPanel({ student }: Props): ReactNode {
                     size="compact"
                     confirmation={{
                         title: `Lift the restriction on ${personName}?`,
-                        message: `It will no longer stop them from seeing or collecting ${student.name}. Their earlier plans and fetchers do not come back. A sibling's restriction stays.`,
+                        message: `It will no longer stop them from seeing or collecting ${student.name}. Their earlier plans and fetchers do not come back. A sibling’s restriction stays.`,
                         confirmLabel: 'Lift',
                         isDestructive: true,
                     }}

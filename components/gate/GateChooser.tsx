@@ -4,6 +4,7 @@ import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
 import { listOwnGates } from '../../src/services/verificationApi';
 import { useGateStore } from '../../src/state/gateStore';
+import AdminShortcut from '../office/AdminShortcut';
 import Callout from '../ui/Callout';
 import OptionChip from '../ui/OptionChip';
 import WrapRow from '../ui/WrapRow';
@@ -17,7 +18,11 @@ export default function GateChooser(): ReactNode {
     if (!gates || gates.length === 1) return null;
     if (gates.length === 0) {
         const message = describeRefusal({ reason: 'not_on_team' }, formatters);
-        return <Callout tone="warning" title={REFUSAL_TITLES.not_on_team} message={message} />;
+        return (
+            <Callout tone="warning" title={REFUSAL_TITLES.not_on_team} message={message}>
+                <AdminShortcut label="Add yourself to a team" screen="Teams" />
+            </Callout>
+        );
     }
     const chosenGate = gates.find(({ teamId }) => teamId === chosenTeamId) ?? gates[0];
     return (

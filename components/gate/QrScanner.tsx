@@ -58,7 +58,13 @@ export default function QrScanner(props: Props): ReactNode {
                         style={StyleSheet.absoluteFill}
                     />
                     <View accessible role="img" aria-label="QR scanner" style={styles.target} />
-                    <AppText variant="caption" color={colors.white} isCentered style={styles.hint}>
+                    <AppText
+                        variant="caption"
+                        color={colors.white}
+                        isCentered
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.hint}
+                    >
                         Point the camera at the pass
                     </AppText>
                 </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MenuSection } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
 import { colors, radii, sizes, spacing } from '../../src/theme';
@@ -19,10 +19,17 @@ export default function MenuPanel({ section }: Props): ReactNode {
                 {section.entries.map(({ screen, label, icon }) => (
                     <Touchable key={screen} onPress={() => openScreen(screen)} style={styles.tile}>
                         <Icon name={icon} size={24} color={colors.goldDark} />
-                        <AppText variant="strong" color={colors.navy} style={styles.label}>
+                        <AppText
+                            variant="strong"
+                            color={colors.navy}
+                            isCentered
+                            style={styles.label}
+                        >
                             {label}
                         </AppText>
-                        <ScreenBadge screen={screen} />
+                        <View style={styles.badge}>
+                            <ScreenBadge screen={screen} />
+                        </View>
                     </Touchable>
                 ))}
             </WrapRow>
@@ -35,16 +42,18 @@ const styles = StyleSheet.create({
     tiles: { alignItems: 'stretch' },
     tile: {
         flexGrow: 1,
-        flexBasis: '40%',
-        flexDirection: 'row',
+        minWidth: '48%',
+        maxWidth: '100%',
         alignItems: 'center',
-        gap: spacing.sm,
+        justifyContent: 'center',
+        gap: spacing.xs,
         minHeight: sizes.gateTarget,
-        padding: spacing.md,
+        padding: spacing.sm,
         borderRadius: radii.control,
         borderWidth: 1,
         borderColor: colors.border,
         backgroundColor: colors.inset,
     },
-    label: { flex: 1, fontSize: 14, lineHeight: 18 },
+    badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+    label: { fontSize: 14, lineHeight: 18 },
 });

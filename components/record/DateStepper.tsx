@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../contract/school-time';
 import { useToday } from '../../hooks/use-server-time';
-import { sizes, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import DateField from '../ui/DateField';
 import RoundButton from '../ui/RoundButton';
 
@@ -13,6 +13,13 @@ export default function DateStepper({ date, onChange }: Props): ReactNode {
     const today = useToday();
     return (
         <View style={styles.row}>
+            <View style={styles.step}>
+                <RoundButton
+                    icon="arrow-left"
+                    label="Day before"
+                    onPress={() => onChange(addDays(date, -1))}
+                />
+            </View>
             <View style={styles.field}>
                 <DateField
                     label="Date"
@@ -21,22 +28,15 @@ export default function DateStepper({ date, onChange }: Props): ReactNode {
                     isDateDisabled={(day) => day > today}
                 />
             </View>
-            <View style={styles.step}>
-                <RoundButton
-                    icon="arrow-left"
-                    label="Day before"
-                    onPress={() => onChange(addDays(date, -1))}
-                />
-            </View>
-            <View style={styles.step}>
-                {date < today && (
+            {date < today && (
+                <View style={styles.step}>
                     <RoundButton
                         icon="arrow-right"
                         label="Day after"
                         onPress={() => onChange(addDays(date, 1))}
                     />
-                )}
-            </View>
+                </View>
+            )}
         </View>
     );
 }
@@ -44,5 +44,5 @@ export default function DateStepper({ date, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     field: { flex: 1 },
-    step: { width: sizes.target, paddingBottom: 6 },
+    step: { paddingBottom: 6 },
 });

@@ -45,11 +45,17 @@ export default function RosterCounts({ rows, statusFilter, onChange }: Props): R
 }
 
 const styles = StyleSheet.create({
-    panel: { flexDirection: 'row', gap: spacing.xs, padding: spacing.xs, borderRadius: radii.tile },
+    panel: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: spacing.xs,
+        padding: spacing.xs,
+        borderRadius: radii.tile,
+    },
     count: {
-        flex: 1,
+        flexGrow: 1,
         alignItems: 'center',
-        paddingVertical: spacing.xs,
+        padding: spacing.xs,
         borderRadius: radii.control,
     },
     selected: { backgroundColor: colors.navy },

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { filterByScope, filterByStates, WHOLE_SCHOOL_SCOPE } from '../../src/utils/rosterFilters';
+import AdminShortcut from '../office/AdminShortcut';
 import ActionButton from '../ui/ActionButton';
 import DataList from '../ui/DataList';
 import EmptyState from '../ui/EmptyState';
@@ -10,7 +11,8 @@ import RosterListRow from './RosterListRow';
 
 export default function RosterList(props: RosterFiltersProps): ReactNode {
     const { roster, scope, states, onScopeChange, onStatusChange } = props;
-    const scopedRows = filterByScope(roster.rows, scope);
+    // Typed text is drawn before the rows that match it.
+    const scopedRows = filterByScope(roster.rows, useDeferredValue(scope));
 
     function clearFilters(): void {
         onScopeChange(WHOLE_SCHOOL_SCOPE);
@@ -21,9 +23,11 @@ export default function RosterList(props: RosterFiltersProps): ReactNode {
         return (
             <EmptyState
                 icon="calendar-blank"
-                title="Nobody on today's roster"
+                title="Nobody on today’s roster"
                 message="Students appear here on school days, once the office has added them."
-            />
+            >
+                <AdminShortcut label="Open Students" screen="Students" />
+            </EmptyState>
         );
     }
     return (

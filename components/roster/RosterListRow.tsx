@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RosterRow } from '../../contract/attendance';
 import { joinDetails } from '../../contract/text';
-import { spacing } from '../../src/theme';
 import { formatPlan } from '../../src/utils/pickupLabels';
+import WrapRow from '../ui/WrapRow';
 import ClockInButton from './ClockInButton';
 import RosterMarks from './RosterMarks';
 import RosterStudent from './RosterStudent';
@@ -13,12 +13,14 @@ type Props = { row: RosterRow };
 function RosterListRow({ row }: Props): ReactNode {
     const subtitle = joinDetails(row.classLabel, row.clubName, formatPlan(row));
     return (
-        <View style={styles.row}>
-            <RosterStudent row={row} subtitle={subtitle}>
-                <RosterMarks row={row} />
-            </RosterStudent>
+        <WrapRow>
+            <View style={styles.student}>
+                <RosterStudent row={row} subtitle={subtitle}>
+                    <RosterMarks row={row} />
+                </RosterStudent>
+            </View>
             <ClockInButton row={row} />
-        </View>
+        </WrapRow>
     );
 }
 
@@ -26,5 +28,6 @@ function RosterListRow({ row }: Props): ReactNode {
 export default memo(RosterListRow);
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    // Under large text, the button moves below the name.
+    student: { flexGrow: 1, flexShrink: 1, flexBasis: 172 },
 });
