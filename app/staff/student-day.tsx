@@ -30,7 +30,6 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
 
     const summary = (
         <>
-            {' '}
             {row && (
                 <Panel>
                     <StudentSummary row={row} />
