@@ -10,7 +10,7 @@ import {
     verifyHolder,
 } from '../../support/gate-scenarios';
 import { startDeployment } from './deployment';
-import { addParticipants, type Family } from './participants';
+import { addParticipants, JOURNEYS_BEFORE_FAULT, type Family } from './participants';
 import { waitUntil } from './wait-until';
 
 export type Dismissal = Awaited<ReturnType<typeof prepareDismissal>>;
@@ -78,7 +78,7 @@ export async function prepareDismissal() {
     /** Calls `injectFault` a third of the way through, while other families' requests are in flight. */
     async function sendEveryoneHome(injectFault?: () => unknown) {
         const tasks: (() => unknown)[] = families.map((family) => () => sendHome(family));
-        if (injectFault) tasks.splice(tasks.length / 3, 0, injectFault);
+        if (injectFault) tasks.splice(JOURNEYS_BEFORE_FAULT.length, 0, injectFault);
         await pMap(tasks, (runTask) => runTask(), { concurrency: CONCURRENT_FAMILY_COUNT });
     }
 

@@ -7,8 +7,17 @@ export type Journey = 'car' | 'bus' | 'emergency';
 export type Participants = Awaited<ReturnType<typeof addParticipants>>;
 export type Family = Participants['families'][number];
 
-const FAMILY_COUNT = 24;
-const JOURNEY_CYCLE: Journey[] = ['car', 'bus', 'car', 'emergency'];
+/**
+ * No emergency precedes the fault, so no mail is in flight when a server or SMTP is cut off.
+ * Such a mail may be sent twice: its sender cannot know whether the SMTP server accepted it.
+ */
+export const JOURNEYS_BEFORE_FAULT = repeatJourneys(['car', 'bus', 'car', 'car'], 2);
+const JOURNEYS_AFTER_FAULT = repeatJourneys(['car', 'bus', 'car', 'emergency'], 4);
+const JOURNEYS = [...JOURNEYS_BEFORE_FAULT, ...JOURNEYS_AFTER_FAULT];
+
+function repeatJourneys(journeys: Journey[], count: number) {
+    return Array.from({ length: count }, () => journeys).flat();
+}
 
 async function addMembers(school: SchoolBuilder, bus: Bus, classId: string, journey: Journey) {
     const guardian = await school.addPerson('guardian');
@@ -28,8 +37,7 @@ export async function addParticipants(deployment: Deployment) {
     const bus = await addBus(school);
 
     const families = [];
-    for (let index = 0; index < FAMILY_COUNT; index++) {
-        const journey = JOURNEY_CYCLE[index % JOURNEY_CYCLE.length]!;
+    for (const [index, journey] of JOURNEYS.entries()) {
         const members = await addMembers(school, bus, classId, journey);
         const isClockedInLate = index % 3 === 0;
         families.push({
