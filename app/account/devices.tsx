@@ -1,48 +1,38 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
-import ActionButton from '../../components/ui/ActionButton';
 import AppText from '../../components/ui/AppText';
+import ConfirmedActionButton from '../../components/ui/ConfirmedActionButton';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
 import Pill from '../../components/ui/Pill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { SignedInDevice } from '../../contract/profile';
-import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
 import { listDevices, signOutDevice } from '../../src/services/profileApi';
 import { showToast } from '../../src/services/toasts';
-import { requestConfirmation } from '../../src/state/confirmationStore';
 
 export default function DevicesScreen(): ReactNode {
     const { account } = useIdentity();
     const { formatDateTime } = useFormatters();
     const query = useApiQuery(listDevices, {});
-    const remoteSignOut = useApiMutation(signOutDevice, {
-        onSuccess: () => showToast('success', 'That device is signed out.'),
-    });
-
-    async function confirmSignOut({ sessionId, name }: SignedInDevice): Promise<void> {
-        const isConfirmed = await requestConfirmation({
-            title: `Sign out ${name}?`,
-            message: 'It loses access at once.',
-            confirmLabel: 'Sign out device',
-            isDestructive: true,
-        });
-        if (isConfirmed) remoteSignOut.run({ sessionId });
-    }
 
     function renderDevice(device: SignedInDevice): ReactNode {
         const isCurrent = device.sessionId === account.sessionId;
         const signOutButton = (
-            <ActionButton
+            <ConfirmedActionButton
                 label="Sign out"
                 accessibilityLabel={`Sign out ${device.name}`}
-                variant="dangerOutline"
                 size="compact"
-                isBusy={remoteSignOut.pendingInput?.sessionId === device.sessionId}
-                onPress={() => confirmSignOut(device)}
+                confirmation={{
+                    title: `Sign out ${device.name}?`,
+                    message: 'It loses access at once.',
+                    confirmLabel: 'Sign out device',
+                    isDestructive: true,
+                }}
+                action={() => signOutDevice({ sessionId: device.sessionId })}
+                onSuccess={() => showToast('success', 'That device is signed out.')}
             />
         );
         return (

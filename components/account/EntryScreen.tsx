@@ -41,13 +41,19 @@ export default function EntryScreen({
                 <View style={[styles.brand, !isLarge && styles.inlineBrand]}>
                     <BrandMark size={isLarge ? 96 : 52} />
                     <View style={styles.wordmark}>
-                        <AppText variant="display" color={colors.white} isCentered={isLarge}>
+                        <AppText
+                            variant="display"
+                            color={colors.white}
+                            allowFontScaling={false}
+                            isCentered={isLarge}
+                        >
                             Bellward
                         </AppText>
                         {!isDense && (
                             <AppText
                                 variant={isLarge ? 'body' : 'caption'}
                                 color={colors.goldGlow}
+                                maxFontSizeMultiplier={1.3}
                                 isCentered={isLarge}
                             >
                                 Every child, safely handed over.

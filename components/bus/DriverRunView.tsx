@@ -8,6 +8,7 @@ import TaskScreen from '../layout/TaskScreen';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import EmptyState from '../ui/EmptyState';
+import CallOfficeButton from './CallOfficeButton';
 import DelayPanel from './DelayPanel';
 import DriverRiderRow from './DriverRiderRow';
 import DriverRunHeader from './DriverRunHeader';
@@ -40,7 +41,7 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
 
     function renderFooter(): ReactNode {
         if (run.status === 'not_started') return <ActionButton label="Start run" {...startProps} />;
-        if (isBoarding) return <MissingRiders riders={run.riders} />;
+        if (isBoarding) return <MissingRiders riders={run.riders} lineCount={3} />;
         return isReadyToEnd && <ActionButton {...endProps} />;
     }
 
@@ -48,6 +49,7 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
         <TaskScreen
             title={run.routeName}
             overline={run.vehicle}
+            headerAction={<CallOfficeButton />}
             isRefreshable
             footer={renderFooter()}
         >

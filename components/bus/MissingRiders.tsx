@@ -5,10 +5,10 @@ import Callout from '../ui/Callout';
 
 const MAX_NAMED_COUNT = 3;
 
-type Props = { riders: readonly Rider[] };
+type Props = { riders: readonly Rider[]; lineCount?: number };
 
 /** Names the riders who have not boarded. Draws nothing when there are none. */
-export default function MissingRiders({ riders }: Props): ReactNode {
+export default function MissingRiders({ riders, lineCount }: Props): ReactNode {
     const names = riders.filter(({ state }) => state === 'expected').map(({ name }) => name);
     if (names.length === 0) return null;
     const unnamedCount = names.length - MAX_NAMED_COUNT;
@@ -18,6 +18,7 @@ export default function MissingRiders({ riders }: Props): ReactNode {
         <Callout
             tone="warning"
             icon="account-search"
+            messageLineCount={lineCount}
             message={`Still to board: ${formatList(shownNames)}`}
         />
     );

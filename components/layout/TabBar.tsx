@@ -63,5 +63,12 @@ const styles = StyleSheet.create({
     },
     activeIndicator: { backgroundColor: colors.goldPage },
     label: { fontSize: 12, fontWeight: '700' },
-    badge: { position: 'absolute', top: 2, left: '55%' },
+    badge: {
+        position: 'absolute',
+        top: 2,
+        left: '55%',
+        width: 44,
+        flexDirection: 'row',
+        pointerEvents: 'none',
+    },
 });

@@ -25,7 +25,12 @@ function renderToast(
                 style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
                 testID="toast"
             >
-                <AppText variant="caption" color={foreground} style={styles.message}>
+                <AppText
+                    variant="caption"
+                    color={foreground}
+                    maxFontSizeMultiplier={1.5}
+                    style={styles.message}
+                >
                     {text1}
                 </AppText>
                 {action ? (

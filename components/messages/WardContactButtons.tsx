@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../hooks/use-api-query';
+import { useIdentity } from '../../hooks/use-identity';
 import { useOpenThread } from '../../hooks/use-threads';
 import { getWardCallTarget } from '../../src/services/messagesApi';
+import { spacing } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
 import WrapRow from '../ui/WrapRow';
 import CallButton from './CallButton';
@@ -12,11 +14,14 @@ type Props = { studentId: string };
 /** Reaches a ward's teachers, or the office when the class has none. */
 export default function WardContactButtons({ studentId }: Props): ReactNode {
     // Persisted, because a call is what still works when there is no data signal.
-    const { data } = useApiQuery(
+    const { data, isError } = useApiQuery(
         getWardCallTarget,
         { studentId },
         { topics: ['people'], isPersisted: true },
     );
+    const { officePhone } = useIdentity().school;
+    const fallbackTarget = isError && { name: 'office', phone: officePhone, isOffice: true };
+    const callTarget = data?.callTarget ?? fallbackTarget;
     const openThread = useOpenThread();
     return (
         <WrapRow>
@@ -29,11 +34,11 @@ export default function WardContactButtons({ studentId }: Props): ReactNode {
                 onPress={() => openThread.run({ studentId, personId: null })}
                 style={styles.button}
             />
-            {data?.callTarget && (
+            {callTarget && (
                 <CallButton
-                    label={data.callTarget.isOffice ? 'Call office' : 'Call'}
-                    name={data.callTarget.isOffice ? 'office' : data.callTarget.name}
-                    phone={data.callTarget.phone}
+                    label={callTarget.isOffice ? 'Call office' : 'Call'}
+                    name={callTarget.isOffice ? 'office' : callTarget.name}
+                    phone={callTarget.phone}
                     style={styles.button}
                 />
             )}
@@ -42,5 +47,5 @@ export default function WardContactButtons({ studentId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1 },
+    button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

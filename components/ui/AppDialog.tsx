@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useFocusTrap } from '../../src/device/keyboard';
@@ -11,6 +11,9 @@ type Props = { title: string; onDismiss: () => void; actions: ReactNode; childre
 /** A centred dialog. It is open for as long as it is mounted. */
 export default function AppDialog({ title, onDismiss, actions, children }: Props): ReactNode {
     const dialogRef = useFocusTrap(onDismiss);
+    const [visibleHeight, setVisibleHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isScrollable = contentHeight > visibleHeight;
     return (
         <Portal>
             <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
@@ -32,6 +35,13 @@ export default function AppDialog({ title, onDismiss, actions, children }: Props
                     </AppText>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
+                        onLayout={({ nativeEvent }) =>
+                            setVisibleHeight(Math.ceil(nativeEvent.layout.height))
+                        }
+                        onContentSizeChange={(_width, height) =>
+                            setContentHeight(Math.floor(height))
+                        }
+                        style={isScrollable && styles.scrollEdges}
                         contentContainerStyle={styles.content}
                     >
                         {children}
@@ -56,6 +66,7 @@ const styles = StyleSheet.create({
     },
     frame: { flexShrink: 1, marginTop: spacing.xl },
     title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    scrollEdges: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
     actions: { justifyContent: 'flex-end', padding: spacing.lg },
 });

@@ -30,7 +30,11 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
-    // Without it a browser lets one long word overflow its container.
-    text: { maxWidth: '100%' },
+    text: {
+        // Without it a browser lets one long word overflow its container.
+        maxWidth: '100%',
+        // A right-to-left name would otherwise align apart from the lines around it.
+        textAlign: 'left',
+    },
     centered: { textAlign: 'center' },
 });

@@ -16,11 +16,19 @@ type Props = {
     tone: Tone;
     title?: string;
     message?: string;
+    messageLineCount?: number;
     icon?: IconName;
     children?: ReactNode;
 };
 
-export default function Callout({ tone, title, message, icon, children }: Props): ReactNode {
+export default function Callout({
+    tone,
+    title,
+    message,
+    messageLineCount,
+    icon,
+    children,
+}: Props): ReactNode {
     const { foreground, background } = tones[tone];
     return (
         <View
@@ -36,7 +44,11 @@ export default function Callout({ tone, title, message, icon, children }: Props)
                         </AppText>
                     ) : null}
                     {message ? (
-                        <AppText color={foreground} style={styles.message}>
+                        <AppText
+                            color={foreground}
+                            numberOfLines={messageLineCount}
+                            style={styles.message}
+                        >
                             {message}
                         </AppText>
                     ) : null}

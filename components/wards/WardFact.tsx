@@ -20,6 +20,6 @@ export default function WardFact({ icon, text, tone, isStrong }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
     text: { flexShrink: 1 },
 });

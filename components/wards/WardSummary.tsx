@@ -5,7 +5,7 @@ import { joinDetails } from '../../contract/text';
 import type { Ward } from '../../contract/wards';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
-import { colors, spacing } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import { getFormatters } from '../../src/utils/formatting';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import AppText from '../ui/AppText';
@@ -48,18 +48,7 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
                 </View>
                 {trailing}
             </View>
-            {pickup && (
-                <WrapRow style={styles.details}>
-                    <View style={styles.facts}>
-                        <PickupFacts ward={ward} formatters={formatters} />
-                    </View>
-                    <AppText
-                        variant="caption"
-                        color={colors.textTertiary}
-                        style={styles.updateTime}
-                    >{`Updated ${formatters.formatTime(pickup.updatedAt)}`}</AppText>
-                </WrapRow>
-            )}
+            {pickup && <PickupFacts ward={ward} formatters={formatters} />}
             {pickup && children}
         </View>
     );
@@ -74,7 +63,4 @@ const styles = StyleSheet.create({
     },
     identity: { flex: 1, gap: spacing.xs },
     status: { rowGap: spacing.xs },
-    details: { alignItems: 'flex-end', justifyContent: 'flex-end', rowGap: spacing.xs },
-    facts: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
-    updateTime: { lineHeight: 22 },
 });

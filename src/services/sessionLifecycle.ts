@@ -14,6 +14,7 @@ import {
     writeCredentials,
     type StoredCredentials,
 } from './sessionCredentials';
+import { hideToast } from './toasts';
 
 async function storeSession(session: DeviceSession): Promise<void> {
     useSessionStore.setState({ session, isLocked: false });
@@ -86,6 +87,8 @@ export async function clearSession(): Promise<void> {
 
 /** Wipes the device first, so that closing the app during a slow call cannot keep the session. */
 export async function signOut(): Promise<void> {
+    // A toast can name a child, and would otherwise stay over the sign-in screen.
+    hideToast();
     const credentials = await readCredentials();
     await clearSession();
     // With no signal the token is gone from the device all the same, and expires on the server.

@@ -12,6 +12,10 @@ export function showToast(type: ToastType, message: string, action?: ToastAction
     announceMessage(message);
 }
 
+export function hideToast(): void {
+    Toast.hide();
+}
+
 /** Only the app's own errors carry text that is meant for users. */
 export function getErrorMessage(error: unknown): string {
     const isUserFacing = error instanceof ApiError || error instanceof ConnectionError;

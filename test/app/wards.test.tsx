@@ -158,3 +158,13 @@ test('pull to refresh refetches the wards', async () => {
 
     expect(getMayaCard()).toHaveTextContent(/Clocked in/);
 });
+
+test('offline, Ward Detail offers the office’s number on a first visit', async () => {
+    const phone = createPhone();
+    await phone.launch('guardian');
+    await phone.setOnline(false);
+
+    await pressButton(/^Maya Okafor/);
+
+    expect(await screen.findByRole('button', { name: 'Call office' })).toBeOnTheScreen();
+});

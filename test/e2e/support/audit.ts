@@ -26,6 +26,8 @@ function listSmallTargets(page: Page) {
         .evaluateAll(
             (controls, minSize) =>
                 controls
+                    // A toast can unmount between the query and this callback.
+                    .filter((control) => control.isConnected)
                     .filter((control) => {
                         const { width, height } = control.getBoundingClientRect();
                         return Math.round(Math.min(width, height)) < minSize;

@@ -45,9 +45,13 @@ function scaleDocumentText(fontScale: number) {
 /** Runs in the browser. Text that ends in an ellipsis is truncated on purpose, and is not listed. */
 function listDocumentTextDefects(limits: { maxWordLength: number; minScrollHeight: number }) {
     const TOLERANCE = 1.5;
+    // A toast slides in from outside the window.
+    const SKIPPED_SELECTOR = '[aria-hidden=true], svg, [data-testid=toast]';
 
     function findOverflow(element: Element) {
         const box = element.getBoundingClientRect();
+        const lineHeight = parseFloat(getComputedStyle(element).lineHeight);
+        if (element.tagName === 'DIV' && box.height < lineHeight - TOLERANCE) return 'too tall';
         let isScrolledX = false;
         let isScrolledY = false;
         for (let parent = element.parentElement; parent; parent = parent.parentElement) {
@@ -88,7 +92,7 @@ function listDocumentTextDefects(limits: { maxWordLength: number; minScrollHeigh
     while (walker.nextNode()) {
         const node = walker.currentNode as Text;
         const element = node.parentElement!;
-        if (!element.checkVisibility() || element.closest('[aria-hidden=true], svg')) continue;
+        if (!element.checkVisibility() || element.closest(SKIPPED_SELECTOR)) continue;
         const isTruncated = getComputedStyle(element).textOverflow === 'ellipsis';
         const defect = findOverflow(element) ?? (isTruncated ? undefined : findBrokenWord(node));
         if (defect) defects.add(`${defect}: ${node.data.slice(0, 60)}`);
