@@ -9,6 +9,10 @@ export function formatList(items: readonly string[]): string {
         : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+export function formatNames(people: readonly { name: string }[]): string {
+    return formatList(people.map(({ name }) => name));
+}
+
 /** Joins the parts of a subtitle, skipping those that do not apply. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ');

@@ -9,12 +9,13 @@ import FormTextField from '../../components/ui/FormTextField';
 import Panel from '../../components/ui/Panel';
 import { custodyTargetSchema, newRestrictionSchema } from '../../contract/custody';
 import type { StudentRecord } from '../../contract/students';
+import { formatNames } from '../../contract/text';
 import { useApiForm } from '../../hooks/use-api-form';
 import { useStudentRecord } from '../../hooks/use-school-records';
 import { closeScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
 import { addRestriction } from '../../src/services/custodyApi';
-import { formatNames, toStudentChoice } from '../../src/utils/recordLabels';
+import { toStudentChoice } from '../../src/utils/recordLabels';
 
 const TITLE = 'Custody restriction';
 

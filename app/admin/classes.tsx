@@ -9,12 +9,11 @@ import Icon from '../../components/ui/Icon';
 import ListRow from '../../components/ui/ListRow';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { SchoolClass } from '../../contract/classes';
-import { formatCount } from '../../contract/text';
+import { formatCount, formatNames } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
 import { useClasses } from '../../hooks/use-school-records';
 import { colors } from '../../src/theme';
-import { formatNames } from '../../src/utils/recordLabels';
 
 function formatTeachers({ teachers }: SchoolClass): string {
     return formatNames(teachers) || 'No teacher';

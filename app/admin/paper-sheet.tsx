@@ -13,7 +13,7 @@ import QueryBoundary from '../../components/ui/QueryBoundary';
 import SearchField from '../../components/ui/SearchField';
 import type { PaperRow } from '../../contract/paper';
 import { OPEN_STATUSES } from '../../contract/pickup-status';
-import { formatList, joinDetails } from '../../contract/text';
+import { formatList, formatNames, joinDetails } from '../../contract/text';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -29,9 +29,7 @@ import { createSearchMatcher } from '../../src/utils/search';
 function renderCollectors({ collectors, restrictedNames }: PaperRow): ReactNode {
     return (
         <>
-            <AppText variant="caption">
-                {formatList(collectors.map(({ name }) => name)) || 'Nobody is linked'}
-            </AppText>
+            <AppText variant="caption">{formatNames(collectors) || 'Nobody is linked'}</AppText>
             {restrictedNames.length > 0 && (
                 <Pill tone="danger" icon="cancel" label={`Not ${formatList(restrictedNames)}`} />
             )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { assignmentFieldsSchema, type RouteDetail, type Stop } from '../../contract/bus-routes';
 import type { Student } from '../../contract/students';
-import { formatCount } from '../../contract/text';
+import { formatCount, joinDetails } from '../../contract/text';
 import { useApiForm } from '../../hooks/use-api-form';
 import { useBusRoutes } from '../../hooks/use-bus-routes';
 import { useStudents } from '../../hooks/use-school-records';
@@ -52,7 +52,7 @@ export default function AssignRidersDialog({ busRoute, stop, onClose }: Props): 
         return {
             value: id,
             title: name,
-            subtitle: [classLabel, routeName && `Now on ${routeName}`].filter(Boolean).join(' · '),
+            subtitle: joinDetails(classLabel, routeName && `Now on ${routeName}`),
             leading: <Avatar name={name} photoUrl={photoUrl} />,
         };
     }

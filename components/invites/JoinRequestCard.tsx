@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { JoinRequest } from '../../contract/invites';
+import { joinDetails } from '../../contract/text';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { decideJoinRequest } from '../../src/services/invitesApi';
@@ -46,7 +47,7 @@ export default function JoinRequestCard({ request }: Props): ReactNode {
                 message={`This address used their invite on ${formatDateTime(request.requestedAt)}.`}
             />
             <AppText variant="caption">
-                {`On the roster: ${[ROLE_LABELS[request.role], rosterEmail ?? 'no e-mail address', rosterPhone ?? 'no phone number'].join(' · ')}`}
+                {`On the roster: ${joinDetails(ROLE_LABELS[request.role], rosterEmail ?? 'no e-mail address', rosterPhone ?? 'no phone number')}`}
             </AppText>
             <WrapRow>
                 <ActionButton

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Student } from '../../contract/students';
-import { formatList } from '../../contract/text';
+import { formatList, joinDetails } from '../../contract/text';
 import { openScreen } from '../../src/navigation/navigate';
 import { colors } from '../../src/theme';
 import { MODE_APPEARANCES } from '../../src/utils/pickupLabels';
@@ -32,11 +32,13 @@ const COLUMNS: Column<Student>[] = [
 type Props = { students: Student[]; header: ReactNode; emptyState: ReactElement };
 
 function renderRow(student: Student): ReactNode {
-    const details = [student.classLabel || 'No class', formatList(student.guardianNames)];
     return (
         <PersonSummary
             person={student}
-            subtitle={details.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(
+                student.classLabel || 'No class',
+                formatList(student.guardianNames),
+            )}
             trailing={<Icon name="chevron-right" color={colors.goldDark} />}
         >
             <StudentFlags student={student} />

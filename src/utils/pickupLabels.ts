@@ -7,6 +7,7 @@ import {
     type PickupMode,
 } from '../../contract/pickups';
 import { getEventLabel, getStatusLabel } from '../../contract/status-labels';
+import { joinDetails } from '../../contract/text';
 import type { Tone } from '../theme';
 
 type StatusStyle = { icon: IconName; tone: Tone };
@@ -68,5 +69,5 @@ export function formatPlan(plan: PlanSummary): string {
 }
 
 export function formatEventDetail({ detail, reason, actorName }: PickupEvent): string {
-    return [detail, reason, actorName && `by ${actorName}`].filter(Boolean).join(' · ');
+    return joinDetails(detail, reason, actorName && `by ${actorName}`);
 }

@@ -1,7 +1,7 @@
 import { MODE_BY_FETCHER_KIND, type Fetcher } from '../../contract/fetchers';
 import type { PickupMode } from '../../contract/pickups';
 import type { PlannableWard, WardPlan } from '../../contract/plans';
-import { formatList } from '../../contract/text';
+import { formatList, formatNames } from '../../contract/text';
 
 /** One way home that a guardian can choose. */
 export type PlanOption = {
@@ -18,10 +18,6 @@ export function getOptionKey({ mode, fetcher }: PlanOption): string {
     return fetcher?.id ?? mode;
 }
 
-function formatWardNames(wards: PlannableWard[]): string {
-    return formatList(wards.map(({ name }) => name));
-}
-
 function buildFetcherOption(fetcher: Fetcher, wards: PlannableWard[]): PlanOption {
     const unapprovedWards = wards.filter(({ id }) => !fetcher.studentIds.includes(id));
     const isDisabled = unapprovedWards.length > 0;
@@ -30,7 +26,7 @@ function buildFetcherOption(fetcher: Fetcher, wards: PlannableWard[]): PlanOptio
         fetcher,
         title: fetcher.name,
         subtitle: isDisabled
-            ? `Not approved for ${formatWardNames(unapprovedWards)}`
+            ? `Not approved for ${formatNames(unapprovedWards)}`
             : formatFetcherRole(fetcher),
         isDisabled,
     };
@@ -45,7 +41,7 @@ function buildRouteOption(ward: PlannableWard, wards: PlannableWard[]): PlanOpti
         mode: isCab ? 'cab' : 'bus',
         title: isCab ? 'School cab' : 'Bus',
         subtitle: isDisabled
-            ? `No route for ${formatWardNames(wardsWithoutRoute)}`
+            ? `No route for ${formatNames(wardsWithoutRoute)}`
             : formatList([...routeNames]),
         isDisabled,
     };

@@ -2,12 +2,8 @@ import type { Choice } from '../../components/ui/ChoiceList';
 import type { SchoolClass } from '../../contract/classes';
 import type { SchoolPerson, StaffMember } from '../../contract/people';
 import type { LinkedGuardian, Student } from '../../contract/students';
-import { formatList } from '../../contract/text';
+import { formatNames } from '../../contract/text';
 import { ROLE_LABELS } from './roleLabels';
-
-export function formatNames(people: readonly { name: string }[]): string {
-    return formatList(people.map(({ name }) => name));
-}
 
 export function toStaffChoice({ id, name, role }: StaffMember): Choice {
     return { value: id, title: name, subtitle: ROLE_LABELS[role] };

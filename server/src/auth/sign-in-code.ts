@@ -4,10 +4,10 @@ import {
     SIGN_IN_CODE_LENGTH,
     SIGN_IN_CODE_VALIDITY_MINUTES,
 } from '../../../contract/auth';
-import { ApiError } from '../../../contract/errors';
 import { addMinutes } from '../../../contract/school-time';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
+import { createFieldError } from '../http/errors';
 import { enqueueMail } from '../mail/queue';
 import type { Mail } from '../mail/smtp';
 import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
@@ -71,5 +71,5 @@ export async function consumeSignInCode(
     const message = attempt
         ? 'That code is not right. Check the latest e-mail.'
         : 'That code no longer works. Send a new one.';
-    throw new ApiError('invalid_input', message, { code: message });
+    throw createFieldError('code', message);
 }

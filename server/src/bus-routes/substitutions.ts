@@ -1,11 +1,10 @@
 import { DateTime } from 'luxon';
 import type { BusRoute, Substitution } from '../../../contract/bus-routes';
-import { ApiError } from '../../../contract/errors';
 import { formatList } from '../../../contract/text';
 import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { sql } from '../database/database';
-import { requireFound } from '../http/errors';
+import { createFieldError, requireFound } from '../http/errors';
 import { notifyOffice, notifyRecipients, notifyUsers } from '../notifications/send';
 import { invalidateRun } from '../runs/audience';
 import { clearLocation } from '../runs/location-queries';
@@ -20,10 +19,6 @@ import { listRoutes } from './queries';
 import { listRouteRecipients } from './rider-queries';
 
 type Substitutes = Pick<Substitution, 'driverId' | 'vehicle'>;
-
-function createDateError(message: string): ApiError {
-    return new ApiError('invalid_input', message, { date: message });
-}
 
 function formatRunDate({ date, today }: RunRow): string {
     if (date === today) return 'Today';
@@ -64,13 +59,13 @@ export async function setSubstitution(
     if (substitutes.driverId) {
         await requireSchoolUsers(transaction, route.schoolId, ['driver'], [substitutes.driverId]);
     }
-    if (date < today) throw createDateError('Choose today or a later date.');
+    if (date < today) throw createFieldError('date', 'Choose today or a later date.');
     await insertMissingRuns(transaction, route.schoolId, date);
     const [run] = await listRuns(
         transaction,
         sql`runs.route_id = ${route.id} AND runs.date = ${date}`,
     );
-    if (!run) throw createDateError('There is no school on this date.');
+    if (!run) throw createFieldError('date', 'There is no school on this date.');
     await applySubstitutes(transaction, run, substitutes);
 }
 

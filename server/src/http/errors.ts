@@ -19,6 +19,11 @@ export function requireFound<Value>(value: Value | null | undefined, subject: st
     return value;
 }
 
+/** A form shows `message` beside its field `fieldName`. */
+export function createFieldError(fieldName: string, message: string): ApiError {
+    return new ApiError('invalid_input', message, { [fieldName]: message });
+}
+
 export function toErrorBody(logger: Logger, error: unknown): ErrorBody {
     if (error instanceof ApiError) {
         return { code: error.code, message: error.message, fieldErrors: error.fieldErrors };

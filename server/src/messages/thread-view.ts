@@ -1,6 +1,6 @@
 import type { CallTarget, Thread } from '../../../contract/messages';
 import type { Role } from '../../../contract/roles';
-import { formatList } from '../../../contract/text';
+import { formatNames } from '../../../contract/text';
 import { OFFICE_NAME } from './contact-queries';
 import type { ThreadRow } from './thread-queries';
 
@@ -21,7 +21,7 @@ export function toThread(row: ThreadRow, viewerRole: Role): Thread {
     return {
         ...thread,
         counterpartIds: counterparts.map(({ id }) => id),
-        title: isWithOffice ? OFFICE_NAME : formatList(counterparts.map(({ name }) => name)),
+        title: isWithOffice ? OFFICE_NAME : formatNames(counterparts),
         callTarget: row.canSend
             ? selectCallTarget({ counterparts, officePhone }, viewerRole)
             : null,

@@ -6,7 +6,7 @@ import { toInstant } from '../../../contract/school-time';
 import { invalidateStudents } from '../access/guardians';
 import type { Context } from '../context';
 import { insertEmergencyFetcher } from '../emergencies/writes';
-import { requireFound } from '../http/errors';
+import { createFieldError, requireFound } from '../http/errors';
 import { advanceToAwaiting, movePickups } from '../pickups/move';
 import { buildLateEntryPostscript } from '../pickups/move-notification';
 import { lockPickups, type NamedPickup } from '../pickups/queries';
@@ -46,8 +46,7 @@ async function moveToReleased(
 ): Promise<void> {
     const releasedAt = toInstant(pickup.date, time, actor.timezone);
     if (releasedAt > transaction.clock.now()) {
-        const message = 'That time has not come yet.';
-        throw new ApiError('invalid_input', message, { time: message });
+        throw createFieldError('time', 'That time has not come yet.');
     }
     const request = {
         schoolId: actor.schoolId,

@@ -1,8 +1,8 @@
-import { ApiError } from '../../../contract/errors';
 import type { PhotoChange } from '../../../contract/photos';
 import type { ContactDetails } from '../../../contract/profile';
 import type { Context } from '../context';
 import { applyAccessChange } from '../custody/access-change';
+import { createFieldError } from '../http/errors';
 import { invalidatePeople } from '../people/rules';
 import { attachPhoto } from '../photos/attach';
 import { rooms } from '../realtime/commands';
@@ -16,8 +16,7 @@ export async function updateProfile(
 ): Promise<void> {
     // A surname alone would match a custody bar on a relative.
     if (await isPartialName(transaction, actor.authId, profile.name)) {
-        const message = 'Enter your full name, so that staff know who you are.';
-        throw new ApiError('invalid_input', message, { name: message });
+        throw createFieldError('name', 'Enter your full name, so that staff know who you are.');
     }
     await attachPhoto(transaction, actor, { table: 'users', id: actor.userId }, profile.photoId);
     for (const user of await updateContactDetails(transaction, actor.authId, profile)) {

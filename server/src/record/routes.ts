@@ -1,4 +1,3 @@
-import { ApiError } from '../../../contract/errors';
 import {
     MAX_SCHOOL_RANGE_DAYS,
     MAX_STUDENT_RANGE_DAYS,
@@ -7,7 +6,7 @@ import {
 } from '../../../contract/record';
 import { addDays } from '../../../contract/school-time';
 import { requireSchoolRecords } from '../access/school-records';
-import { requireFound } from '../http/errors';
+import { createFieldError, requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { listPickupEvents } from '../pickups/queries';
 import { buildRecordCsv } from './csv';
@@ -27,7 +26,7 @@ function assertValidRange({ fromDate, toDate }: DateRange, maxDayCount: number):
         fromDate > toDate
             ? 'The last day comes before the first.'
             : `Choose at most ${maxDayCount} days.`;
-    throw new ApiError('invalid_input', message, { toDate: message });
+    throw createFieldError('toDate', message);
 }
 
 export const recordRoutes = [

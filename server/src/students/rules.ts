@@ -5,7 +5,7 @@ import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
 import { applyAccessChange } from '../custody/access-change';
 import { listRestrictions } from '../custody/queries';
-import { requireFound } from '../http/errors';
+import { createFieldError, requireFound } from '../http/errors';
 import { lockSchool } from '../people/queries';
 import { attachPhoto } from '../photos/attach';
 import { syncPickups } from '../pickups/sync';
@@ -74,8 +74,10 @@ export async function saveStudent(
     await assertPlatformIdAvailable(transaction, schoolId, form);
     const { routeId } = requireFound(await upsertStudent(transaction, schoolId, form), 'student');
     if (form.defaultMode === 'bus' && !routeId) {
-        const message = 'Assign this student to a route first, under Routes.';
-        throw new ApiError('invalid_input', message, { defaultMode: message });
+        throw createFieldError(
+            'defaultMode',
+            'Assign this student to a route first, under Routes.',
+        );
     }
     await attachPhoto(transaction, actor, { table: 'students', id: studentId }, form.photoId);
     await syncPickups(transaction, schoolId, [studentId]);

@@ -4,6 +4,7 @@ import type { Refusal } from '../../../contract/refusals';
 import { isEarlySignOut, type verificationEndpoints } from '../../../contract/verification';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
+import { createFieldError } from '../http/errors';
 import { movePickups } from '../pickups/move';
 import type { Actor } from '../session/authenticate';
 import {
@@ -43,8 +44,9 @@ async function makeMissingMoves(
 ): Promise<void> {
     const earlyPickups = pickups.filter(({ status }) => isEarlySignOut(status));
     if (earlyPickups.length > 0) {
-        const message = 'Give a reason for the early sign-out.';
-        if (!reason) throw new ApiError('invalid_input', message, { earlySignOutReason: message });
+        if (!reason) {
+            throw createFieldError('earlySignOutReason', 'Give a reason for the early sign-out.');
+        }
         await signOutEarly(transaction, actor, earlyPickups, `Early sign-out: ${reason}`);
     }
     const unverifiedPickups = pickups.filter(({ status }) => status !== 'verified');
