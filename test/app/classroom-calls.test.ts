@@ -1,16 +1,12 @@
 import type { RosterRow } from '../../contract/attendance';
 import type { BoardEntry } from '../../contract/classroom';
-import { toInstant } from '../../contract/school-time';
 import { buildBoardSections } from '../../src/utils/classroomCalls';
 import { buildRosterRow } from '../stand-ins/api/attendance';
 import { createMemoryState } from '../stand-ins/api/state';
-import { TEST_DATE, TEST_TIMEZONE } from '../support/test-clock';
-
-const toTimestamp = (timeOfDay: string) =>
-    toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
+import { toTestTimestamp } from '../support/test-clock';
 
 const RIDER = { mode: 'bus', routeName: 'Route 7' } as const;
-const CLUB_RIDER = { ...RIDER, clubName: 'Chess club', dismissalAt: toTimestamp('16:30') };
+const CLUB_RIDER = { ...RIDER, clubName: 'Chess club', dismissalAt: toTestTimestamp('16:30') };
 
 /** The sections of a class of one, whose bell is at 15:00. */
 function buildSections(
@@ -28,8 +24,8 @@ function buildSections(
         seenPlanChangedAt: null,
         ...entryFields,
     };
-    const board = { entries: [entry], clubsStartAt: toTimestamp('15:00') };
-    return buildBoardSections([row], board, Date.parse(toTimestamp(timeOfDay)));
+    const board = { entries: [entry], clubsStartAt: toTestTimestamp('15:00') };
+    return buildBoardSections([row], board, Date.parse(toTestTimestamp(timeOfDay)));
 }
 
 function findDestination(...parameters: Parameters<typeof buildSections>) {
@@ -79,8 +75,8 @@ test('a child who has left is not called', () => {
 test('a second change of plan stands out although the first was seen', () => {
     const { changed } = buildSections(
         '14:00',
-        { planChangedAt: toTimestamp('13:00') },
-        { seenPlanChangedAt: toTimestamp('10:00') },
+        { planChangedAt: toTestTimestamp('13:00') },
+        { seenPlanChangedAt: toTestTimestamp('10:00') },
     );
 
     expect(changed).toHaveLength(1);

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { busRouteEndpoints, type RouteKind } from '../../contract/bus-routes';
 import type { Coordinates } from '../../contract/geo';
-import type { NotificationKind } from '../../contract/notification';
 import { runEndpoints } from '../../contract/runs';
 import type { BuiltStudent, Person, SchoolBuilder } from '../../dev/support/school-builder';
-import { sql } from '../../server/src/database/database';
 
 /** The route runs north along one meridian. A thousandth of a degree is 111 metres. */
 export const STOPS = [
@@ -106,15 +104,4 @@ export async function addBusWithRiderAboard(school: SchoolBuilder) {
 export async function getWardRide(rider: BusRider, guardian = rider.guardian) {
     const { ride } = await guardian.call(runEndpoints.getWardRide, { studentId: rider.id });
     return ride;
-}
-
-export async function listAlertBodies(
-    school: SchoolBuilder,
-    person: Person,
-    kind: NotificationKind,
-) {
-    const rows = await school.context.database.query<{ body: string }>(sql`
-        SELECT body FROM notifications WHERE user_id = ${person.id} AND kind = ${kind} ORDER BY sequence
-    `);
-    return rows.map(({ body }) => body);
 }

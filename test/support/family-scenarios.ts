@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { NotificationKind } from '../../contract/notification';
 import type { PickupMove } from '../../contract/pickup-status';
 import { fetchersEndpoints } from '../../contract/fetchers';
 import { plansEndpoints } from '../../contract/plans';
@@ -122,11 +123,16 @@ export async function moveStudent(
     });
 }
 
-export async function listNotificationBodies(school: SchoolBuilder, person: Pick<Person, 'id'>) {
-    const rows = await school.context.database.query<{ body: string }>(
-        sql`SELECT body FROM notifications WHERE user_id = ${person.id} ORDER BY sequence`,
+/** Oldest first. Without `kind`, it lists every kind. */
+export async function listNotificationBodies(
+    school: SchoolBuilder,
+    person: Pick<Person, 'id'>,
+    kind?: NotificationKind,
+) {
+    const rows = await school.context.database.query<{ body: string; kind: NotificationKind }>(
+        sql`SELECT body, kind FROM notifications WHERE user_id = ${person.id} ORDER BY sequence`,
     );
-    return rows.map(({ body }) => body);
+    return rows.filter((row) => !kind || row.kind === kind).map(({ body }) => body);
 }
 
 export function arrangeMode(

@@ -4,6 +4,11 @@ import { toInstant } from '../../contract/school-time';
 export const TEST_DATE = '2027-02-03';
 export const TEST_TIMEZONE = 'America/New_York';
 
+/** The ISO timestamp of the school's `timeOfDay` on `TEST_DATE`. */
+export function toTestTimestamp(timeOfDay: string) {
+    return toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
+}
+
 /** Starts at 09:00 on `TEST_DATE` and runs at real speed until it is frozen. */
 export function createTestClock() {
     let baseTime = toInstant(TEST_DATE, '09:00', TEST_TIMEZONE).getTime();

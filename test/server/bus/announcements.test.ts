@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { busRouteEndpoints } from '../../../contract/bus-routes';
 import { runEndpoints } from '../../../contract/runs';
-import { addBus, addBusWithRiderAboard, listAlertBodies } from '../../support/bus-scenarios';
+import { addBus, addBusWithRiderAboard } from '../../support/bus-scenarios';
+import { listNotificationBodies } from '../../support/family-scenarios';
 import { test } from '../fixtures';
 
 test('a guardian is told once that their ward is put on a route', async ({ school }) => {
@@ -15,7 +16,7 @@ test('a guardian is told once that their ward is put on a route', async ({ schoo
         mustBeMet: true,
     });
 
-    expect(await listAlertBodies(school, rider.guardian, 'plan_change')).toEqual([
+    expect(await listNotificationBodies(school, rider.guardian, 'plan_change')).toEqual([
         'Maya Okafor now rides Route 7 and gets off at Mill Pond.',
     ]);
 });
@@ -27,7 +28,7 @@ test("a guardian is told of the route's new driver", async ({ school }) => {
 
     await admin.call(busRouteEndpoints.saveRoute, { ...fields, driverId: driver.id });
 
-    expect(await listAlertBodies(school, guardian, 'bus_change')).toEqual([
+    expect(await listNotificationBodies(school, guardian, 'bus_change')).toEqual([
         'From now on, Rosa Medina drives Route 7 in Bus 12.',
     ]);
 });

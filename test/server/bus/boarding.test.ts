@@ -3,12 +3,8 @@ import { plansEndpoints } from '../../../contract/plans';
 import { runEndpoints } from '../../../contract/runs';
 import { listPickupEvents } from '../../../server/src/pickups/queries';
 import { markAbsent, undoLastMove } from '../../support/attendance-scenarios';
-import {
-    addBus,
-    addBusWithRiderAboard,
-    listAlertBodies,
-    type BusRider,
-} from '../../support/bus-scenarios';
+import { addBus, addBusWithRiderAboard, type BusRider } from '../../support/bus-scenarios';
+import { listNotificationBodies } from '../../support/family-scenarios';
 import { releaseFamily } from '../../support/gate-scenarios';
 import { TEST_DATE } from '../../support/test-clock';
 import { test } from '../fixtures';
@@ -110,7 +106,7 @@ describe('Board and Drop', () => {
 
         await bus.boardRider(rider);
 
-        expect(await listAlertBodies(school, rider.guardian, 'boarding')).toEqual([
+        expect(await listNotificationBodies(school, rider.guardian, 'boarding')).toEqual([
             'Maya Okafor is on board Route 7 (Bus 12).',
         ]);
     });
@@ -130,7 +126,7 @@ describe('Board and Drop', () => {
             code: 'conflict',
         });
 
-        expect(await listAlertBodies(school, bus.admin, 'bus_problem')).toEqual([
+        expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual([
             expect.stringMatching(/tapped Board for Maya Okafor.*going home another way/),
         ]);
     });
@@ -143,7 +139,7 @@ describe('Board and Drop', () => {
 
         await expect(bus.dropRider(rider)).rejects.toThrow('is not recorded as on board');
 
-        expect(await listAlertBodies(school, bus.admin, 'bus_problem')).toEqual([
+        expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual([
             expect.stringContaining('tapped Drop'),
         ]);
     });
@@ -247,10 +243,12 @@ describe('a child whom nobody met', () => {
         await bus.reportUnmet(rider);
 
         const expectedBodies = [expect.stringContaining('Nobody met Maya Okafor at Mill Pond')];
-        expect(await listAlertBodies(school, rider.guardian, 'bus_problem')).toEqual(
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_problem')).toEqual(
             expectedBodies,
         );
-        expect(await listAlertBodies(school, bus.admin, 'bus_problem')).toEqual(expectedBodies);
+        expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual(
+            expectedBodies,
+        );
     });
 
     test('the run can end once staff have taken the child back', async ({ school }) => {
@@ -282,7 +280,7 @@ describe('a delay', () => {
         await driver.call(runEndpoints.reportDelay, { runId, delayMinutes: 10 });
         await driver.call(runEndpoints.reportDelay, { runId, delayMinutes: 10 });
 
-        expect(await listAlertBodies(school, guardian, 'bus_delay')).toEqual([
+        expect(await listNotificationBodies(school, guardian, 'bus_delay')).toEqual([
             'Route 7 is running about 10 minutes late.',
         ]);
     });
@@ -293,6 +291,6 @@ describe('a delay', () => {
 
         await bus.driver.call(runEndpoints.reportDelay, { runId: bus.runId, delayMinutes: 10 });
 
-        expect(await listAlertBodies(school, rider.guardian, 'bus_delay')).toEqual([]);
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_delay')).toEqual([]);
     });
 });

@@ -11,10 +11,10 @@ import {
     addBus,
     addBusWithRiderAboard,
     getWardRide,
-    listAlertBodies,
     STOPS,
     type Bus,
 } from '../../support/bus-scenarios';
+import { listNotificationBodies } from '../../support/family-scenarios';
 import type { TestServer } from '../../support/test-server';
 import { test } from '../fixtures';
 
@@ -231,7 +231,7 @@ describe('arrival estimates', () => {
         server.clock.advanceSeconds(240);
         await bus.sendPing(NEAR_LAST_STOP);
 
-        expect(await listAlertBodies(school, rider.guardian, 'bus_near')).toEqual([
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_near')).toEqual([
             'Leo Okafor and Maya Okafor will reach Mill Pond in about 5 minutes.',
         ]);
     });
@@ -243,7 +243,7 @@ describe('arrival estimates', () => {
 
         await bus.sendPing(STOPS[0]);
 
-        expect(await listAlertBodies(school, rider.guardian, 'bus_near')).toEqual([]);
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_near')).toEqual([]);
     });
 
     test('a second server continues from the stops already passed', async ({
@@ -309,7 +309,7 @@ describe('the office', () => {
         await server.runSweeps();
         await server.runSweeps();
 
-        expect(await listAlertBodies(school, bus.admin, 'bus_problem')).toEqual([
+        expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual([
             'Route 7 has sent no location for 6 minutes, with 1 child on board. Call the driver.',
         ]);
     });
@@ -326,7 +326,7 @@ describe('the office', () => {
             await server.runSweeps();
             await server.runSweeps();
 
-            const bodies = await listAlertBodies(school, bus.admin, 'bus_problem');
+            const bodies = await listNotificationBodies(school, bus.admin, 'bus_problem');
             expect(bodies.filter((body) => body.includes('overdue'))).toHaveLength(expectedCount);
         },
     );

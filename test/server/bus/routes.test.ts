@@ -3,13 +3,8 @@ import { describe, expect } from 'vitest';
 import { busRouteEndpoints } from '../../../contract/bus-routes';
 import { runEndpoints } from '../../../contract/runs';
 import { removeDriver } from '../../../server/src/bus-routes/substitutions';
-import {
-    addBus,
-    addBusWithRiderAboard,
-    getWardRide,
-    listAlertBodies,
-    STOPS,
-} from '../../support/bus-scenarios';
+import { addBus, addBusWithRiderAboard, getWardRide, STOPS } from '../../support/bus-scenarios';
+import { listNotificationBodies } from '../../support/family-scenarios';
 import { TEST_DATE } from '../../support/test-clock';
 import { test } from '../fixtures';
 
@@ -101,7 +96,7 @@ describe('routes', () => {
         await admin.call(deleteRoute, { routeId });
 
         expect(await school.getPickup(rider)).toMatchObject({ mode: 'guardian', routeId: null });
-        expect(await listAlertBodies(school, rider.guardian, 'bus_change')).toEqual([
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_change')).toEqual([
             expect.stringContaining('Route 7 no longer runs'),
         ]);
     });
@@ -130,7 +125,7 @@ describe('substitutes', () => {
         await admin.call(setSubstitution, substitution);
         await admin.call(setSubstitution, substitution);
 
-        expect(await listAlertBodies(school, rider.guardian, 'bus_change')).toEqual([
+        expect(await listNotificationBodies(school, rider.guardian, 'bus_change')).toEqual([
             'Today, Rosa Medina drives Route 7 in Van 3.',
         ]);
     });
@@ -200,7 +195,7 @@ describe('substitutes', () => {
         await removeDriver(school.context, school.id, substitute.id);
 
         expect(await getRun()).toMatchObject({ driverId: driver.id });
-        expect(await listAlertBodies(school, admin, 'bus_problem')).toEqual([
+        expect(await listNotificationBodies(school, admin, 'bus_problem')).toEqual([
             expect.stringContaining('Choose who drives Route 7'),
         ]);
     });

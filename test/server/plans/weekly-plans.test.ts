@@ -1,6 +1,5 @@
 import { expect } from 'vitest';
 import { plansEndpoints } from '../../../contract/plans';
-import { toInstant } from '../../../contract/school-time';
 import { sql } from '../../../server/src/database/database';
 import {
     addFamily,
@@ -9,15 +8,11 @@ import {
     assignBus,
     listNotificationBodies,
 } from '../../support/family-scenarios';
-import { TEST_DATE, TEST_TIMEZONE } from '../../support/test-clock';
+import { TEST_DATE, toTestTimestamp } from '../../support/test-clock';
 import { test } from '../fixtures';
 
 const { getWardPlan, giveWalkerConsent, setWeeklyPlan, withdrawWalkerConsent } = plansEndpoints;
 const WEDNESDAY_CLUB = { weekdays: [3], mode: null, clubName: 'Chess club', clubEndTime: '16:30' };
-
-function getTimestamp(timeOfDay: string) {
-    return toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
-}
 
 test('a weekly fetcher is listed on each such weekday for six weeks', async ({ school }) => {
     const { guardian, maya } = await addFamily(school);
@@ -65,7 +60,7 @@ test('a club is a later dismissal time', async ({ school }) => {
 
     expect(await school.getPickup(maya)).toMatchObject({
         clubName: 'Chess club',
-        dismissalAt: getTimestamp('16:30'),
+        dismissalAt: toTestTimestamp('16:30'),
     });
 });
 
@@ -88,7 +83,7 @@ test('arranging the bus skips that day’s club', async ({ school }) => {
     expect(await school.getPickup(maya)).toMatchObject({
         mode: 'bus',
         clubName: null,
-        dismissalAt: getTimestamp('15:00'),
+        dismissalAt: toTestTimestamp('15:00'),
     });
 });
 
@@ -103,7 +98,7 @@ test('a half day has no club', async ({ server, school }) => {
 
     expect(await school.getPickup(maya)).toMatchObject({
         clubName: null,
-        dismissalAt: getTimestamp('12:00'),
+        dismissalAt: toTestTimestamp('12:00'),
     });
 });
 

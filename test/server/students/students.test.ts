@@ -1,6 +1,5 @@
 import { expect } from 'vitest';
 import { classEndpoints } from '../../../contract/classes';
-import { toInstant } from '../../../contract/school-time';
 import { studentEndpoints } from '../../../contract/students';
 import { moveStudent } from '../../support/family-scenarios';
 import {
@@ -10,12 +9,8 @@ import {
     getStudentRecord,
     hasReceivedTopic,
 } from '../../support/office-scenarios';
-import { TEST_DATE, TEST_TIMEZONE } from '../../support/test-clock';
+import { toTestTimestamp } from '../../support/test-clock';
 import { test } from '../fixtures';
-
-function toTimestamp(timeOfDay: string) {
-    return toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
-}
 
 test("a student added at noon has a pickup at the class's time", async ({ server, school }) => {
     const admin = await school.addPerson('admin');
@@ -26,7 +21,7 @@ test("a student added at noon has a pickup at the class's time", async ({ server
 
     expect(await school.getPickup(student)).toMatchObject({
         status: 'scheduled',
-        dismissalAt: toTimestamp('15:30'),
+        dismissalAt: toTestTimestamp('15:30'),
     });
 });
 
@@ -122,7 +117,9 @@ test("a class's own time moves today's pickups", async ({ school }) => {
 
     await admin.call(classEndpoints.saveClass, buildClassForm({ classId, dismissalTime: '14:15' }));
 
-    expect(await school.getPickup(student)).toMatchObject({ dismissalAt: toTimestamp('14:15') });
+    expect(await school.getPickup(student)).toMatchObject({
+        dismissalAt: toTestTimestamp('14:15'),
+    });
 });
 
 test("a deleted class's students fall back to the school's time", async ({ school }) => {
@@ -132,7 +129,9 @@ test("a deleted class's students fall back to the school's time", async ({ schoo
 
     await admin.call(classEndpoints.deleteClass, { classId });
 
-    expect(await school.getPickup(student)).toMatchObject({ dismissalAt: toTimestamp('15:00') });
+    expect(await school.getPickup(student)).toMatchObject({
+        dismissalAt: toTestTimestamp('15:00'),
+    });
 });
 
 test('a class label is unique whatever its case', async ({ school }) => {

@@ -9,9 +9,13 @@ import {
 import type { Pickup, PickupEvent } from '../../../contract/pickups';
 import type { PickupUpdate } from '../../../contract/realtime';
 import type { Role } from '../../../contract/roles';
-import { toInstant } from '../../../contract/school-time';
 import type { Account, School, User } from '../../../contract/session';
-import { createTestClock, TEST_DATE, TEST_TIMEZONE } from '../../support/test-clock';
+import {
+    createTestClock,
+    TEST_DATE,
+    TEST_TIMEZONE,
+    toTestTimestamp,
+} from '../../support/test-clock';
 
 export type MemoryState = ReturnType<typeof createMemoryState>;
 
@@ -45,8 +49,6 @@ function createPerson(school: School, role: Role, name: string) {
 
 function createStudent(name: string) {
     const id = randomUUID();
-    const toTimestamp = (timeOfDay: string) =>
-        toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
     const pickup: Pickup = {
         id: randomUUID(),
         studentId: id,
@@ -59,14 +61,14 @@ function createStudent(name: string) {
         routeId: null,
         collectorName: null,
         clubName: null,
-        dismissalAt: toTimestamp('15:00'),
-        codeExpiresAt: toTimestamp('17:00'),
+        dismissalAt: toTestTimestamp('15:00'),
+        codeExpiresAt: toTestTimestamp('17:00'),
         planChangedAt: null,
         releasedBy: null,
         releasedAt: null,
         emergency: false,
         emergencyReason: null,
-        updatedAt: toTimestamp('00:00'),
+        updatedAt: toTestTimestamp('00:00'),
     };
     return { id, name, classLabel: '2 Maple', photoUrl: null, pickup, events: [] as PickupEvent[] };
 }
