@@ -4,7 +4,7 @@ import { dateSchema, emptySchema, idSchema, reasonSchema } from './fields';
 import { pickupSchema, queuedActionSchema } from './pickups';
 import { STAFF_ROLES } from './roles';
 
-export const MAX_CLOCK_IN_COUNT = 2000;
+const MAX_CLOCK_IN_COUNT = 2000;
 export const MAX_ROSTER_ROW_REQUEST_COUNT = 200;
 
 /** Holds labels and no further ids, because the whole roster must fit in one AsyncStorage row. */

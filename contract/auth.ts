@@ -12,7 +12,7 @@ export function normalizeSignInCode(text: string): string {
     return text.normalize('NFKC').replace(/\D/g, '');
 }
 
-export const signInCodeSchema = createTextSchema(40).refine(
+const signInCodeSchema = createTextSchema(40).refine(
     (text) => normalizeSignInCode(text).length === SIGN_IN_CODE_LENGTH,
     `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`,
 );

@@ -43,7 +43,7 @@ export function usesQueryString({ method, maxUploadBytes }: Endpoint): boolean {
     return method === 'GET' || method === 'DELETE' || maxUploadBytes !== undefined;
 }
 
-export type RequestParts = {
+type RequestParts = {
     path: string;
     query?: Record<string, unknown>;
     body?: Record<string, unknown>;

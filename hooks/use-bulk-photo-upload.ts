@@ -7,7 +7,7 @@ import { getErrorMessage, showErrorToast } from '../src/services/toasts';
 import type { PhotoMatch, PhotoProblem } from '../src/utils/photoMatching';
 import { useApiMutation } from './use-api-mutation';
 
-export type BulkPhotoUpload = {
+type BulkPhotoUpload = {
     /** Starts at the first unprocessed match, so that it also resumes. */
     start: () => void;
     stop: () => void;

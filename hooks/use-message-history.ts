@@ -13,7 +13,7 @@ import { PAGING_OPTIONS } from '../src/services/pagedQuery';
 import { removeUnsentMessage, useOutboxStore, type UnsentMessage } from '../src/state/outboxStore';
 import { useIsOffline } from './use-is-offline';
 
-export type MessageHistory = UseInfiniteQueryResult<InfiniteData<MessagePage>>;
+type MessageHistory = UseInfiniteQueryResult<InfiniteData<MessagePage>>;
 
 export function useMessageHistory({ id: threadId, viewerId }: Thread): MessageHistory {
     return useInfiniteQuery({

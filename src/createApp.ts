@@ -10,7 +10,7 @@ import { reportFix } from './services/locationSharing';
 import { clearSession } from './services/sessionLifecycle';
 import { createSocket, installSocket, type AppSocket } from './services/socket';
 
-export type AppOptions = {
+type AppOptions = {
     serverUrl: string;
     devices: Devices;
     /** Replace the network transports. */

@@ -31,7 +31,7 @@ const PIN_STYLES = {
     staleVehicle: { size: 40, ...tones.neutral, border: colors.textTertiary },
 };
 
-export type Pin = { key: string; coordinates: Coordinates; variant: keyof typeof PIN_STYLES } & (
+type Pin = { key: string; coordinates: Coordinates; variant: keyof typeof PIN_STYLES } & (
     { icon: IconName } | { text: string }
 );
 

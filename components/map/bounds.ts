@@ -3,7 +3,7 @@ import { getOffset, moveCoordinates, type Coordinates } from '../../contract/geo
 /** Keeps a route with one stop from filling the map with a few metres. */
 const MIN_SPAN_METERS = 300;
 
-export type Bounds = { center: Coordinates; widthMeters: number; heightMeters: number };
+type Bounds = { center: Coordinates; widthMeters: number; heightMeters: number };
 
 export function getBounds(points: readonly Coordinates[]): Bounds {
     const [origin = { lat: 0, lng: 0 }] = points;

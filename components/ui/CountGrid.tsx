@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-export type Count = {
+type Count = {
     label: string;
     value: number | string;
     icon: IconName;

@@ -10,7 +10,7 @@ import {
 import { ApiError, errorBodySchema } from '../../contract/errors';
 import { fileSchema } from '../../contract/fields';
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
     serverUrl: string;
     token?: string;
     userId?: string;

@@ -21,7 +21,7 @@ const DRAIN_TIMEOUT_MS = 5000;
 /** Longer than common proxies keep an idle connection, so that they never reuse a closed one. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
-export type ServerOptions = { settings: Settings; clock: Clock; logger: Logger };
+type ServerOptions = { settings: Settings; clock: Clock; logger: Logger };
 
 export type RunningServer = {
     port: number;

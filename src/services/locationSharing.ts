@@ -23,7 +23,7 @@ const REFUSAL_CODES: readonly ErrorCode[] = [
 ];
 
 /** Stored, because the system can restart the background task with no session in memory. */
-export type SharedRuns = { userId: string; runIds: string[] };
+type SharedRuns = { userId: string; runIds: string[] };
 
 async function readSharedRuns(): Promise<SharedRuns | null> {
     const json = await getDevices().secureStorage.getItem(SHARED_RUNS_KEY);

@@ -1,7 +1,7 @@
 import type { Stop } from '../../contract/bus-routes';
 import { isAboard, MAX_LIVE_AGE_MS, type Rider, type RunLocation } from '../../contract/runs';
 
-export type RiderCounts = Record<'total' | 'expected' | 'aboard' | 'dropped', number>;
+type RiderCounts = Record<'total' | 'expected' | 'aboard' | 'dropped', number>;
 
 /** `stop` is null for riders whose stop is not on the route. */
 export type StopGroup<Item> = { stop: Stop | null; riders: Item[] };

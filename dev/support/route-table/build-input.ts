@@ -11,7 +11,7 @@ const VALUES_FILE = 'dev/support/route-table/field-values.ts';
 const GENERIC_VALUES = ['Sample text', 10, true, null];
 
 /** A valid input, and the member of the fixture who is entitled to send it. */
-export type Invocation = { caller: Person; input: FieldValues; upload?: Buffer };
+type Invocation = { caller: Person; input: FieldValues; upload?: Buffer };
 
 export function listFields(operation: Operation): [fieldName: string, schema: z.ZodType][] {
     if (operation.input instanceof z.ZodObject) return Object.entries(operation.input.shape);

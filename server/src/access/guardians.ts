@@ -5,7 +5,7 @@ import { requireFound } from '../http/errors';
 import { rooms } from '../realtime/commands';
 
 /** A row of the `guardian_access` view. Barred and unlinked guardians have none. */
-export type GuardianAccess = {
+type GuardianAccess = {
     studentId: string;
     guardianId: string;
     relation: string;

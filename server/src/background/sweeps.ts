@@ -12,7 +12,7 @@ export type Sweep = {
     run: (context: Context) => Promise<unknown>;
 };
 
-export type SweepRunner = {
+type SweepRunner = {
     /** Runs the sweep once more, after any run in progress. Rejects if that run fails. */
     runNow: () => Promise<unknown>;
     stop: () => Promise<unknown>;

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
 import type { Actor } from '../session/authenticate';
 
-export type DeletedEntry = {
+type DeletedEntry = {
     schoolId: string;
     studentIds: string[];
     /** The entry's own holder and those behind it, whose positions have changed. */

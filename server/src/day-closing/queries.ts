@@ -6,7 +6,7 @@ import { sql } from '../database/database';
 import { listPickups, type NamedPickup } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
 
-export type UnresolvedDay = { schoolId: string; date: string; unresolvedCount: number };
+type UnresolvedDay = { schoolId: string; date: string; unresolvedCount: number };
 
 export type LateAlert = {
     audience: 'guardians' | 'office';

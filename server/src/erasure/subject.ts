@@ -25,7 +25,7 @@ export type ErasureSubject = {
     studentIds: string[];
 };
 
-export type RequestingAccount = { id: string; email: string };
+type RequestingAccount = { id: string; email: string };
 
 /** The lock on the user makes a concurrent withdrawal either win or wait. */
 export function lockRequestingAccount(

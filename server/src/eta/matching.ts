@@ -8,8 +8,8 @@ const VISITED_STOP_REWARD = 60;
 export const MAX_MISS_METERS = 400;
 const GPS_ERROR_METERS = 30;
 
-export type LegMatch = { cost: number; secondsLeft: number };
-export type RouteMatch = LegMatch & { legIndex: number };
+type LegMatch = { cost: number; secondsLeft: number };
+type RouteMatch = LegMatch & { legIndex: number };
 
 export function listSegments<Point>(points: readonly Point[]): [Point, Point][] {
     return points.flatMap((start, index) => {

@@ -25,7 +25,7 @@ type Caller<RouteAccess extends Access> = RouteAccess extends 'public'
       ? { session: Session }
       : { actor: Actor };
 
-export type RouteRequest<Target extends Endpoint> = Caller<Target['access']> & {
+type RouteRequest<Target extends Endpoint> = Caller<Target['access']> & {
     context: Context;
     input: z.output<Target['input']>;
     /** The request body of an endpoint with `maxUploadBytes`; otherwise empty. */

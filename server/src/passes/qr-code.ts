@@ -15,7 +15,7 @@ const PAYLOAD_BYTES = EXPIRY_OFFSET + EXPIRY_BYTES;
 const CODE_PATTERN = /^[A-Z2-7]{59}[AQ]$/;
 
 type KeySettings = Pick<Settings, 'SECRET_KEY'>;
-export type QrPayload = { pickupId: string | null; nonce: Buffer; expiresAt: Date };
+type QrPayload = { pickupId: string | null; nonce: Buffer; expiresAt: Date };
 
 function signPayload(settings: KeySettings, payload: Buffer): Buffer {
     return computeKeyedHash(settings, 'qr-code', payload).subarray(0, SIGNATURE_BYTES);

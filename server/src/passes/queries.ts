@@ -15,7 +15,7 @@ export type DevicePass = {
     isRevoked: boolean;
 };
 
-export type FetcherDay = {
+type FetcherDay = {
     date: string;
     studentNames: string[];
     expiresAt: string;

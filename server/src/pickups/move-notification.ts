@@ -3,7 +3,7 @@ import type { CancelOutcome, PickupMove } from '../../../contract/pickup-status'
 import { formatDateInText } from '../../../contract/school-time';
 
 /** The body is the student's name, `predicate`, and then the move's `detail`. */
-export type MoveNotification = { kind: NotificationKind; predicate: string };
+type MoveNotification = { kind: NotificationKind; predicate: string };
 
 const STILL_AT_SCHOOL = 'is still at school. The last update was a mistake';
 

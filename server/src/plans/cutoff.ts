@@ -6,7 +6,7 @@ import { recordAndNotify } from './change-log';
 import { insertPlanRow, isPastCutoff, listOpenPlans, type OpenPlan } from './cutoff-queries';
 
 /** A change to today's plan that waits for the office. */
-export type Deferral = { previous: OpenPlan; requested: OpenPlan };
+type Deferral = { previous: OpenPlan; requested: OpenPlan };
 
 type CutoffScope = Pick<FamilyScope, 'actor' | 'guardianId' | 'studentIds'>;
 

@@ -11,7 +11,7 @@ const BATCH_DELAY_MS = 10;
 const PEER_CHECK_INTERVAL_MS = 1000;
 const QUERY_TIMEOUT_MS = 10_000;
 
-export type ProcessBus = {
+type ProcessBus = {
     /** Forwards a command to every other server process, in order. */
     publish: (command: RealtimeCommand) => void;
     stop: () => Promise<void>;

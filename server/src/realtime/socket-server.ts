@@ -11,7 +11,7 @@ import type { EventHandler } from './event-handler';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
-export type SocketServer = {
+type SocketServer = {
     /** Carries out a command on this process's sockets. */
     applyCommand: (command: RealtimeCommand) => void;
     attach: (httpServer: HttpServer, context: Context, handlers: EventHandler[]) => void;

@@ -30,7 +30,7 @@ export const EMPTY_SNAPSHOT: Snapshot = {
     classTeachers: [],
 };
 
-export type PreviewRequest = Pick<PlanOptions, 'isErased'> & {
+type PreviewRequest = Pick<PlanOptions, 'isErased'> & {
     options: ImportOptions;
     /** The date on which roles and enrolments must be current. */
     asOfDate: string;
@@ -38,7 +38,7 @@ export type PreviewRequest = Pick<PlanOptions, 'isErased'> & {
 };
 
 /** `plan` is null until the admin has chosen a school, or has matched a name column. */
-export type PreviewResult = {
+type PreviewResult = {
     preview: RosterPreview;
     entries: PreviewEntries;
     plan: ImportPlan | null;

@@ -70,7 +70,7 @@ export function listRiderGuardians(
     `);
 }
 
-export type Boarding = { routeId: string; stopId: string | null; isUnmet: boolean };
+type Boarding = { routeId: string; stopId: string | null; isUnmet: boolean };
 
 /** Undefined unless the student is aboard. */
 export function findBoarding(

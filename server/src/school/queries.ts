@@ -5,7 +5,7 @@ import { sql } from '../database/database';
 
 type DatabaseContext = Pick<Context, 'database'>;
 
-export type NewSchool = Pick<School, 'name' | 'timezone' | 'dismissalTime' | 'weekdays'>;
+type NewSchool = Pick<School, 'name' | 'timezone' | 'dismissalTime' | 'weekdays'>;
 
 export function insertSchool(
     { database }: DatabaseContext,

@@ -2,7 +2,7 @@ import type { Student, StudentForm, StudentRecord } from '../../../contract/stud
 import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
 
-export type StudentRow = Student & Pick<StudentRecord, 'teamName' | 'routeName'>;
+type StudentRow = Student & Pick<StudentRecord, 'teamName' | 'routeName'>;
 
 function selectStudents(
     { database }: Context,

@@ -4,7 +4,7 @@ import { sql } from '../database/database';
 import { advanceToAwaiting, movePickups, type MoveRequest } from '../pickups/move';
 import type { Actor } from '../session/authenticate';
 
-export type HandOver = {
+type HandOver = {
     method: CodeMethod | 'emergency';
     /** The verification or emergency that allows it. */
     sourceId: string;

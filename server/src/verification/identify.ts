@@ -6,7 +6,7 @@ import type { Actor } from '../session/authenticate';
 import { buildRefusedAttempts, logAttempts, toRefusalError } from './attempts';
 import { resolveQrCode, type PresentedPass } from './resolve-code';
 
-export type IdentifiedPass = { holderId: string; holderName: string; pickups: NamedPickup[] };
+type IdentifiedPass = { holderId: string; holderName: string; pickups: NamedPickup[] };
 
 function listCoveredPickups(context: Context, pass: PresentedPass): Promise<NamedPickup[]> {
     const filter = sql`id = ANY (${pass.pickupIds}) AND EXISTS (

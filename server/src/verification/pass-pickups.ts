@@ -21,7 +21,7 @@ type PassFacts = DepartureColumns & {
 
 /** A pickup, with everything that decides whether one pass can release it. */
 export type PassPickup = NamedPickup & PassFacts;
-export type CoveredPickup = PassPickup & { authorisedBy: string };
+type CoveredPickup = PassPickup & { authorisedBy: string };
 
 export function isCovered(pickup: PassPickup): pickup is CoveredPickup {
     return pickup.authorisedBy !== null;

@@ -1,6 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker';
 
-export type PickedDocument = { uri: string; fileName: string; byteCount: number | undefined };
+type PickedDocument = { uri: string; fileName: string; byteCount: number | undefined };
 
 /** Offers every type of file, because platforms disagree on the MIME type of a CSV file. */
 export async function pickDocument(): Promise<PickedDocument | undefined> {

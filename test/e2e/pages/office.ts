@@ -7,7 +7,7 @@ function getField(page: Page, label: string) {
     return page.getByRole('button', { name: new RegExp(`^${label}: `) });
 }
 
-export function getDialog(page: Page, title: string | RegExp) {
+function getDialog(page: Page, title: string | RegExp) {
     return page.getByRole('dialog', { name: title, exact: true });
 }
 
@@ -15,7 +15,7 @@ export function getListRow(page: Page, text: string) {
     return page.getByTestId('list-row').filter({ hasText: text, visible: true });
 }
 
-export async function selectChoice(page: Page, label: string, title: string) {
+async function selectChoice(page: Page, label: string, title: string) {
     await getField(page, label).click();
     await getDialog(page, label).getByRole('button', { name: title }).click();
 }

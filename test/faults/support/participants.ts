@@ -3,7 +3,7 @@ import { addBus, type Bus } from '../../support/bus-scenarios';
 import type { Deployment } from './deployment';
 import { startPhone } from './phone';
 
-export type Journey = 'car' | 'bus' | 'emergency';
+type Journey = 'car' | 'bus' | 'emergency';
 export type Participants = Awaited<ReturnType<typeof addParticipants>>;
 export type Family = Participants['families'][number];
 

@@ -23,7 +23,7 @@ function removeRows<Row extends object>(rows: Row[], keys: Partial<Row>[]) {
 }
 
 /** A school's data in memory, so that parsing and planning are tested without a process or a database. */
-export class SchoolModel {
+class SchoolModel {
     readonly snapshot: Snapshot = structuredClone(EMPTY_SNAPSHOT);
 
     async previewFile(content: string | Buffer, options: Partial<ImportOptions> = {}) {

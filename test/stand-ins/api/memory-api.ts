@@ -11,7 +11,7 @@ type Handler<Target extends Endpoint> = (
 ) => z.input<Target['output']>;
 
 /** `lost_reply` carries the request out and then loses the response. */
-export type Failure = ApiError | 'timeout' | 'unreachable' | 'lost_reply';
+type Failure = ApiError | 'timeout' | 'unreachable' | 'lost_reply';
 
 function matchPath(pattern: string, path = '') {
     const match = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(path);

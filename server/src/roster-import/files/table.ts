@@ -3,7 +3,7 @@ import { MAX_COLUMN_COUNT } from '../../../../contract/roster-import';
 import { cleanText } from '../roster/values';
 
 /** How many rows may come before the header, such as a title and the date of the export. */
-export const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** A row that is not blank. `rowNumber` is the one that a spreadsheet program shows. */
 export type TableRow = { rowNumber: number; cells: string[] };

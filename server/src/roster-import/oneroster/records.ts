@@ -61,7 +61,7 @@ export function createOneRosterDocument(
     };
 }
 
-export function createJsonFieldReader(value: unknown): FieldReader {
+function createJsonFieldReader(value: unknown): FieldReader {
     return (name) => (value instanceof Object ? Reflect.get(value, name) : undefined);
 }
 
@@ -75,7 +75,7 @@ export function readJsonCollection(
     return Array.isArray(records) ? records : null;
 }
 
-export function readText(value: unknown): string {
+function readText(value: unknown): string {
     return typeof value === 'string' || typeof value === 'number' ? cleanText(String(value)) : '';
 }
 

@@ -27,7 +27,7 @@ const NAMESAKE_RULES: ((comparison: Comparison) => boolean)[] = [
         (isExpected || schoolClass === 'unknown'),
 ];
 
-export type StudentMatches = {
+type StudentMatches = {
     storedByListed: Map<RosterStudent, StoredStudent>;
     rejectionsByListed: Map<RosterStudent, string>;
 };

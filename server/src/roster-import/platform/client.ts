@@ -20,7 +20,7 @@ const tokenResponseSchema = z.object({ access_token: z.string() });
 
 export type PlatformCredentials = PlatformConnection & { secret: string };
 
-export type Page = { records: unknown[]; totalCount: number | null };
+type Page = { records: unknown[]; totalCount: number | null };
 
 function describeStatus(status: number, subject: string, settingName: string): string {
     if (status === 429) return 'The platform is receiving too many requests. Try again later.';

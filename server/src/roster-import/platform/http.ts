@@ -15,7 +15,7 @@ export type HttpPolicy = {
     signal?: AbortSignal;
 };
 
-export type PlatformRequest = Pick<AxiosRequestConfig, 'method' | 'headers' | 'data'> & {
+type PlatformRequest = Pick<AxiosRequestConfig, 'method' | 'headers' | 'data'> & {
     url: string;
 };
 

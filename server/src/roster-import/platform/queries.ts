@@ -2,7 +2,7 @@ import type { PlatformConnection } from '../../../../contract/school-platform';
 import type { Context } from '../../context';
 import { sql } from '../../database/database';
 
-export type StoredConnection = PlatformConnection & { encryptedSecret: string };
+type StoredConnection = PlatformConnection & { encryptedSecret: string };
 
 export function findConnection(
     { database }: Context,

@@ -14,7 +14,7 @@ import { createPlatformError } from './http';
 
 const PAGE_SIZE = 1000;
 
-export type ProgressListener = (progress: SyncProgress) => void;
+type ProgressListener = (progress: SyncProgress) => void;
 
 /** Servers cap `limit` without saying so, so only an empty page marks the end. */
 async function readCollection(
