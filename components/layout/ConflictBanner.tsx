@@ -36,7 +36,12 @@ export default function ConflictBanner(): ReactNode {
         <View style={styles.banner} role="alert">
             <View style={styles.header}>
                 <Icon name="alert-octagon" color={foreground} />
-                <AppText variant="strong" color={foreground} style={styles.title}>
+                <AppText
+                    variant="strong"
+                    color={foreground}
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.title}
+                >
                     {title}
                 </AppText>
                 <ActionButton
@@ -64,7 +69,7 @@ export default function ConflictBanner(): ReactNode {
 
 const styles = StyleSheet.create({
     banner: {
-        maxHeight: '30%',
+        maxHeight: '35%',
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.sm,
         backgroundColor: background,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getLocalTime } from '../../contract/school-time';
+import { useHeaderButtons } from '../../hooks/use-header-buttons';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
 import { useConnectionStore } from '../../src/state/connectionStore';
@@ -31,6 +32,7 @@ export default function RoleHomeScreen({ headerAction, isWide, children }: Props
     const { user, school } = useIdentity();
     const connectionStatus = useConnectionStore((state) => state.status);
     const timeOfDay = getLocalTime(new Date(useServerTime(15 * 60_000)), school.timezone);
+    useHeaderButtons({ hasBackButton: false, hasHeaderAction: !!headerAction });
     return (
         <Backdrop ground="navy">
             <ScrollColumn

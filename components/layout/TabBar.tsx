@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MenuEntry } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
-import { colors, radii, spacing } from '../../src/theme';
+import { colors, radii, sizes, spacing } from '../../src/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: 2,
         left: '55%',
-        width: 44,
+        width: sizes.target,
         flexDirection: 'row',
         pointerEvents: 'none',
     },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../src/services/toasts';
+import { useHeaderStore } from '../../src/state/headerStore';
 import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
@@ -10,6 +11,18 @@ import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+/** Centres a toast over the title. A long one widens as far as the header's buttons allow. */
+function ToastFrame({ children }: { children: ReactNode }): ReactNode {
+    const { hasBackButton, hasHeaderAction } = useHeaderStore();
+    return (
+        <View style={styles.frame}>
+            <View style={[styles.margin, hasBackButton && styles.buttonMargin]} />
+            {children}
+            <View style={[styles.margin, hasHeaderAction && styles.buttonMargin]} />
+        </View>
+    );
+}
 
 function renderToast(
     tone: Tone,
@@ -19,8 +32,7 @@ function renderToast(
     if (!isVisible) return null;
     const { foreground, background } = tones[tone];
     return (
-        <View style={styles.frame}>
-            <View style={styles.leadingSpace} />
+        <ToastFrame>
             <View
                 style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
                 testID="toast"
@@ -53,8 +65,7 @@ function renderToast(
                     </Touchable>
                 )}
             </View>
-            <View style={styles.trailingSpace} />
-        </View>
+        </ToastFrame>
     );
 }
 
@@ -74,9 +85,8 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         pointerEvents: 'box-none',
     },
-    // A short toast is centred over the title. A long one widens, but never covers Back.
-    leadingSpace: { flex: 1, minWidth: sizes.target + spacing.lg, pointerEvents: 'none' },
-    trailingSpace: { flex: 1, minWidth: spacing.md, pointerEvents: 'none' },
+    margin: { flex: 1, minWidth: spacing.md, pointerEvents: 'none' },
+    buttonMargin: { minWidth: sizes.target + spacing.lg },
     toast: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -88,6 +98,12 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         boxShadow: shadows.high,
     },
-    message: { flexShrink: 1, paddingVertical: spacing.sm, fontSize: 14, fontWeight: '700' },
+    message: {
+        flexShrink: 1,
+        minWidth: 0,
+        paddingVertical: spacing.sm,
+        fontSize: 14,
+        fontWeight: '700',
+    },
     hideButton: { alignItems: 'center', justifyContent: 'center' },
 });

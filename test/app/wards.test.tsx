@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, RefreshControl } from 'react-native';
 import { addDays } from '../../contract/school-time';
 import { wardsEndpoints, type Ward } from '../../contract/wards';
+import { signOut } from '../../src/services/sessionLifecycle';
+import { showToast } from '../../src/services/toasts';
 import { TEST_DATE } from '../support/test-clock';
 import { advanceTime, createPhone, pressButton } from './support/phone';
 
@@ -167,4 +169,14 @@ test('offline, Ward Detail offers the office’s number on a first visit', async
     await pressButton(/^Maya Okafor/);
 
     expect(await screen.findByRole('button', { name: 'Call office' })).toBeOnTheScreen();
+});
+
+test('a toast that names a ward is hidden at sign-out', async () => {
+    await createPhone().launch('guardian');
+    act(() => showToast('info', 'Maya Okafor is on board.'));
+    const toast = screen.getByText('Maya Okafor is on board.');
+
+    await act(signOut);
+
+    expect(toast).not.toBeOnTheScreen();
 });

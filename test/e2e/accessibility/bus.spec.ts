@@ -53,6 +53,7 @@ test.describe('Accessibility', () => {
         });
 
         await expect(getButton(page, /^Continue the run/)).toBeInViewport({ ratio: 1 });
+        await expect(getButton(page, 'Call the office')).toBeInViewport({ ratio: 1 });
         await auditScreen(page, 'DriverHome');
         await pressRow(page, 'Continue the run');
         await expect(getButton(page, 'Drop 佐藤 花子')).toBeInViewport({ ratio: 1 });
