@@ -8,7 +8,7 @@ import { PICKUP_MOVES } from '../../../contract/pickup-status';
 import { toInstant } from '../../../contract/school-time';
 import { getStatusLabel } from '../../../contract/status-labels';
 import { sql } from '../../../server/src/database/database';
-import { buildBreakdowns } from '../../../src/utils/rosterCounts';
+import { buildStatusBreakdown } from '../../../src/utils/rosterCounts';
 import { listMoves } from '../../support/attendance-scenarios';
 import { listFeed } from '../../support/communication-scenarios';
 import { TEST_DATE, TEST_TIMEZONE } from '../../support/test-clock';
@@ -79,7 +79,7 @@ test("the offline phone's boardings keep their original time", () => {
 
 test("the office's live counts equal the record after every stage", () => {
     for (const { time, officeRows, recordRows } of afternoon.snapshots) {
-        const officeGroups = buildBreakdowns(officeRows)[0]!.groups;
+        const officeGroups = buildStatusBreakdown(officeRows).groups;
         const recordGroups = groupBy(recordRows, (row) => getStatusLabel(row.status, row.outcome));
 
         expect(new Map(officeGroups.map(({ label, rows }) => [label, rows.length])), time).toEqual(
