@@ -3,10 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import MapView from '../../components/map/MapView';
 import { peopleEndpoints } from '../../contract/people';
-import type { Role } from '../../contract/roles';
 import { runEndpoints } from '../../contract/runs';
 import { addMinutes } from '../../contract/school-time';
-import { createApiCaller } from '../../dev/support/api-client';
 import { getDevices } from '../../src/device/devices';
 import { openScreen } from '../../src/navigation/navigate';
 import { signOut } from '../../src/services/sessionLifecycle';
@@ -24,16 +22,9 @@ jest.mock('react-native-maps', () => ({
 async function createBusPhone() {
     const phone = createPhone();
     const { people, students, clock } = phone.state;
-    const createCaller = (role: Role) =>
-        createApiCaller({
-            serverUrl: 'https://bellward.test',
-            adapter: phone.api.adapter,
-            token: people[role].token,
-            userId: people[role].user.id,
-        });
-    const callAsDriver = createCaller('driver');
+    const callAsDriver = phone.callAs('driver');
     const { runId, pickupId } = await addRouteWithRider(
-        createCaller('admin'),
+        phone.callAs('admin'),
         people.driver.user.id,
         students[0].id,
     );

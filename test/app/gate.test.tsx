@@ -14,9 +14,8 @@ import { readPin } from '../../src/services/pinStorage';
 import { signOut } from '../../src/services/sessionLifecycle';
 import { formatPin } from '../../src/utils/passSheet';
 import { TEST_DATE } from '../support/test-clock';
-import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
-
-type Phone = ReturnType<typeof createPhone>;
+import { advanceTime, createPhone, fillField, pressButton, type Phone } from './support/phone';
+import { buildEmergency, buildSharedPassDay } from './support/sample-records';
 
 let mockCameraStatus = 'granted';
 
@@ -149,16 +148,9 @@ describe('My pass', () => {
 describe('a shared pass', () => {
     async function launchSharedPass() {
         const phone = createPhone();
-        const day = {
-            date: TEST_DATE,
-            studentNames: ['Maya Okafor'],
-            expiresAt: '2027-02-03T22:00:00Z',
-            pass: { id: randomUUID(), code: 'STATICCODE' },
-            isRevoked: false,
-        };
         phone.api.handle(passesEndpoints.listSharedPasses, () => ({
             fetcherName: 'Ana <Ruiz>',
-            days: [day],
+            days: [buildSharedPassDay()],
         }));
         await phone.launch('guardian');
         await navigate(() =>
@@ -354,27 +346,6 @@ describe('Verify', () => {
 });
 
 describe('an emergency', () => {
-    function buildEmergency({ state }: Phone): Emergency {
-        const [{ id: studentId, name: studentName, pickup }] = state.students;
-        return {
-            id: randomUUID(),
-            pickupId: pickup.id,
-            studentId,
-            studentName,
-            studentPhotoUrl: null,
-            state: 'open',
-            reason: 'Car accident',
-            fetcherId: randomUUID(),
-            fetcherName: 'Joseph Adler',
-            fetcherRelation: 'Uncle',
-            raisedByName: 'Sam Whitfield',
-            raisedAt: state.clock.now().toISOString(),
-            guardians: [],
-            departure: null,
-            needsCalls: false,
-        };
-    }
-
     test('the form needs a child', async () => {
         await createPhone().launch('staff');
         await navigate(() => openScreen('RaiseEmergency'));
@@ -397,7 +368,7 @@ describe('an emergency', () => {
 
     test("the emergency event lists it on the staff's home screen", async () => {
         const phone = createPhone();
-        const emergency = buildEmergency(phone);
+        const emergency = buildEmergency(phone.state);
         await phone.launch('staff');
         phone.api.handle(emergenciesEndpoints.listEmergencies, () => [emergency]);
 
@@ -410,7 +381,7 @@ describe('an emergency', () => {
 
     test('Verify for that child links to it', async () => {
         const phone = createPhone();
-        const { id: emergencyId, studentId, studentName } = buildEmergency(phone);
+        const { id: emergencyId, studentId, studentName } = buildEmergency(phone.state);
         phone.api.handle(verificationEndpoints.getGateStudent, () => ({
             studentName,
             emergencyId,
@@ -426,7 +397,7 @@ describe('an emergency', () => {
 
     test('Release first asks for an ID check', async () => {
         const phone = createPhone();
-        const emergency = buildEmergency(phone);
+        const emergency = buildEmergency(phone.state);
         phone.api.handle(emergenciesEndpoints.getEmergency, () => ({
             ...emergency,
             custodyWarnings: [],
@@ -443,7 +414,7 @@ describe('an emergency', () => {
 
     test('a guardian confirms on their home screen that they have seen it', async () => {
         const phone = createPhone();
-        const emergency = buildEmergency(phone);
+        const emergency = buildEmergency(phone.state);
         phone.api.handle(emergenciesEndpoints.listWardEmergencies, () => [
             { ...emergency, details: emergency, isExcluded: false, seenAt: null, objectedAt: null },
         ]);

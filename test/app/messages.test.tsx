@@ -3,13 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Linking } from 'react-native';
 import { messageEndpoints, sendMessageEvent, type NewMessage } from '../../contract/messages';
-import { noticeEndpoints, type SentNotice } from '../../contract/notices';
+import { noticeEndpoints } from '../../contract/notices';
 import { signOut } from '../../src/services/sessionLifecycle';
 import { clearOutbox, useOutboxStore } from '../../src/state/outboxStore';
 import { buildDialUrl } from '../../src/utils/dialUrl';
 import { registerMessageHandlers } from '../stand-ins/api/messages';
 import { registerNotificationHandlers } from '../stand-ins/api/notifications';
 import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
+import { buildNotice } from './support/sample-records';
 
 beforeEach(clearOutbox);
 
@@ -176,16 +177,7 @@ describe('a dial URL', () => {
 });
 
 describe('a notice', () => {
-    const notice: SentNotice = {
-        id: randomUUID(),
-        senderName: 'Sam Whitfield',
-        audience: 'class',
-        audienceName: '2 Maple',
-        body: 'We are at the Garden gate.',
-        sentAt: '2027-02-03T14:00:00Z',
-        recipientCount: 2,
-        readCount: 2,
-    };
+    const notice = buildNotice();
 
     test('is sent again under the same id after a lost reply', async () => {
         const phone = createPhone();

@@ -3,9 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { attendanceEndpoints } from '../../contract/attendance';
 import { ApiError } from '../../contract/errors';
 import { clearSession } from '../../src/services/sessionLifecycle';
-import { advanceTime, createPhone, pressButton } from './support/phone';
-
-type Phone = ReturnType<typeof createPhone>;
+import { advanceTime, createPhone, pressButton, type Phone } from './support/phone';
 
 const { clockIn } = attendanceEndpoints;
 

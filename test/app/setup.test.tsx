@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ApiError } from '../../contract/errors';
 import {
-    DEFAULT_IMPORT_OPTIONS,
-    entryKindSchema,
     MAX_ROSTER_BYTES,
     rosterImportEndpoints,
     type RosterImport,
@@ -16,6 +13,7 @@ import { schoolPlatformEndpoints } from '../../contract/school-platform';
 import type { MenuScreenName } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
 import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
+import { buildRosterImport } from './support/sample-records';
 
 jest.mock('expo-document-picker');
 
@@ -28,40 +26,10 @@ async function launchScreen(name: MenuScreenName, phone = createPhone()) {
 
 function createPhoneWithImport(
     counts: Partial<RosterPreview['counts']>,
-    status: RosterImport['status'] = 'ready',
+    status?: RosterImport['status'],
 ) {
     const phone = createPhone();
-    const zeroCounts = Object.fromEntries(entryKindSchema.options.map((kind) => [kind, 0]));
-    const rosterImport: RosterImport = {
-        previewId: randomUUID(),
-        source: 'file',
-        status,
-        updatedAt: phone.state.clock.now().toISOString(),
-        fileName: 'roster.csv',
-        options: DEFAULT_IMPORT_OPTIONS,
-        progress: null,
-        failureMessage: null,
-        preview: {
-            orgs: [
-                {
-                    orgKey: '',
-                    name: null,
-                    studentCount: 1,
-                    teacherCount: 0,
-                    guardianCount: 0,
-                    linkCount: 0,
-                },
-            ],
-            orgKey: '',
-            columns: [
-                { header: 'Name', sample: 'Grace Okafor', field: 'studentName' },
-                { header: 'Kind', sample: 'Maya Okafor', field: null },
-            ],
-            coverage: 'unknown',
-            counts: { ...zeroCounts, ...counts } as RosterPreview['counts'],
-            isMassWithdrawal: counts.withdrawnStudents !== undefined,
-        },
-    };
+    const rosterImport = buildRosterImport(counts, status);
     phone.api.handle(rosterImportEndpoints.getRosterImport, () => ({ rosterImport }));
     phone.api.handle(rosterImportEndpoints.applyRosterImport, () => {});
     phone.api.handle(rosterImportEndpoints.updateImportOptions, () => {});

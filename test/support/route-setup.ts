@@ -21,5 +21,5 @@ export async function addRouteWithRider(
     });
     await callAsAdmin(busRouteEndpoints.assignRiders, { routeId, stopId, studentIds: [studentId] });
     const [run] = await callAsAdmin(runEndpoints.listRuns);
-    return { runId: run!.id, pickupId: run!.riders[0]!.pickupId };
+    return { routeId, runId: run!.id, pickupId: run!.riders[0]!.pickupId };
 }

@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
 import type { Role } from '../../../contract/roles';
+import { createApiCaller } from '../../../dev/support/api-client';
 import { createApp } from '../../../src/createApp';
 import { queryClient } from '../../../src/services/queryClient';
 import { stopPersistingQueries } from '../../../src/services/sessionCache';
@@ -12,6 +14,10 @@ import { createFakePush } from '../../stand-ins/fake-push';
 import { FakeSocket } from '../../stand-ins/fake-socket';
 import ListMap from '../../stand-ins/ListMap';
 import { createMemoryStorage } from '../../stand-ins/memory-storage';
+
+export type Phone = ReturnType<typeof createPhone>;
+
+const SERVER_URL = 'https://bellward.test';
 
 /** Lets `durationMs` pass on the fake timers, with everything that it causes. */
 export function advanceTime(durationMs = 1000) {
@@ -26,6 +32,11 @@ export async function pressButton(name: string | RegExp, role = 'button') {
 export async function fillField(label: string, text: string) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
     await advanceTime(0);
+}
+
+export async function setAppState(appState: AppStateStatus) {
+    AppState.currentState = appState;
+    await act(async () => DeviceEventEmitter.emit('appStateDidChange', appState));
 }
 
 /** Forgets what a killed app process would. Secure storage and AsyncStorage stay. */
@@ -53,11 +64,21 @@ export function createPhone() {
         socket,
         devices,
         state: api.state,
+        /** Calls the stand-in API from another device. */
+        callAs(role: Role) {
+            const { token, user } = api.state.people[role];
+            return createApiCaller({
+                serverUrl: SERVER_URL,
+                adapter: api.adapter,
+                token,
+                userId: user.id,
+            });
+        },
         /** Starts the app, or restarts it. With `role`, that person is signed in first. */
         async launch(role?: Role) {
             unmount?.();
             const App = createApp({
-                serverUrl: 'https://bellward.test',
+                serverUrl: SERVER_URL,
                 devices,
                 socket,
                 httpAdapter: api.adapter,
