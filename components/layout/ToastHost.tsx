@@ -35,6 +35,7 @@ function renderToast(
         <ToastFrame>
             <View
                 style={[styles.toast, { backgroundColor: background, borderColor: foreground }]}
+                role="alert"
                 testID="toast"
             >
                 <AppText

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 import { ApiError } from '../../contract/errors';
-import { announceMessage } from '../device/screen-reader';
+import { announceAlert } from '../device/screen-reader';
 import { ConnectionError } from './httpClient';
 
 export type ToastAction = { label: string; onPress: () => void };
@@ -9,7 +9,7 @@ type ToastType = 'success' | 'info' | 'error';
 export function showToast(type: ToastType, message: string, action?: ToastAction): void {
     const visibilityTime = type === 'error' || action ? 8000 : 3000;
     Toast.show({ type, text1: message, visibilityTime, props: { action } });
-    announceMessage(message);
+    announceAlert(message);
 }
 
 export function hideToast(): void {
