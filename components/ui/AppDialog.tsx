@@ -1,10 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useFocusTrap } from '../../src/device/keyboard';
 import { colors, radii, spacing } from '../../src/theme';
 import AppText from './AppText';
 import WrapRow from './WrapRow';
+
+const MAX_WIDTH = 460;
+const WINDOW_WIDTH_FRACTION = 0.92;
 
 type Props = { title: string; onDismiss: () => void; actions: ReactNode; children: ReactNode };
 
@@ -14,9 +17,10 @@ export default function AppDialog({ title, onDismiss, actions, children }: Props
     const [visibleHeight, setVisibleHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
     const isScrollable = contentHeight > visibleHeight;
+    const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_FRACTION, MAX_WIDTH);
     return (
         <Portal>
-            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
                 <View
                     ref={dialogRef}
                     role="dialog"
@@ -54,13 +58,13 @@ export default function AppDialog({ title, onDismiss, actions, children }: Props
 }
 
 const styles = StyleSheet.create({
+    // On iOS, Paper applies `maxWidth` and `maxHeight` to an inner view, relative to the dialog itself.
     dialog: {
         alignSelf: 'center',
-        width: '92%',
-        maxWidth: 460,
-        maxHeight: '92%',
+        flexShrink: 1,
+        maxHeight: '100%',
         marginHorizontal: 0,
-        marginVertical: 0,
+        marginVertical: spacing.lg,
         borderRadius: radii.card,
         backgroundColor: colors.card,
     },
