@@ -11,6 +11,8 @@ export const STOPS = [
     { label: 'Mill Pond', lat: 40.75, lng: -74 },
 ] as const;
 
+export const NEAR_LAST_STOP = { lat: 40.745, lng: -74 };
+
 type BusOptions = {
     name?: string;
     kind?: RouteKind;

@@ -1,12 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createChunkDecoder, encodeChunks, type CommandListener } from './command-chunks';
 import type { RealtimeCommand } from './commands';
 
 const CHANNEL = 'realtime';
 const APPLICATION_NAME = 'bellward-process-bus';
-/** A NOTIFY payload must stay under 8,000 bytes. */
-const CHUNK_PATTERN = /.{1,7900}/g;
 const BATCH_DELAY_MS = 10;
 const PEER_CHECK_INTERVAL_MS = 1000;
 const QUERY_TIMEOUT_MS = 10_000;
@@ -16,28 +15,6 @@ type ProcessBus = {
     publish: (command: RealtimeCommand) => void;
     stop: () => Promise<void>;
 };
-
-type CommandListener = (command: RealtimeCommand) => void;
-
-/** Each chunk is `<chunks remaining>:<base64>`. */
-function encodeChunks(commands: RealtimeCommand[]): string[] {
-    const encoded = Buffer.from(JSON.stringify(commands)).toString('base64');
-    const chunks = encoded.match(CHUNK_PATTERN) ?? [];
-    return chunks.map((chunk, index) => `${chunks.length - 1 - index}:${chunk}`);
-}
-
-/** PostgreSQL delivers one transaction's notifications together, so batches never interleave. */
-function createChunkDecoder(onCommand: CommandListener): (chunk: string) => void {
-    let encoded = '';
-    return (chunk) => {
-        const [remainingCount, data] = chunk.split(':');
-        encoded += data;
-        if (remainingCount !== '0') return;
-        const commands = JSON.parse(Buffer.from(encoded, 'base64').toString()) as RealtimeCommand[];
-        encoded = '';
-        commands.forEach(onCommand);
-    };
-}
 
 async function listenForCommands(client: pg.Client, onCommand: CommandListener): Promise<void> {
     // A lost connection is detected by the next peer check.

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { busRouteEndpoints, type RouteDetail } from '../../../contract/bus-routes';
 import { ApiError } from '../../../contract/errors';
 import { canMove, type PickupMove, type PickupStatus } from '../../../contract/pickup-status';
 import {
@@ -11,6 +10,7 @@ import {
     type RunDetail,
 } from '../../../contract/runs';
 import { TEST_DATE } from '../../support/test-clock';
+import { registerRouteHandlers } from './bus-routes';
 import type { MemoryApi } from './memory-api';
 
 const RIDER_STATE_BY_STATUS: Partial<Record<PickupStatus, RiderState>> = {
@@ -20,8 +20,8 @@ const RIDER_STATE_BY_STATUS: Partial<Record<PickupStatus, RiderState>> = {
 
 /** Holds at most one route, which `saveRoute` creates, and its run for today. */
 export function registerBusHandlers(api: MemoryApi) {
-    const { school, people, students, movePickup } = api.state;
-    const routes: RouteDetail[] = [];
+    const { people, students, movePickup } = api.state;
+    const routes = registerRouteHandlers(api);
     const appliedActionIds = new Set<string>();
     const run: Pick<Run, 'id' | 'status' | 'location' | 'delayMinutes' | 'isLocationDenied'> = {
         id: randomUUID(),
@@ -30,7 +30,6 @@ export function registerBusHandlers(api: MemoryApi) {
         delayMinutes: null,
         isLocationDenied: false,
     };
-    const getStudent = (studentId: string) => students.find(({ id }) => id === studentId)!;
 
     function listRuns(): RunDetail[] {
         return routes.map((route) => ({
@@ -74,39 +73,6 @@ export function registerBusHandlers(api: MemoryApi) {
         appliedActionIds.add(actionId);
         run.status = 'active';
     }
-
-    api.handle(busRouteEndpoints.listRoutes, () => routes);
-    api.handle(busRouteEndpoints.getRoute, () => routes[0]!);
-    api.handle(busRouteEndpoints.saveRoute, ({ routeId, stops, ...fields }) => {
-        routes[0] = {
-            ...fields,
-            id: routeId,
-            schoolId: school.id,
-            driverName: people.driver.user.name,
-            isDriverActive: true,
-            stops: stops.map(({ stopId, ...stop }, order) => ({ ...stop, id: stopId, order })),
-            riderCount: routes[0]?.riderCount ?? 0,
-            riders: routes[0]?.riders ?? [],
-            substitutions: [],
-        };
-    });
-    api.handle(
-        busRouteEndpoints.assignRiders,
-        ({ routeId, stopId, studentIds, mustBeMet = false }) => {
-            const route = routes[0]!;
-            for (const { id, name, classLabel, photoUrl, pickup } of studentIds.map(getStudent)) {
-                Object.assign(pickup, { mode: route.kind, routeId, collectorName: route.name });
-                route.riderCount = route.riders.push({
-                    studentId: id,
-                    name,
-                    classLabel,
-                    photoUrl,
-                    stopId,
-                    mustBeMet,
-                });
-            }
-        },
-    );
 
     api.handle(runEndpoints.listRuns, listRuns);
     api.handle(runEndpoints.listDriverRuns, listRuns);
