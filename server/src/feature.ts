@@ -3,7 +3,7 @@ import type { Sweep } from './background/sweeps';
 import type { Route } from './http/route';
 import type { EventHandler } from './realtime/event-handler';
 
-/** What one subject folder contributes to the server. */
+/** What one subject directory contributes to the server. */
 export type Feature = {
     routes?: Route[];
     eventHandlers?: EventHandler[];

@@ -57,7 +57,7 @@ describe('when no server is running at the bell', () => {
     let statusesBeforeStart: string[];
     let statusesAfterStart: string[];
 
-    defineInvariantTests(async ({ deployment, setBellTime, sendEveryoneHome }) => {
+    defineInvariantTests(async ({ deployment, setBellTime, releaseAllFamilies }) => {
         const bellTime = Math.ceil((Date.now() + MIN_BELL_DELAY_MS) / MINUTE_MS) * MINUTE_MS;
         await setBellTime(new Date(bellTime));
         await Promise.all(deployment.servers.map((server) => server.kill()));
@@ -65,7 +65,7 @@ describe('when no server is running at the bell', () => {
         statusesBeforeStart = await listStatuses(deployment);
         await Promise.all(deployment.servers.map((server) => server.start()));
         statusesAfterStart = await listStatuses(deployment);
-        await sendEveryoneHome();
+        await releaseAllFamilies();
     });
 
     test('a starting server rings the missed bell before it listens', () => {

@@ -17,7 +17,7 @@ let dismissal: Dismissal;
 beforeAll(async () => {
     dismissal = await prepareDismissal();
     await ringBell(dismissal);
-    await dismissal.sendEveryoneHome();
+    await dismissal.releaseAllFamilies();
     await waitForEmptyJobQueue(dismissal.deployment);
 });
 

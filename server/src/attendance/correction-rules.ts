@@ -26,23 +26,23 @@ const UNDO_CANCEL_BY_PREVIOUS_STATUS: Partial<Record<PickupStatus, PickupMove>> 
 const INTERMEDIATE_MOVES: readonly PickupMove[] = ['dismiss', 'verify', 'revoke_verification'];
 
 /** Replays one pickup's `events` as a stack, from which each undo pops the move that it corrected. */
-function replayEvents(events: PickupEvent[]): { standing: PickupEvent[]; undone: PickupEvent[] } {
-    const standing: PickupEvent[] = [];
+function replayEvents(events: PickupEvent[]): { effective: PickupEvent[]; undone: PickupEvent[] } {
+    const effective: PickupEvent[] = [];
     const undone: PickupEvent[] = [];
     for (const event of events) {
-        if (event.move.startsWith('undo_')) undone.push(...standing.splice(-1));
-        else if (!INTERMEDIATE_MOVES.includes(event.move)) standing.push(event);
+        if (event.move.startsWith('undo_')) undone.push(...effective.splice(-1));
+        else if (!INTERMEDIATE_MOVES.includes(event.move)) effective.push(event);
     }
-    return { standing, undone };
+    return { effective, undone };
 }
 
 export function isEventUndone(events: PickupEvent[], eventId: number): boolean {
     return replayEvents(events).undone.some(({ id }) => id === eventId);
 }
 
-/** The last standing move among one pickup's `events`, with the move that steps it back. */
+/** The last effective move among one pickup's `events`, with the move that steps it back. */
 export function findUndo(events: PickupEvent[]): Undo | null {
-    const event = replayEvents(events).standing.at(-1);
+    const event = replayEvents(events).effective.at(-1);
     const status = events.at(-1)?.toStatus;
     if (!event || !status) return null;
     const move =

@@ -16,7 +16,7 @@ const SEND_LIMIT: RateLimit = {
     message: 'You have sent 60 notices in ten minutes. Wait a few minutes and try again.',
 };
 
-async function publishNotice(
+async function notifyAudience(
     transaction: Context,
     notice: NewNotice,
     option: AudienceOption,
@@ -49,7 +49,7 @@ export async function sendNotice(
     await consumeRateLimit(context, SEND_LIMIT, actor.userId);
     await runTransaction(context, async (transaction) => {
         const isNew = await insertNotice(transaction, actor, notice, option.name);
-        if (isNew) await publishNotice(transaction, notice, option);
+        if (isNew) await notifyAudience(transaction, notice, option);
     });
     const sentNotice = requireFound(
         await findSentNotice(context, actor, notice.noticeId),

@@ -21,7 +21,7 @@ import {
 } from './queries';
 
 /** Makes the collector the pickup's emergency fetcher, with no alert. */
-async function nameCollector(
+async function insertPaperCollector(
     transaction: Context,
     actor: Actor,
     pickup: NamedPickup,
@@ -95,7 +95,7 @@ export async function recordPaperRelease(
 
     // A pickup has one emergency at a time, so the paper one displaces any that staff raised.
     const raisedEmergency = await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
-    await nameCollector(transaction, actor, pickup, release);
+    await insertPaperCollector(transaction, actor, pickup, release);
     await moveToReleased(transaction, actor, pickup, release);
     await insertPaperRelease(transaction, pickup.id, teamMember);
     // An undone release must leave the raised emergency and its exclusions in force, and no other.

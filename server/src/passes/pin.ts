@@ -49,9 +49,12 @@ export async function chooseFreePin(
     const hashed = candidates.map((pin) => ({ pin, hash: hashPin(transaction, schoolId, pin) }));
     const hashes = hashed.map(({ hash }) => hash);
     const reserved = await lockReservedPins(transaction, schoolId, date, hashes);
-    const free = hashed.filter(({ hash }) => !reserved.some(({ pinHash }) => pinHash.equals(hash)));
+    const freeCandidates = hashed.filter(
+        ({ hash }) => !reserved.some(({ pinHash }) => pinHash.equals(hash)),
+    );
     const ownCount = reserved.filter(({ issuedBy }) => issuedBy === userId).length;
-    const chosen = free.length > 0 ? free[randomInt(free.length)] : undefined;
+    const chosen =
+        freeCandidates.length > 0 ? freeCandidates[randomInt(freeCandidates.length)] : undefined;
     if (!chosen || ownCount > MAX_OWN_CANDIDATE_COUNT) {
         throw new ApiError('conflict', 'The pass could not be issued. Try again.');
     }

@@ -31,8 +31,8 @@ async function alertGuardians(
 ): Promise<void> {
     const studentIds = pickups.map(({ studentId }) => studentId);
     const accesses = await listGuardianAccess(transaction, studentIds);
-    const collecting = accesses.filter(({ mayCollect }) => mayCollect);
-    for (const [guardianId, wards] of groupBy(collecting, (access) => access.guardianId)) {
+    const collectorAccesses = accesses.filter(({ mayCollect }) => mayCollect);
+    for (const [guardianId, wards] of groupBy(collectorAccesses, (access) => access.guardianId)) {
         const wardIds = wards.map(({ studentId }) => studentId);
         const wardPickups = pickups.filter(({ studentId }) => wardIds.includes(studentId));
         await notifyUsers(transaction, [guardianId], buildRejectionAlert(holderName, wardPickups));

@@ -8,7 +8,7 @@ import { fillField, getButton, getVisibleText, openTab, pressButton } from '../s
 import { auditScreen } from '../support/audit';
 import { expect, test, VIEWPORTS } from '../support/fixtures';
 
-async function addCorrespondence(server: TestServer, school: SchoolBuilder) {
+async function addMessagesAndNotices(server: TestServer, school: SchoolBuilder) {
     const teacher = await school.addPerson('admin', {
         name: 'Wilhelmina Featherstonehaugh-Adeyemi',
     });
@@ -49,7 +49,7 @@ async function addCorrespondence(server: TestServer, school: SchoolBuilder) {
 
 test.describe('Accessibility', () => {
     test("a guardian's messages and alerts", async ({ server, school, openApp }) => {
-        const { guardian } = await addCorrespondence(server, school);
+        const { guardian } = await addMessagesAndNotices(server, school);
         const page = await openApp(guardian, {
             path: '/alerts',
             viewport: VIEWPORTS.small,
@@ -84,7 +84,7 @@ test.describe('Accessibility', () => {
     });
 
     test("the office's notices and messages", async ({ server, school, openApp }) => {
-        const { teacher } = await addCorrespondence(server, school);
+        const { teacher } = await addMessagesAndNotices(server, school);
         const page = await openApp(teacher, {
             path: '/alert-parents',
             viewport: VIEWPORTS.small,

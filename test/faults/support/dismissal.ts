@@ -70,14 +70,14 @@ export async function prepareDismissal() {
 
     const leaveByJourney = { car: leaveByCar, bus: leaveByBus, emergency: leaveByEmergency };
 
-    async function sendHome(family: Family) {
+    async function completePickup(family: Family) {
         if (family.isClockedInLate) await clockIn(family);
         await leaveByJourney[family.journey](family);
     }
 
     /** Calls `injectFault` a third of the way through, while other families' requests are in flight. */
-    async function sendEveryoneHome(injectFault?: () => unknown) {
-        const tasks: (() => unknown)[] = families.map((family) => () => sendHome(family));
+    async function releaseAllFamilies(injectFault?: () => unknown) {
+        const tasks: (() => unknown)[] = families.map((family) => () => completePickup(family));
         if (injectFault) tasks.splice(JOURNEYS_BEFORE_FAULT.length, 0, injectFault);
         await pMap(tasks, (runTask) => runTask(), { concurrency: CONCURRENT_FAMILY_COUNT });
     }
@@ -109,7 +109,7 @@ export async function prepareDismissal() {
         deployment,
         acknowledgedEffects,
         setBellTime,
-        sendEveryoneHome,
+        releaseAllFamilies,
         waitForPhones,
     };
 }

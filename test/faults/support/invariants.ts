@@ -36,7 +36,7 @@ export async function listDuplicateEffects(dismissal: Dismissal) {
     return effects.filter((effect, index) => effects.indexOf(effect) !== index);
 }
 
-async function listTruePickups({ role, call }: Person) {
+async function listStoredPickups({ role, call }: Person) {
     if (role === 'driver') return [];
     if (role === 'staff') return (await call(attendanceEndpoints.getRoster)).rows;
     return (await call(wardsEndpoints.listWards)).map(({ pickup }) => pickup!);
@@ -54,7 +54,7 @@ export async function listStalePhones({ phones }: Dismissal) {
     const comparisons = await Promise.all(
         phones.map(async ({ person, view }) => {
             const trueView = {
-                pickups: await listTruePickups(person),
+                pickups: await listStoredPickups(person),
                 feed: await listFeed(person),
             };
             return {

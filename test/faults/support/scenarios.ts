@@ -60,22 +60,25 @@ function reconnectSockets({ deployment, phones, waitForPhones }: Dismissal) {
 
 /** Each scenario sends every child home after the bell, injects its fault meanwhile, and ends it. */
 export const SCENARIOS: Record<string, (dismissal: Dismissal) => Promise<unknown>> = {
-    'a server is killed': async ({ deployment, sendEveryoneHome }) => {
-        await sendEveryoneHome(deployment.servers[1].kill);
+    'a server is killed': async ({ deployment, releaseAllFamilies }) => {
+        await releaseAllFamilies(deployment.servers[1].kill);
         await deployment.servers[1].start();
     },
 
-    'the database crashes and restarts': ({ deployment, sendEveryoneHome }) =>
-        sendEveryoneHome(() => restartDatabase(deployment)),
+    'the database crashes and restarts': ({ deployment, releaseAllFamilies }) =>
+        releaseAllFamilies(() => restartDatabase(deployment)),
 
-    'SMTP is stopped': async ({ deployment, sendEveryoneHome }) => {
-        await sendEveryoneHome(deployment.smtp.stop);
+    'SMTP is stopped': async ({ deployment, releaseAllFamilies }) => {
+        await releaseAllFamilies(deployment.smtp.stop);
         await restoreSmtp(deployment);
     },
 
-    'the database crashes while SMTP accepts a mail': async ({ deployment, sendEveryoneHome }) => {
+    'the database crashes while SMTP accepts a mail': async ({
+        deployment,
+        releaseAllFamilies,
+    }) => {
         const { smtp, cluster } = deployment;
-        await sendEveryoneHome(smtp.stop);
+        await releaseAllFamilies(smtp.stop);
         let crash: Promise<unknown> | undefined;
         await smtp.start(() => (crash ??= cluster.crash()));
         await waitUntil('a mail has arrived', () => crash !== undefined);
@@ -84,21 +87,21 @@ export const SCENARIOS: Record<string, (dismissal: Dismissal) => Promise<unknown
         await cluster.start();
     },
 
-    'replies are dropped': async ({ deployment, sendEveryoneHome }) => {
+    'replies are dropped': async ({ deployment, releaseAllFamilies }) => {
         const { faults } = deployment.proxy;
-        await sendEveryoneHome(() => (faults.dropsReplies = true));
+        await releaseAllFamilies(() => (faults.dropsReplies = true));
         faults.dropsReplies = false;
     },
 
     'every socket reconnects at once': async (dismissal) => {
-        await dismissal.sendEveryoneHome(() => disconnectSockets(dismissal.deployment));
+        await dismissal.releaseAllFamilies(() => disconnectSockets(dismissal.deployment));
         await reconnectSockets(dismissal);
     },
 
     'everything fails together': async (dismissal) => {
         const { deployment } = dismissal;
         const { proxy, servers, smtp } = deployment;
-        await dismissal.sendEveryoneHome(() => {
+        await dismissal.releaseAllFamilies(() => {
             proxy.faults.dropsReplies = true;
             disconnectSockets(deployment);
             return Promise.all([servers[1].kill(), smtp.stop(), restartDatabase(deployment)]);

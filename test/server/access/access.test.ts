@@ -11,7 +11,7 @@ import { OPERATIONS, type Operation } from '../../../dev/support/route-table/ope
 import type { CallerCredentials } from '../../../dev/support/route-table/request';
 import type { Person } from '../../../dev/support/school-builder';
 import { startHarness, toTestCases, type Harness } from './harness';
-import { listFamilyIds, listRecordFields, namesRecord } from './record-fields';
+import { listFamilyIds, listRecordFields, hasRecordField } from './record-fields';
 import { addScenario, findSecrets, type Outsider, type Scenario } from './scenario';
 
 /** The operations that name a record and are open to "may see, may not collect". */
@@ -155,7 +155,7 @@ describe('an outsider in an allowed role neither reads nor changes the family', 
             expect(await scenario.revertChanges(secrets), label).toEqual([]);
             expect(findSecrets(text, secrets), label).toEqual([]);
             expect(status, `${label}: ${text}`).toBeOneOf(
-                namesRecord(operation) ? [404] : [200, 204, 404, 409],
+                hasRecordField(operation) ? [404] : [200, 204, 404, 409],
             );
         }
     });
@@ -172,7 +172,7 @@ describe('a view-only guardian arranges nothing and is not told who collects', (
             id,
             pickupId,
         ]);
-        const isAllowed = !namesRecord(operation) || VIEW_ONLY_OPERATION_NAMES.includes(name);
+        const isAllowed = !hasRecordField(operation) || VIEW_ONLY_OPERATION_NAMES.includes(name);
 
         const { status, text } = await invokeAs(person, operation);
 

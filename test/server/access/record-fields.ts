@@ -16,7 +16,7 @@ export function listRecordFields(operation: Operation) {
         .map(([field]) => field);
 }
 
-export function namesRecord(operation: Operation) {
+export function hasRecordField(operation: Operation) {
     return listRecordFields(operation).length > 0;
 }
 

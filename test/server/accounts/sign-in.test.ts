@@ -100,14 +100,14 @@ test('only five of forty concurrent guesses are compared, and the right code the
 
 test('a known and an unknown address get the same refusal', async ({ server, school }) => {
     const { email: knownEmail } = await school.addPerson('guardian');
-    const guessWrongly = async (email: string) =>
+    const submitWrongCodes = async (email: string) =>
         verifySignInCode(
             server,
             email,
             buildWrongCode(await requestSignInCode(server, email)),
         ).catch((error) => error);
 
-    expect(await guessWrongly(knownEmail)).toEqual(await guessWrongly(createUniqueEmail()));
+    expect(await submitWrongCodes(knownEmail)).toEqual(await submitWrongCodes(createUniqueEmail()));
 });
 
 test('a sixth code for one address in ten minutes is refused', async ({ server }) => {

@@ -36,7 +36,7 @@ function generateFixes(waypoints: Coordinates[], metersPerSecond = 10) {
     return fixes;
 }
 
-function predictAfter(model: RouteModel, stops: Coordinates[], fixes: Fix[]) {
+function predictFromFixes(model: RouteModel, stops: Coordinates[], fixes: Fix[]) {
     let prediction: Prediction | undefined;
     for (const fix of fixes)
         prediction = predictArrivals(model, stops, prediction?.progress ?? null, fix);
@@ -59,7 +59,7 @@ describe.for(['the first run', 'a learned route'])('on %s', (history) => {
             createPoint(0, 4000),
         ];
 
-        const seconds = predictAfter(
+        const seconds = predictFromFixes(
             buildModel(stops),
             stops,
             generateFixes([stops[0]!, createPoint(0, 2500)]),
@@ -71,7 +71,7 @@ describe.for(['the first run', 'a learned route'])('on %s', (history) => {
     test('a stop that is passed on the way out is still due on the way back', () => {
         const stops = [createPoint(0, 0), createPoint(0, 3000), createPoint(10, 1000)];
 
-        const seconds = predictAfter(
+        const seconds = predictFromFixes(
             buildModel(stops),
             stops,
             generateFixes([stops[0]!, createPoint(0, 1000)]),
@@ -84,7 +84,7 @@ describe.for(['the first run', 'a learned route'])('on %s', (history) => {
         const stops = [createPoint(0, 0), createPoint(0, 3000), createPoint(10, 1000)];
         const fixes = generateFixes([stops[0]!, stops[1]!, createPoint(0, 1500)]);
 
-        expect(predictAfter(buildModel(stops), stops, fixes)[2]).toBeLessThan(60);
+        expect(predictFromFixes(buildModel(stops), stops, fixes)[2]).toBeLessThan(60);
     });
 });
 
@@ -98,7 +98,7 @@ describe('learning', () => {
         );
         const homeStops = [createPoint(2000, 4000)];
 
-        const [seconds] = predictAfter(
+        const [seconds] = predictFromFixes(
             learnFromRuns(homeStops, [fixes]),
             homeStops,
             fixes.slice(0, 1),
@@ -158,9 +158,11 @@ test('for any stops and fixes, estimates are finite, not negative and in stop or
 
     fc.assert(
         fc.property(points, fc.array(run, { maxLength: 3 }), run, (stops, earlierRuns, fixes) => {
-            const estimates = predictAfter(learnFromRuns(stops, earlierRuns), stops, fixes).filter(
-                (seconds) => seconds !== null,
-            );
+            const estimates = predictFromFixes(
+                learnFromRuns(stops, earlierRuns),
+                stops,
+                fixes,
+            ).filter((seconds) => seconds !== null);
 
             expect(estimates.every((seconds) => Number.isFinite(seconds) && seconds >= 0)).toBe(
                 true,

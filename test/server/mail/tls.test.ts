@@ -16,13 +16,13 @@ const test = baseTest.extend<{ inbox: MailInbox }>({
     },
 });
 
-function sendThrough(SMTP_URL: string) {
+function sendTestMail(SMTP_URL: string) {
     const settings = parseSettings({ ...LOOPBACK_SETTINGS, DATABASE_URL: 'unused', SMTP_URL });
     return sendMail(settings, { to: 'grace@example.org', subject: 'Code', text: '123456' });
 }
 
 test('mail to loopback needs no TLS', async ({ inbox }) => {
-    await sendThrough(inbox.smtpUrl);
+    await sendTestMail(inbox.smtpUrl);
 
     expect(inbox.mails).toHaveLength(1);
 });
@@ -30,7 +30,7 @@ test('mail to loopback needs no TLS', async ({ inbox }) => {
 test.for(['', '?requireTLS=false', '?ignoreTLS=true', '?opportunisticTLS=true'])(
     'mail to any other host is not sent without TLS, with URL options %j',
     async (query, { inbox }) => {
-        const sending = sendThrough(`smtp://${NON_EXEMPT_HOST}:${inbox.port}${query}`);
+        const sending = sendTestMail(`smtp://${NON_EXEMPT_HOST}:${inbox.port}${query}`);
 
         await expect(sending).rejects.toMatchObject({ code: 'ETLS' });
         expect(inbox.mails).toEqual([]);

@@ -19,11 +19,11 @@ import { test } from '../fixtures';
 /** No test has issued a pass at the time that it gives this PIN. */
 const WRONG_PIN = '000000';
 
-function giveWrongPins(count: number, staff: Person, student?: BuiltStudent) {
+function submitWrongPins(count: number, staff: Person, student?: BuiltStudent) {
     return Promise.all(Array.from({ length: count }, () => verifyPin(staff, WRONG_PIN, student)));
 }
 
-async function giveRightPin(staff: Person, guardian: Person, student?: BuiltStudent) {
+async function submitCorrectPin(staff: Person, guardian: Person, student?: BuiltStudent) {
     const { pin } = await issuePass(guardian);
     return getOutcome(await verifyPin(staff, pin, student));
 }
@@ -36,9 +36,9 @@ test.for([
     async ({ missCount, expected }, { server, school }) => {
         const { staff, guardian, student } = await addAwaitingStudent(server, school);
 
-        await giveWrongPins(missCount, staff, student);
+        await submitWrongPins(missCount, staff, student);
 
-        expect(await giveRightPin(staff, guardian)).toBe(expected);
+        expect(await submitCorrectPin(staff, guardian)).toBe(expected);
     },
 );
 
@@ -46,7 +46,10 @@ test('of many guesses at two gates at once, only five are checked', async ({ ser
     const { staff, student } = await addAwaitingStudent(server, school);
     const otherStaff = await addSecondGate(school);
 
-    await Promise.all([giveWrongPins(6, staff, student), giveWrongPins(6, otherStaff, student)]);
+    await Promise.all([
+        submitWrongPins(6, staff, student),
+        submitWrongPins(6, otherStaff, student),
+    ]);
 
     const attempts = await listAttempts(school);
     expect(attempts.filter(({ refusal }) => refusal === 'wrong_pin')).toHaveLength(5);
@@ -54,27 +57,27 @@ test('of many guesses at two gates at once, only five are checked', async ({ ser
 
 test('misses over ten minutes old do not count', async ({ server, school }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
-    await giveWrongPins(4, staff, student);
+    await submitWrongPins(4, staff, student);
     server.clock.advanceSeconds(601);
 
-    await giveWrongPins(1, staff, student);
+    await submitWrongPins(1, staff, student);
 
-    expect(await giveRightPin(staff, guardian)).toBe('matched');
+    expect(await submitCorrectPin(staff, guardian)).toBe('matched');
 });
 
 test('the lock outlasts the ten minutes', async ({ server, school }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
-    await giveWrongPins(5, staff, student);
+    await submitWrongPins(5, staff, student);
 
     server.clock.setTime('16:45');
 
-    expect(await giveRightPin(staff, guardian)).toBe('locked');
+    expect(await submitCorrectPin(staff, guardian)).toBe('locked');
 });
 
 test('the QR still works while the PIN is locked', async ({ server, school }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
 
-    await giveWrongPins(5, staff, student);
+    await submitWrongPins(5, staff, student);
 
     expect(getOutcome(await verifyQr(staff, await getOwnQr(guardian)))).toBe('matched');
 });
@@ -82,7 +85,7 @@ test('the QR still works while the PIN is locked', async ({ server, school }) =>
 test("a lock leaves a sibling's pickup open", async ({ server, school }) => {
     const family = await addAwaitingStudent(server, school);
     await addAwaitingSibling(school, family);
-    await giveWrongPins(5, family.staff, family.student);
+    await submitWrongPins(5, family.staff, family.student);
 
     const { wards } = await verifyHolder(family.staff, family.guardian);
 
@@ -92,7 +95,7 @@ test("a lock leaves a sibling's pickup open", async ({ server, school }) => {
 test('guardians are told of a lock once', async ({ server, school }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
 
-    await giveWrongPins(7, staff, student);
+    await submitWrongPins(7, staff, student);
 
     const bodies = await listNotificationBodies(school, guardian);
     expect(bodies.filter((body) => body.includes('PINs are locked'))).toHaveLength(1);
@@ -100,7 +103,7 @@ test('guardians are told of a lock once', async ({ server, school }) => {
 
 test('a miss counts against the child who is chosen after it', async ({ server, school }) => {
     const { staff, student } = await addAwaitingStudent(server, school);
-    await giveWrongPins(4, staff, student);
+    await submitWrongPins(4, staff, student);
     const miss = await verifyPin(staff, WRONG_PIN);
     const attemptId = miss.outcome === 'refused' ? miss.unassignedAttemptId! : '';
 
@@ -118,10 +121,10 @@ test('after five misses with no child, that staff member must choose the child f
 }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
 
-    await giveWrongPins(5, staff);
+    await submitWrongPins(5, staff);
 
-    expect(await giveRightPin(staff, guardian)).toBe('student_required');
-    expect(await giveRightPin(staff, guardian, student)).toBe('matched');
+    expect(await submitCorrectPin(staff, guardian)).toBe('student_required');
+    expect(await submitCorrectPin(staff, guardian, student)).toBe('matched');
 });
 
 test("one staff member's misses with no child do not hold up another", async ({
@@ -130,18 +133,18 @@ test("one staff member's misses with no child do not hold up another", async ({
 }) => {
     const { staff, guardian } = await addAwaitingStudent(server, school);
 
-    await giveWrongPins(5, staff);
+    await submitWrongPins(5, staff);
 
-    expect(await giveRightPin(await addSecondGate(school), guardian)).toBe('matched');
+    expect(await submitCorrectPin(await addSecondGate(school), guardian)).toBe('matched');
 });
 
 test("an admin's lift unlocks the PIN and restarts the count", async ({ server, school }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
     const admin = await school.addPerson('admin');
-    await giveWrongPins(5, staff, student);
+    await submitWrongPins(5, staff, student);
 
     await admin.call(verificationEndpoints.liftPinLock, { studentId: student.id });
-    await giveWrongPins(4, staff, student);
+    await submitWrongPins(4, staff, student);
 
-    expect(await giveRightPin(staff, guardian)).toBe('matched');
+    expect(await submitCorrectPin(staff, guardian)).toBe('matched');
 });

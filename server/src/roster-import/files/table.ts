@@ -1,6 +1,6 @@
 import { ApiError } from '../../../../contract/errors';
 import { MAX_COLUMN_COUNT } from '../../../../contract/roster-import';
-import { cleanText } from '../roster/values';
+import { normalizeText } from '../roster/values';
 
 /** How many rows may come before the header, such as a title and the date of the export. */
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -15,7 +15,7 @@ export type HeaderCounter = (cells: string[]) => number;
 
 /** Also unwraps `="0123"` and `'0123`, with which exports keep a number's leading zeros. */
 export function cleanCell(text: string): string {
-    return text && cleanText(text).replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
+    return text && normalizeText(text).replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
 }
 
 /** Orders the table whose header has the most known names first, then the widest. */

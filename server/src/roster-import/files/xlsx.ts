@@ -1,7 +1,7 @@
 import { zipSync, type Zippable } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { ApiError } from '../../../../contract/errors';
-import { cleanText } from '../roster/values';
+import { normalizeText } from '../roster/values';
 import { cleanCell, extractTable, type HeaderCounter, type Table } from './table';
 import type { ZipEntry } from './zip';
 
@@ -39,6 +39,6 @@ export async function readWorksheets(
         const rows = data
             .map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
             .filter(({ cells }) => cells.some(Boolean));
-        return { sheetName: cleanText(sheet), ...extractTable(rows, countKnownHeaders) };
+        return { sheetName: normalizeText(sheet), ...extractTable(rows, countKnownHeaders) };
     });
 }

@@ -1,6 +1,6 @@
 import type { RosterPreview } from '../../../../contract/roster-import';
 import { buildFullName } from '../roster/names';
-import { cleanText } from '../roster/values';
+import { normalizeText } from '../roster/values';
 
 export type DateRange = { beginDate: string; endDate: string };
 
@@ -76,7 +76,9 @@ export function readJsonCollection(
 }
 
 function readText(value: unknown): string {
-    return typeof value === 'string' || typeof value === 'number' ? cleanText(String(value)) : '';
+    return typeof value === 'string' || typeof value === 'number'
+        ? normalizeText(String(value))
+        : '';
 }
 
 export function toSourceRecord(value: unknown): SourceRecord {

@@ -32,7 +32,7 @@ function listGuardians(draft: PlanDraft, students: PlannedStudent[]): ListedAdul
 }
 
 /** Returns why the import must not create this link. */
-function findLinkObstacle(student: PlannedStudent, isUnlinked: boolean): string | null {
+function findLinkRefusal(student: PlannedStudent, isUnlinked: boolean): string | null {
     if (isUnlinked) return 'the office removed that link';
     // A barred person may be listed under a name or address that the restriction does not know.
     if (student.hasRestriction)
@@ -57,9 +57,9 @@ function planAddedLinks(draft: PlanDraft, guardians: AdultPlanner, student: Plan
                 (link === storedLink || isSameName(link.guardian.name, guardian.name)),
         );
         const name = getDisplayName(guardian);
-        const obstacle = findLinkObstacle(student, isUnlinked);
-        if (obstacle) {
-            const detail = `${name} is not linked, because ${obstacle}.`;
+        const refusal = findLinkRefusal(student, isUnlinked);
+        if (refusal) {
+            const detail = `${name} is not linked, because ${refusal}.`;
             draft.entries.warnings.push({ title: student.listed.name, detail });
             return;
         }

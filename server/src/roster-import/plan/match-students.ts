@@ -104,7 +104,7 @@ function listUnambiguousPairs(pairs: NamesakePair[]): NamesakePair[] {
     );
 }
 
-function isDoubtful({ stored, comparison }: NamesakePair): boolean {
+function isUncertainMatch({ stored, comparison }: NamesakePair): boolean {
     if (NAMESAKE_RULES.some((rule) => rule(comparison))) return true;
     if (comparison.id === 'different') return false;
     return (
@@ -128,7 +128,7 @@ export function matchStudents(draft: PlanDraft): StudentMatches {
             ({ listed, stored }) => !matches.storedByListed.has(listed) && !claimed.has(stored),
         );
     }
-    for (const { listed } of openPairs.filter(isDoubtful)) {
+    for (const { listed } of openPairs.filter(isUncertainMatch)) {
         matches.rejectionsByListed.set(
             listed,
             `The school already has a ${listed.name}, who may or may not be this child. Give them a student ID, both here and under Students.`,

@@ -10,7 +10,7 @@ const GRADE_LABEL_PATTERN =
 export class RowError extends Error {}
 
 /** Removes invisible characters, which PostgreSQL or a comparison would fail on, and extra space. */
-export function cleanText(text: string): string {
+export function normalizeText(text: string): string {
     return text
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\p{Cs}]/gu, '')
@@ -28,7 +28,7 @@ export function buildHeaderKey(header: string): string {
 
 export function truncateText(text: string): string {
     if (text.length <= MAX_QUOTED_LENGTH) return text;
-    return `${cleanText(text.slice(0, MAX_QUOTED_LENGTH - 1))}…`;
+    return `${normalizeText(text.slice(0, MAX_QUOTED_LENGTH - 1))}…`;
 }
 
 export function parseName(name: string, subject: 'student' | 'guardian' | 'teacher'): string {

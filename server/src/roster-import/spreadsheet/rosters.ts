@@ -5,7 +5,7 @@ import { isConflict } from '../roster/adult-index';
 import { RosterBuilder } from '../roster/builder';
 import { buildNameKey, isSameName } from '../roster/names';
 import type { RosterAdult, RosterStudent, SchoolRoster } from '../roster/types';
-import { cleanText, RowError } from '../roster/values';
+import { normalizeText, RowError } from '../roster/values';
 import { hasStudentNameColumn } from './columns';
 import { listContactColumns } from './contacts';
 import type { SpreadsheetDocument, SpreadsheetRow } from './document';
@@ -107,7 +107,7 @@ class SchoolSheetReader {
 }
 
 function getSchoolName(row: SpreadsheetRow, layout: SheetLayout): string {
-    return cleanText(getCell(row, layout, 'school').slice(0, MAX_PLATFORM_ID_LENGTH));
+    return normalizeText(getCell(row, layout, 'school').slice(0, MAX_PLATFORM_ID_LENGTH));
 }
 
 function groupRowsBySchool(
