@@ -8,7 +8,7 @@ import {
 } from '../../../contract/roster-import';
 import type { RosterDocument } from './files/read-roster-file';
 import { resolveDeltaReferences } from './oneroster/delta';
-import type { OneRosterDocument } from './oneroster/records';
+import type { OneRosterDocument } from './oneroster/document';
 import { buildOneRosterRosters } from './oneroster/rosters';
 import { createEmptyEntries, type PlanOptions } from './plan/draft';
 import { isMassWithdrawal, planImport } from './plan/plan-import';

@@ -5,7 +5,7 @@ import {
     readOneRosterFiles,
     readUserTable,
 } from '../oneroster/files';
-import type { OneRosterDocument } from '../oneroster/records';
+import type { OneRosterDocument } from '../oneroster/document';
 import { countKnownHeaders } from '../spreadsheet/columns';
 import { buildSpreadsheetDocument, type SpreadsheetDocument } from '../spreadsheet/document';
 import { readCsvTable } from './csv';

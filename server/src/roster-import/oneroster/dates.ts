@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { addDays } from '../../../../contract/school-time';
 import { RowError, truncateText } from '../roster/values';
-import type { DateRange } from './records';
+import type { DateRange } from './document';
 
 /** The forms that an ISO date takes once a spreadsheet program has saved the file. */
 const LOCAL_DATE_FORMATS = ['d/M/yy', 'M/d/yy', 'yyyy/M/d', 'd/MMM/yy', 'yyyyMMdd'];

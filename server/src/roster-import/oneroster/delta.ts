@@ -1,5 +1,5 @@
 import type { Snapshot } from '../plan/types';
-import type { OneRosterDocument, RoleRecord, UserRecord } from './records';
+import type { OneRosterDocument, RoleRecord, UserRecord } from './document';
 
 type StoredUser = { id: string; name: string; email: string; role: string };
 

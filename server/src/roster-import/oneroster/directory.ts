@@ -7,7 +7,7 @@ import type {
     OneRosterDocument,
     RoleRecord,
     UserRecord,
-} from './records';
+} from './document';
 
 export type Homeroom = { label: string; orgId: string };
 

@@ -3,14 +3,13 @@ import { decodeText, readCsvTable } from '../files/csv';
 import type { Table } from '../files/table';
 import type { ZipEntry } from '../files/zip';
 import { buildHeaderKey } from '../roster/values';
+import { createOneRosterDocument, type OneRosterDocument } from './document';
 import {
     addRecords,
-    createOneRosterDocument,
     ONEROSTER_COLLECTIONS,
     readJsonCollection,
     toSourceRecord,
     type OneRosterCollection,
-    type OneRosterDocument,
     type SourceRecord,
 } from './records';
 

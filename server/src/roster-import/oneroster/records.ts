@@ -1,44 +1,6 @@
-import type { RosterPreview } from '../../../../contract/roster-import';
 import { buildFullName } from '../roster/names';
 import { normalizeText } from '../roster/values';
-
-export type DateRange = { beginDate: string; endDate: string };
-
-export type OrgRecord = { id: string; name: string; isActiveSchool: boolean };
-
-export type UserRecord = {
-    location: string;
-    id: string;
-    isActive: boolean;
-    name: string;
-    email: string;
-    phone: string;
-    grade: string;
-    agentIds: string[];
-};
-
-/** `role` is in lower case, and `orgId` is empty if the source names no org. */
-export type RoleRecord = DateRange & {
-    userId: string;
-    role: string;
-    orgId: string;
-    isActive: boolean;
-};
-
-export type HomeroomRecord = { id: string; title: string; code: string; orgId: string };
-
-export type EnrollmentRecord = DateRange & { classId: string; userId: string };
-
-/** The fields of OneRoster 1.0 to 1.2 that an import uses. Passwords are not among them. */
-export type OneRosterDocument = {
-    format: 'oneroster';
-    coverage: RosterPreview['coverage'];
-    orgs: OrgRecord[];
-    users: UserRecord[];
-    roles: RoleRecord[];
-    homerooms: HomeroomRecord[];
-    enrollments: EnrollmentRecord[];
-};
+import type { DateRange, OneRosterDocument, RoleRecord, UserRecord } from './document';
 
 /** Reads a CSV column or a JSON property by its name in the standard. */
 export type FieldReader = (name: string) => unknown;
@@ -46,20 +8,6 @@ export type SourceRecord = { location: string; getField: FieldReader };
 
 export const ONEROSTER_COLLECTIONS = ['orgs', 'users', 'roles', 'classes', 'enrollments'] as const;
 export type OneRosterCollection = (typeof ONEROSTER_COLLECTIONS)[number];
-
-export function createOneRosterDocument(
-    coverage: OneRosterDocument['coverage'],
-): OneRosterDocument {
-    return {
-        format: 'oneroster',
-        coverage,
-        orgs: [],
-        users: [],
-        roles: [],
-        homerooms: [],
-        enrollments: [],
-    };
-}
 
 function createJsonFieldReader(value: unknown): FieldReader {
     return (name) => (value instanceof Object ? Reflect.get(value, name) : undefined);

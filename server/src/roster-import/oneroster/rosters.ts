@@ -4,7 +4,7 @@ import type { RosterLink, RosterStudent, SchoolRoster } from '../roster/types';
 import { buildGradeLabel, parseName, parsePlatformId, truncateText } from '../roster/values';
 import { includesDate } from './dates';
 import { buildDirectory, type Directory } from './directory';
-import type { OneRosterDocument, RoleRecord, UserRecord } from './records';
+import type { OneRosterDocument, RoleRecord, UserRecord } from './document';
 
 /** The only roles that become links. A student's agents also include teachers and relatives. */
 const RELATIONS_BY_ROLE = new Map([

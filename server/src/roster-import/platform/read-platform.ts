@@ -3,12 +3,8 @@ import {
     type PlatformCollection,
     type SyncProgress,
 } from '../../../../contract/roster-import';
-import {
-    addRecords,
-    createOneRosterDocument,
-    toSourceRecord,
-    type OneRosterDocument,
-} from '../oneroster/records';
+import { createOneRosterDocument, type OneRosterDocument } from '../oneroster/document';
+import { addRecords, toSourceRecord } from '../oneroster/records';
 import type { OneRosterClient } from './client';
 import { createPlatformError } from './http';
 
