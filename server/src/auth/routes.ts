@@ -1,6 +1,6 @@
 import { authEndpoints } from '../../../contract/auth';
 import { defineRoute } from '../http/route';
-import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../security/rate-limit';
 import { signInAccount } from './queries';
 import { consumeSignInCode, sendSignInCode } from './sign-in-code';
 import { redeemSocialCode, relayAuthorizationResponse, startSocialLogin } from './social/flow';
@@ -14,6 +14,15 @@ const IP_ADDRESS_LIMIT: RateLimit = {
     message: 'Too many sign-ins from this network. Try again later, or use mobile data.',
 };
 
+/** The limits on one e-mail address do not stop guesses that are spread over a whole roster. */
+const WRONG_CODE_LIMIT: RateLimit = {
+    name: 'sign-in-wrong-code',
+    maxCount: 1000,
+    windowSeconds: 24 * 3600,
+    message:
+        'Too many wrong codes were entered on this network today. Use mobile data or another network.',
+};
+
 export const authRoutes = [
     defineRoute(authEndpoints.requestSignInCode, async ({ context, input, ipAddress }) => {
         await consumeRateLimit(context, IP_ADDRESS_LIMIT, ipAddress);
@@ -22,7 +31,9 @@ export const authRoutes = [
 
     defineRoute(authEndpoints.verifySignInCode, async ({ context, input, ipAddress }) => {
         await consumeRateLimit(context, IP_ADDRESS_LIMIT, ipAddress);
+        await consumeRateLimit(context, WRONG_CODE_LIMIT, ipAddress);
         await consumeSignInCode(context, input.email, input.code);
+        await refundRateLimit(context, WRONG_CODE_LIMIT, ipAddress);
         return signInAccount(context, input.email, input.deviceName);
     }),
 

@@ -19,12 +19,8 @@ async function translateRejection(consumption: Promise<unknown>, message: string
     }
 }
 
-/**
- * Counts one use of `limit` by `key`, across all server processes. Call it outside a transaction:
- * a refused request must still count.
- */
-export function consumeRateLimit(context: Context, limit: RateLimit, key: string): Promise<void> {
-    const limiter = new RateLimiterPostgres({
+function createLimiter(context: Context, limit: RateLimit): RateLimiterPostgres {
+    return new RateLimiterPostgres({
         storeClient: context.database.pool,
         storeType: 'pool',
         tableName: 'rate_limits',
@@ -34,9 +30,29 @@ export function consumeRateLimit(context: Context, limit: RateLimit, key: string
         points: limit.maxCount,
         duration: limit.windowSeconds,
     });
-    // Keys include e-mail and IP addresses, which must not outlive an erasure.
-    const keyHash = computeKeyedHash(context.settings, 'rate-limit', key).toString('base64url');
-    return translateRejection(limiter.consume(keyHash), limit.message);
+}
+
+/** Keys include e-mail and IP addresses, which must not outlive an erasure. */
+function hashKey({ settings }: Context, key: string): string {
+    return computeKeyedHash(settings, 'rate-limit', key).toString('base64url');
+}
+
+/**
+ * Counts one use of `limit` by `key`, across all server processes. Call it outside a transaction:
+ * a refused request must still count.
+ */
+export function consumeRateLimit(context: Context, limit: RateLimit, key: string): Promise<void> {
+    const consumption = createLimiter(context, limit).consume(hashKey(context, key));
+    return translateRejection(consumption, limit.message);
+}
+
+/** Gives one use back, for a limit on failures. Counting first also bounds concurrent attempts. */
+export async function refundRateLimit(
+    context: Context,
+    limit: RateLimit,
+    key: string,
+): Promise<void> {
+    await createLimiter(context, limit).reward(hashKey(context, key));
 }
 
 /** Stops one runaway client. It is counted in memory, so that it costs a request no round trip. */
