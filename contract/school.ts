@@ -49,7 +49,7 @@ export const schoolDetailsSchema = z.object({
 });
 export type SchoolDetails = z.infer<typeof schoolDetailsSchema>;
 
-export const weekdaysSchema = z
+const weekdaysSchema = z
     .array(z.int().min(1).max(7))
     .min(1, 'Choose at least one school day.')
     .max(7);

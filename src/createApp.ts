@@ -7,7 +7,7 @@ import App from './App';
 import { installDevices, type Devices } from './device/devices';
 import { configureHttpClient } from './services/httpClient';
 import { reportFix } from './services/locationSharing';
-import { clearSession } from './services/sessionLifecycle';
+import { discardSession } from './services/sessionLifecycle';
 import { createSocket, installSocket, type AppSocket } from './services/socket';
 
 type AppOptions = {
@@ -31,7 +31,7 @@ export function createApp({ serverUrl, devices, httpAdapter, socket }: AppOption
     configureHttpClient({
         serverUrl: origin,
         adapter: httpAdapter,
-        onUnauthenticated: clearSession,
+        onUnauthenticated: discardSession,
     });
     // The socket shows whether the server is reachable. NetInfo's own probe would call a third party.
     NetInfo.configure({ reachabilityUrl: origin, reachabilityShouldRun: () => false });

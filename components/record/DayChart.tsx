@@ -21,7 +21,7 @@ const CHART_THEME = {
     },
 };
 
-export type ReportMetric = 'dismissalMinutes' | 'medianWaitMinutes' | 'lateCount';
+type ReportMetric = 'dismissalMinutes' | 'medianWaitMinutes' | 'lateCount';
 
 type Props = { reports: DayReport[]; metric: ReportMetric; label: string };
 

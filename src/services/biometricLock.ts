@@ -2,7 +2,7 @@ import { getDevices } from '../device/devices';
 import { setBiometrics } from './profileApi';
 import { readCredentials, writeCredentials } from './sessionCredentials';
 import {
-    clearSession,
+    discardSession,
     openStoredSession,
     setBiometricRequirement,
     signOut,
@@ -30,7 +30,7 @@ export async function unlockSession(): Promise<UnlockOutcome> {
     const result = await getDevices().biometrics.authenticate('Unlock Bellward');
     const credentials = await readCredentials();
     if (!credentials) {
-        await clearSession();
+        await discardSession();
         return { status: 'signed_out' };
     }
     if (result === 'interrupted') return { status: 'interrupted' };

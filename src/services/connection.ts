@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useConnectionStore } from '../state/connectionStore';
 import { invalidateAllQueries, invalidateTopics } from './queryClient';
-import { clearSession, refreshAccount } from './sessionLifecycle';
+import { discardSession, refreshAccount } from './sessionLifecycle';
 import { getSocket, subscribeToSocket } from './socket';
 
 /** The server drops a socket when its access changes. That reconnect should not flash the banner. */
@@ -46,7 +46,7 @@ export function startConnection(): () => void {
     }
 
     function handleConnectError(error: Error): void {
-        if (error.message === 'unauthenticated') return void clearSession();
+        if (error.message === 'unauthenticated') return void discardSession();
         setStatus('offline');
         // Socket.IO does not retry a handshake that the server refused, as in a database outage.
         const delayMs = HANDSHAKE_RETRY_DELAY_MS * (1 + Math.random());

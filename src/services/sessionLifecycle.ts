@@ -41,7 +41,7 @@ export async function openStoredSession(credentials: StoredCredentials): Promise
         await storeSession({ token, account, actingUserId, requiresBiometrics });
     } catch (error) {
         if (!(error instanceof ApiError && error.code === 'unauthenticated')) throw error;
-        await clearSession();
+        await discardSession();
     }
 }
 
@@ -76,7 +76,7 @@ export async function setBiometricRequirement(requiresBiometrics: boolean): Prom
 }
 
 /** Wipes the session from this device. The offline queue stays, for the same person's next sign-in. */
-export async function clearSession(): Promise<void> {
+export async function discardSession(): Promise<void> {
     useSessionStore.setState({ session: null, isLocked: false });
     // Before the first await, or it would also cancel the sign-in screen's own query.
     clearQueries();
@@ -90,7 +90,7 @@ export async function signOut(): Promise<void> {
     // A toast can name a child, and would otherwise stay over the sign-in screen.
     hideToast();
     const credentials = await readCredentials();
-    await clearSession();
+    await discardSession();
     // With no signal the token is gone from the device all the same, and expires on the server.
     if (credentials) await deleteSession({}, { token: credentials.token }).catch(() => {});
 }

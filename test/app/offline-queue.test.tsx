@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { attendanceEndpoints } from '../../contract/attendance';
 import { ApiError } from '../../contract/errors';
-import { clearSession } from '../../src/services/sessionLifecycle';
+import { discardSession } from '../../src/services/sessionLifecycle';
 import { advanceTime, createPhone, pressButton, type Phone } from './support/phone';
 
 const { clockIn } = attendanceEndpoints;
@@ -141,7 +141,7 @@ test('the queue survives a 401 and is sent when the same person signs in again',
 test("the queue is neither shown nor sent under another person's sign-in", async () => {
     const phone = await openRoster();
     await queueClockIns(phone, 'Maya Okafor');
-    await act(clearSession);
+    await act(discardSession);
     await phone.setOnline(true);
 
     await phone.launch('admin');

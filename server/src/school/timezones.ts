@@ -2,6 +2,7 @@ import { ApiError } from '../../../contract/errors';
 import { getLocalDate } from '../../../contract/school-time';
 import { listTimezoneNames } from '../../../contract/timezone-names';
 import type { Context } from '../context';
+import { createFieldError } from '../http/errors';
 import type { Actor } from '../session/authenticate';
 import { hasPickupsInProgress, listDatabaseTimezones } from './queries';
 
@@ -29,7 +30,7 @@ export async function resolveTimezone(
     const resolvedName = listTimezoneNames(icuName).find((name) => acceptedNames.includes(name));
     if (resolvedName) return resolvedName;
     const message = `The time zone ${timezone} is not supported. Choose a nearby city's.`;
-    throw new ApiError('invalid_input', message, { timezone: message });
+    throw createFieldError('timezone', message);
 }
 
 /** A change of today's date would hide children who are clocked in under the previous date. */

@@ -20,7 +20,7 @@ import {
 } from '../../../src/services/httpClient';
 import { enqueueAction, subscribeToAcceptedActions } from '../../../src/services/offlineQueue';
 import { queryClient } from '../../../src/services/queryClient';
-import { clearSession, startSession } from '../../../src/services/sessionLifecycle';
+import { discardSession, startSession } from '../../../src/services/sessionLifecycle';
 import { createSocket, installSocket } from '../../../src/services/socket';
 import { useConnectionStore } from '../../../src/state/connectionStore';
 import { useSessionStore } from '../../../src/state/sessionStore';
@@ -59,7 +59,7 @@ export async function startHeadlessApp(serverUrl: string, person: Person) {
     const push = createFakePush();
     installDevices({ push, secureStorage: createMemoryStorage() } as unknown as Devices);
     installSocket(createSocket(serverUrl));
-    configureHttpClient({ serverUrl, onUnauthenticated: clearSession });
+    configureHttpClient({ serverUrl, onUnauthenticated: discardSession });
     await startSession(person.token);
     const { account, token } = useSessionStore.getState().session!;
     const identity = { token, account, user: account.users[0]!, school: account.schools[0]! };

@@ -1,10 +1,9 @@
 import { describe, expect } from 'vitest';
 import { schoolEndpoints, type CalendarPeriod } from '../../../contract/school';
-import { toInstant } from '../../../contract/school-time';
 import { sessionEndpoints } from '../../../contract/session';
 import type { Person } from '../../../dev/support/school-builder';
 import { movePickups } from '../../../server/src/pickups/move';
-import { TEST_DATE, TEST_TIMEZONE } from '../../support/test-clock';
+import { TEST_DATE, TEST_TIMEZONE, toTestTimestamp } from '../../support/test-clock';
 import { test as serverTest } from '../fixtures';
 
 const test = serverTest.extend<{ admin: Person }>({
@@ -29,10 +28,6 @@ const HOLIDAY: CalendarPeriod = {
 };
 const HALF_DAY: CalendarPeriod = { ...HOLIDAY, kind: 'half_day', dismissalTime: '12:00' };
 
-function toTimestamp(timeOfDay: string) {
-    return toInstant(TEST_DATE, timeOfDay, TEST_TIMEZONE).toISOString();
-}
-
 describe('school details', () => {
     test('a new dismissal time moves today’s pickups', async ({ admin, school }) => {
         const student = await school.addStudent();
@@ -40,7 +35,7 @@ describe('school details', () => {
         await admin.call(schoolEndpoints.updateSchoolDetails, DETAILS);
 
         expect(await school.getPickup(student)).toMatchObject({
-            dismissalAt: toTimestamp('15:30'),
+            dismissalAt: toTestTimestamp('15:30'),
         });
     });
 
@@ -120,7 +115,7 @@ describe('the calendar', () => {
         await admin.call(schoolEndpoints.saveCalendarPeriod, HALF_DAY);
 
         expect(await school.getPickup(student)).toMatchObject({
-            dismissalAt: toTimestamp('12:00'),
+            dismissalAt: toTestTimestamp('12:00'),
         });
     });
 
