@@ -43,7 +43,8 @@ export function registerBusHandlers(api: MemoryApi) {
             driverPhone: people.driver.user.phone,
             isOnOtherDevice: false,
             riders: route.riders.map((rider) => {
-                const { id: pickupId, status } = getStudent(rider.studentId).pickup;
+                const student = students.find(({ id }) => id === rider.studentId)!;
+                const { id: pickupId, status } = student.pickup;
                 const state = RIDER_STATE_BY_STATUS[status] ?? 'expected';
                 return {
                     ...rider,
