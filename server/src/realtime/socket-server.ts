@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
+import { ApiError } from '../../../contract/errors';
 import type { Acknowledgement } from '../../../contract/realtime';
 import { isStaffRole } from '../../../contract/roles';
 import type { Context } from '../context';
@@ -10,6 +11,9 @@ import { rooms, type RealtimeCommand, type Room } from './commands';
 import type { EventHandler } from './event-handler';
 
 const MAX_EVENT_BYTES = 32 * 1024;
+
+/** A browser's tabs share one session. */
+const MAX_SESSION_SOCKET_COUNT = 50;
 
 type SocketServer = {
     /** Carries out a command on this process's sockets. */
@@ -91,10 +95,20 @@ export function createSocketServer(): SocketServer {
         return isStale ? listCurrentRooms(context, socket) : socketRooms;
     }
 
+    function assertBelowSocketLimit(socketRooms: Room[]): void {
+        const sessionRoom = socketRooms.find((room) => room.startsWith('session:')) ?? '';
+        const socketCount = io.sockets.adapter.rooms.get(sessionRoom)?.size ?? 0;
+        if (socketCount >= MAX_SESSION_SOCKET_COUNT) {
+            throw new ApiError('rate_limited', 'Bellward is open in too many tabs.');
+        }
+    }
+
     function attach(httpServer: HttpServer, context: Context, handlers: EventHandler[]): void {
         io.use(async (socket, next) => {
             try {
-                await socket.join(await listCurrentRooms(context, socket));
+                const socketRooms = await listCurrentRooms(context, socket);
+                assertBelowSocketLimit(socketRooms);
+                await socket.join(socketRooms);
                 next();
             } catch (error) {
                 next(new Error(toErrorBody(context.logger, error).code));

@@ -25,6 +25,13 @@ test('the 31st change of a profile in an hour is refused', async ({ school }) =>
     await expect(updateProfile()).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
+test("a session's 51st socket is refused", async ({ server, school }) => {
+    const guardian = await school.addPerson('guardian');
+    await Promise.all(Array.from({ length: 50 }, () => server.connectSocket(guardian)));
+
+    await expect(server.connectSocket(guardian)).rejects.toThrow('rate_limited');
+});
+
 function enterWrongCode(server: TestServer) {
     return verifySignInCode(server, createUniqueEmail(), '123456').catch((error) => error.code);
 }
