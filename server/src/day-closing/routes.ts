@@ -1,4 +1,5 @@
 import { dayClosingEndpoints } from '../../../contract/day-closing';
+import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
 import { listUnresolvedDays } from './queries';
 import { closeDay, getDayClosing, resolvePickups } from './rules';
@@ -11,7 +12,7 @@ export const dayClosingRoutes = [
         getDayClosing(context, actor.schoolId, input.date),
     ),
     defineRoute(dayClosingEndpoints.resolvePickups, ({ context, actor, input }) =>
-        resolvePickups(context, actor, input),
+        runTransaction(context, (transaction) => resolvePickups(transaction, actor, input)),
     ),
     defineRoute(dayClosingEndpoints.closeDay, ({ context, actor, input }) =>
         closeDay(context, actor, input.date),

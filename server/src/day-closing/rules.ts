@@ -6,6 +6,7 @@ import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
 import { movePickups, type MoveRequest } from '../pickups/move';
 import { buildLateEntryPostscript } from '../pickups/move-notification';
+import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
 import { getDaySummary, listUnresolvedPickups, markDayClosed, markDayUnresolved } from './queries';
@@ -32,7 +33,7 @@ export async function getDayClosing(
 }
 
 export async function resolvePickups(
-    context: Context,
+    transaction: Context,
     actor: Actor,
     {
         date,
@@ -41,8 +42,8 @@ export async function resolvePickups(
         reason,
     }: EndpointInput<typeof dayClosingEndpoints.resolvePickups>,
 ): Promise<{ resolvedCount: number }> {
-    await requireSchoolRecords(context, actor.schoolId, 'pickups', pickupIds);
-    const moved = await movePickups(context, {
+    await requireSchoolRecords(transaction, actor.schoolId, 'pickups', pickupIds);
+    const moved = await movePickups(transaction, {
         ...MOVE_BY_RESOLUTION[resolution],
         schoolId: actor.schoolId,
         date,
@@ -51,6 +52,11 @@ export async function resolvePickups(
         reason,
         postscript: buildLateEntryPostscript(date),
     });
+    if (resolution === 'returned_to_school') {
+        // The plan is frozen while a child is aboard, so it may have missed a change.
+        const studentIds = moved.map(({ studentId }) => studentId);
+        await syncPickups(transaction, actor.schoolId, studentIds);
+    }
     return { resolvedCount: moved.length };
 }
 

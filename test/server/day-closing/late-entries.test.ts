@@ -1,8 +1,10 @@
 import { describe, expect } from 'vitest';
+import { busRouteEndpoints } from '../../../contract/bus-routes';
 import { dayClosingEndpoints, type Resolution } from '../../../contract/day-closing';
 import { recordEndpoints } from '../../../contract/record';
 import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { markAbsent, undoLastMove } from '../../support/attendance-scenarios';
+import { addBusWithRiderAboard } from '../../support/bus-scenarios';
 import { listNotificationBodies } from '../../support/family-scenarios';
 import { addAwaitingStudent } from '../../support/gate-scenarios';
 import { TEST_DATE } from '../../support/test-clock';
@@ -44,6 +46,25 @@ test('the answer "Walked home" puts no sign-out on the record', async ({ server,
     expect(rows).toMatchObject([
         { outcome: 'walked_home', method: null, releasedByName: null, releasedAt: null },
     ]);
+});
+
+test('the answer "Came back to school" applies a change made during the ride', async ({
+    school,
+}) => {
+    const { bus, rider } = await addBusWithRiderAboard(school);
+    await bus.admin.call(busRouteEndpoints.removeRider, {
+        routeId: bus.routeId,
+        studentId: rider.id,
+    });
+
+    await bus.admin.call(resolvePickups, {
+        date: TEST_DATE,
+        pickupIds: [rider.pickupId],
+        resolution: 'returned_to_school',
+        reason: 'Staff confirmed',
+    });
+
+    expect(await school.getPickup(rider)).toMatchObject({ status: 'awaiting', mode: 'guardian' });
 });
 
 test('a closed day has to be closed again after a correction', async ({ server, school }) => {
