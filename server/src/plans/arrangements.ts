@@ -3,6 +3,7 @@ import { invalidateStudents } from '../access/guardians';
 import type { Context } from '../context';
 import { lockOwnFetcher } from '../fetchers/queries';
 import { storeFetcher } from '../fetchers/rules';
+import { createFieldError } from '../http/errors';
 import { listAbsentStudentIds } from './absence-queries';
 import { applyPlanChange } from './apply-change';
 import { replaceArrangements, withdrawArrangements } from './arrangement-queries';
@@ -13,7 +14,6 @@ import {
     assertChoiceAllowed,
     assertNotPast,
     assertPlannableDate,
-    createFieldError,
     type PlanChoice,
 } from './rules';
 

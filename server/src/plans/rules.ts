@@ -5,7 +5,7 @@ import { MAX_PLANNING_DAYS, type PlanSummary } from '../../../contract/plans';
 import { addDays, formatDateInText } from '../../../contract/school-time';
 import type { Context } from '../context';
 import { listApprovedFetchers } from '../fetchers/queries';
-import { requireFound } from '../http/errors';
+import { createFieldError, requireFound } from '../http/errors';
 import type { NamedPickup } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
 import { listStudentPickups } from '../wards/queries';
@@ -13,11 +13,6 @@ import type { FamilyScope } from './authority';
 import { listSchoolDates } from './schedule-queries';
 
 export type PlanChoice = Pick<PlanSummary, 'mode' | 'fetcherId'>;
-
-/** A refusal that a form shows beside the field `fieldName`. */
-export function createFieldError(fieldName: string, message: string): ApiError {
-    return new ApiError('invalid_input', message, { [fieldName]: message });
-}
 
 export function assertNotPast(actor: Actor, date: string): void {
     if (date < actor.today) throw createFieldError('date', 'That day has passed.');

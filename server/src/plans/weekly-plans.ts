@@ -3,11 +3,12 @@ import type { z } from 'zod';
 import type { PlanResult, weeklyPlanInputSchema } from '../../../contract/plans';
 import type { Context } from '../context';
 import { sql } from '../database/database';
+import { createFieldError } from '../http/errors';
 import { applyPlanChange } from './apply-change';
 import { withdrawArrangements } from './arrangement-queries';
 import type { FamilyScope } from './authority';
 import { queryStudentIds } from './family-queries';
-import { assertChoiceAllowed, createFieldError } from './rules';
+import { assertChoiceAllowed } from './rules';
 
 type WeeklyPlanInput = z.output<typeof weeklyPlanInputSchema>;
 
