@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
+import DateStepper from '../../components/record/DateStepper';
 import ExportRecordButton from '../../components/record/ExportRecordButton';
 import HandOverPanel from '../../components/record/HandOverPanel';
 import { listRecordEntries } from '../../components/record/recordEntries';
 import RecordTimeline from '../../components/record/RecordTimeline';
-import DateField from '../../components/ui/DateField';
 import EmptyState from '../../components/ui/EmptyState';
 import Panel from '../../components/ui/Panel';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useDateParam } from '../../hooks/use-date-param';
-import { useToday } from '../../hooks/use-server-time';
 import type { ScreenProps } from '../../src/navigation/types';
 import { getPickupRecord } from '../../src/services/oversightApi';
 
 export default function StudentRecordScreen({ route }: ScreenProps<'StudentRecord'>): ReactNode {
     const { studentId } = route.params;
-    const today = useToday();
     const [date, setDate] = useDateParam();
     const query = useApiQuery(
         getPickupRecord,
@@ -30,12 +28,7 @@ export default function StudentRecordScreen({ route }: ScreenProps<'StudentRecor
             headerAction={<ExportRecordButton date={date} studentId={studentId} />}
         >
             <Panel title={query.data?.studentName}>
-                <DateField
-                    label="Date"
-                    value={date}
-                    onChange={setDate}
-                    isDateDisabled={(day) => day > today}
-                />
+                <DateStepper date={date} onChange={setDate} />
             </Panel>
             <QueryBoundary query={query} subject="the record">
                 {({ record }) =>

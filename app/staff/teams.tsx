@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import PanelGrid from '../../components/layout/PanelGrid';
 import TaskScreen from '../../components/layout/TaskScreen';
 import PlatformSourcePanel from '../../components/roster-import/PlatformSourcePanel';
 import TeamCard from '../../components/teams/TeamCard';
@@ -34,12 +35,14 @@ export default function TeamsScreen(): ReactNode {
                     <Callout
                         tone="info"
                         title="You are not on a team"
-                        message={`To release children, ${isAdmin ? 'add yourself to one' : "ask a team's lead or the office to add you"}.`}
+                        message={`To release children, ${isAdmin ? 'add yourself to one' : 'ask a team’s lead or the office to add you'}.`}
                     />
                 )}
-                {[...ownTeams, ...otherTeams].map((team) => (
-                    <TeamCard key={team.id} team={team} />
-                ))}
+                <PanelGrid minColumnWidth={400}>
+                    {[...ownTeams, ...otherTeams].map((team) => (
+                        <TeamCard key={team.id} team={team} />
+                    ))}
+                </PanelGrid>
             </>
         );
     }
@@ -47,6 +50,7 @@ export default function TeamsScreen(): ReactNode {
     return (
         <TaskScreen
             title="Teams"
+            isWide
             footer={
                 isAdmin && (
                     <ActionButton

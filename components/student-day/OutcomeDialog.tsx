@@ -7,7 +7,7 @@ import ReasonDialog from '../ui/ReasonDialog';
 const WORDING_BY_KIND = {
     absent: {
         formatTitle: (name: string) => `Mark ${name} absent?`,
-        message: "Today's pickup is cancelled, and the guardians are told.",
+        message: 'Today’s pickup is cancelled, and the guardians are told.',
         suggestions: ['Did not come to school', 'Ill', 'Family called'],
         submitLabel: 'Mark absent',
         isDestructive: true,
@@ -21,7 +21,7 @@ const WORDING_BY_KIND = {
     },
     found: {
         formatTitle: (name: string) => `Is ${name} at school?`,
-        message: "The child is clocked in, today's pickup goes ahead, and the guardians are told.",
+        message: 'The child is clocked in, today’s pickup goes ahead, and the guardians are told.',
         suggestions: ['Arrived late', 'Seen in class'],
         submitLabel: 'Clock in',
     },

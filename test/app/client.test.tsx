@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { dayClosingEndpoints } from '../../contract/day-closing';
 import { ApiError } from '../../contract/errors';
@@ -69,6 +70,30 @@ test('a reconnect refetches what changed meanwhile', async () => {
     await phone.setOnline(true);
 
     expect(screen.getByLabelText('In class: 1')).toBeOnTheScreen();
+});
+
+test('a live change of the roster survives an offline restart', async () => {
+    const phone = createPhone();
+    await phone.launch('staff');
+    await advanceTime(2000);
+    phone.state.movePickup(phone.state.students[0].pickup.id, 'clock_in');
+    await advanceTime(6000);
+
+    await phone.setOnline(false);
+    await phone.launch();
+
+    expect(screen.getByLabelText('In class: 1')).toBeOnTheScreen();
+});
+
+test('a query that is not persisted causes no write to storage', async () => {
+    await createPhone().launch('admin');
+    await advanceTime(2000);
+    jest.mocked(AsyncStorage.setItem).mockClear();
+
+    act(() => openScreen('CloseDay'));
+    await advanceTime(2000);
+
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 test('the app refuses a plain-HTTP server', () => {

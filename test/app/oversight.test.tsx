@@ -3,7 +3,7 @@ import { recordEndpoints } from '../../contract/record';
 import { openScreen } from '../../src/navigation/navigate';
 import type { MenuScreenName } from '../../src/navigation/menus';
 import { TEST_DATE } from '../support/test-clock';
-import { advanceTime, createPhone, pressButton } from './support/phone';
+import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
 
 async function openAsAdmin(screenName: MenuScreenName, phone = createPhone()) {
     await phone.launch('admin');
@@ -32,6 +32,22 @@ test("a row of the day's record opens that child's", async () => {
     await pressButton(/Maya Okafor/);
 
     expect(await screen.findByText('No hand-over is on record for this day.')).toBeOnTheScreen();
+});
+
+test('a search narrows the children who need an answer', async () => {
+    await openAsAdmin('CloseDay');
+
+    await fillField('Search by name or route', 'leo');
+
+    expect(screen.getByTestId('list-row')).toHaveTextContent(/Leo Okafor/);
+});
+
+test('the record steps back one day', async () => {
+    await openAsAdmin('PickupRecord');
+
+    await pressButton('Day before');
+
+    expect(screen.getByText('Tuesday, February 2, 2027')).toBeOnTheScreen();
 });
 
 test('a paper release needs the staff member who made it', async () => {
