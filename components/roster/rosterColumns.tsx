@@ -7,7 +7,7 @@ import RosterMarks from './RosterMarks';
 import RosterStudent from './RosterStudent';
 
 export const ROSTER_COLUMNS: Column<RosterRow>[] = [
-    { title: 'Student', flex: 5, renderCell: (row) => <RosterStudent row={row} /> },
+    { title: 'Student', flex: 4.4, renderCell: (row) => <RosterStudent row={row} /> },
     { title: 'Class', flex: 2, renderCell: (row) => row.classLabel },
     { title: 'Team', flex: 2, renderCell: (row) => row.teamName },
     {
@@ -15,6 +15,6 @@ export const ROSTER_COLUMNS: Column<RosterRow>[] = [
         flex: 3,
         renderCell: (row) => joinDetails(row.clubName, formatPlan(row)),
     },
-    { title: 'Status', flex: 3, renderCell: (row) => <RosterMarks row={row} /> },
+    { title: 'Status', flex: 3.6, renderCell: (row) => <RosterMarks row={row} /> },
     { title: 'Action', flex: 2.2, renderCell: (row) => <ClockInButton row={row} /> },
 ];
