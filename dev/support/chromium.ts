@@ -4,6 +4,24 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/**
+ * The two omnibox features start two extra renderers for every page. Passing the switch replaces
+ * Playwright's own list, so the rest repeat the entries of it that matter here.
+ */
+const DISABLED_FEATURES = [
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'AimEnabled',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+];
+
 function findChromium(): string {
     const candidates = (process.env.PATH ?? '')
         .split(path.delimiter)
@@ -20,6 +38,7 @@ export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
         args: [
             '--disable-gpu',
             '--disable-quic',
+            `--disable-features=${DISABLED_FEATURES.join(',')}`,
             // Chromium's own background requests must not leave loopback either.
             '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
             ...extraArgs,
