@@ -42,7 +42,7 @@ const failedAttemptSchema = z.object({
     pickupId: idSchema.nullable(),
     staffId: idSchema,
     staffName: z.string(),
-    method: z.enum(['qr', 'pin']),
+    method: z.enum(['qr', 'pin', 'emergency']),
     success: z.boolean(),
     refusal: refusalReasonSchema,
     at: timestampSchema,

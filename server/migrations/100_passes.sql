@@ -94,7 +94,7 @@ CREATE TABLE verification_attempts (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     pickup_id uuid REFERENCES pickups ON DELETE SET NULL,
     staff_id uuid NOT NULL REFERENCES users,
-    method text NOT NULL CHECK (method IN ('qr', 'pin')),
+    method text NOT NULL CHECK (method IN ('qr', 'pin', 'emergency')),
     success boolean NOT NULL,
     refusal text CHECK ((refusal IS NULL) = success),
     at timestamptz NOT NULL

@@ -1,7 +1,9 @@
 import type { AffectedPerson, CustodyTarget, NewRestriction } from '../../../contract/custody';
 import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
+import { listTodayEmergencies, type EmergencyRow } from '../emergencies/queries';
 import { requireFound } from '../http/errors';
+import { notifyGuardians } from '../notifications/send';
 import { findPerson } from '../people/queries';
 import type { Actor } from '../session/authenticate';
 import { lockStudents } from '../students/queries';
@@ -34,6 +36,11 @@ export async function previewRestriction(
     return listAffectedPeople(context, target);
 }
 
+/** Today's emergencies whose named person may no longer collect. */
+async function listBlockedEmergencies(context: Context, actor: Actor): Promise<EmergencyRow[]> {
+    return (await listTodayEmergencies(context, actor)).filter(({ state }) => state === 'blocked');
+}
+
 export async function addRestriction(
     transaction: Context,
     actor: Actor,
@@ -41,8 +48,19 @@ export async function addRestriction(
 ): Promise<void> {
     await requireTarget(transaction, actor.schoolId, restriction);
     await lockStudents(transaction, restriction.studentIds);
+    const blockedIds = (await listBlockedEmergencies(transaction, actor)).map(({ id }) => id);
     await insertRestrictions(transaction, actor, restriction);
     await applyAccessChange(transaction, actor.schoolId, restriction.studentIds);
+
+    for (const { id, studentId, studentName } of await listBlockedEmergencies(transaction, actor)) {
+        if (blockedIds.includes(id)) continue;
+        const body = `The school stopped the emergency pickup for ${studentName}. Please call the office.`;
+        await notifyGuardians(
+            transaction,
+            { kind: 'correction', studentId, body },
+            { includesViewOnly: true },
+        );
+    }
 }
 
 export async function liftRestriction(

@@ -1,9 +1,10 @@
 import { ApiError } from '../../../contract/errors';
 import { invalidateStudents } from '../access/guardians';
 import type { Context } from '../context';
+import { runTransaction } from '../database/transaction';
 import { movePickups } from '../pickups/move';
 import type { Actor } from '../session/authenticate';
-import { toRefusalError } from '../verification/attempts';
+import { assertNoRefusals, type Attempt } from '../verification/attempts';
 import {
     buildMoveScope,
     findReleaseGate,
@@ -18,37 +19,37 @@ type ReleaseRequest = { emergencyId: string; fetcherId: string; teamId?: string 
 
 function assertReleasable(actor: Actor, emergency: EmergencyRow, checkedFetcherId: string): void {
     assertNotEnded(actor, emergency);
-    const { fetcherName, studentName } = emergency;
     if (emergency.fetcherId !== checkedFetcherId) {
         throw new ApiError(
             'conflict',
             'This emergency pickup has just changed. Read it and check ID again.',
         );
     }
-    if (emergency.state === 'blocked') {
-        throw toRefusalError(actor, [
-            { reason: 'not_allowed', holderName: fetcherName, studentName },
-        ]);
-    }
 }
 
-export async function releaseEmergency(
+/** Returns the refused attempts. Unless there are none, nothing has changed. */
+async function releaseUnderLock(
     transaction: Context,
     actor: Actor,
     { emergencyId, fetcherId, teamId }: ReleaseRequest,
-): Promise<void> {
+): Promise<Attempt[]> {
     const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
+    const { pickupId, studentName, fetcherName, fetcherRelation, raisedBy } = emergency;
     const gate = await findReleaseGate(transaction, actor.userId, teamId);
-    if (gate === undefined) throw toRefusalError(actor, [{ reason: 'not_on_team' }]);
+    if (gate === undefined) return [{ pickupId, refusal: { reason: 'not_on_team' } }];
     const isRetry =
         emergency.releaseSourceId === emergencyId &&
         emergency.releasedBy === actor.userId &&
         emergency.fetcherId === fetcherId;
-    if (isRetry) return;
+    if (isRetry) return [];
     assertReleasable(actor, emergency, fetcherId);
+    if (emergency.state === 'blocked') {
+        return [
+            { pickupId, refusal: { reason: 'not_allowed', holderName: fetcherName, studentName } },
+        ];
+    }
     await assertActorUnrestricted(transaction, actor, emergency.studentId);
 
-    const { pickupId, fetcherName, fetcherRelation, raisedBy } = emergency;
     const pickups = [{ id: pickupId, holderRelation: fetcherRelation, authorisedBy: raisedBy }];
     const reason = 'Emergency pickup';
     await signOutEarly(transaction, actor, pickups, reason);
@@ -66,4 +67,16 @@ export async function releaseEmergency(
         pickups,
     });
     await invalidateStudents(transaction, actor.schoolId, [emergency.studentId], ['emergencies']);
+    return [];
+}
+
+export async function releaseEmergency(
+    context: Context,
+    actor: Actor,
+    request: ReleaseRequest,
+): Promise<void> {
+    const refusedAttempts = await runTransaction(context, (transaction) =>
+        releaseUnderLock(transaction, actor, request),
+    );
+    await assertNoRefusals(context, actor, 'emergency', refusedAttempts);
 }

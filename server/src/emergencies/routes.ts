@@ -23,7 +23,7 @@ export const emergenciesRoutes = [
     ),
 
     defineRoute(endpoints.releaseEmergency, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) => releaseEmergency(transaction, actor, input)),
+        releaseEmergency(context, actor, input),
     ),
 
     defineRoute(endpoints.listEmergencies, ({ context, actor }) =>

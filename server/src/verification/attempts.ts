@@ -12,7 +12,7 @@ export type Attempt = { pickupId: string | null; refusal: Refusal | null };
 export function buildAttemptInsert(
     { clock }: Context,
     actor: Actor,
-    method: CodeMethod,
+    method: CodeMethod | 'emergency',
     attempts: Attempt[],
 ): Sql {
     return sql`
@@ -29,7 +29,7 @@ export function buildAttemptInsert(
 export async function logAttempts(
     context: Context,
     actor: Actor,
-    method: CodeMethod,
+    method: CodeMethod | 'emergency',
     attempts: Attempt[],
 ): Promise<string[]> {
     const statement = buildAttemptInsert(context, actor, method, attempts);
@@ -58,4 +58,16 @@ export function toRefusalError({ timezone }: Actor, refusals: Refusal[]): ApiErr
     );
     const isForbidden = refusals.some(({ reason }) => reason === 'not_on_team');
     return new ApiError(isForbidden ? 'forbidden' : 'conflict', sentences.join(' '));
+}
+
+/** Logs a release's `refusedAttempts` and throws. Call it outside the transaction, or the log rolls back. */
+export async function assertNoRefusals(
+    context: Context,
+    actor: Actor,
+    method: CodeMethod | 'emergency',
+    refusedAttempts: Attempt[],
+): Promise<void> {
+    if (refusedAttempts.length === 0) return;
+    await logAttempts(context, actor, method, refusedAttempts);
+    throw toRefusalError(actor, listRefusals(refusedAttempts));
 }

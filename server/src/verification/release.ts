@@ -7,13 +7,7 @@ import { runTransaction } from '../database/transaction';
 import { createFieldError } from '../http/errors';
 import { movePickups } from '../pickups/move';
 import type { Actor } from '../session/authenticate';
-import {
-    buildRefusedAttempts,
-    listRefusals,
-    logAttempts,
-    toRefusalError,
-    type Attempt,
-} from './attempts';
+import { assertNoRefusals, buildRefusedAttempts, type Attempt } from './attempts';
 import { closeOwnMatchCards, getVerificationCutoff } from './close-cards';
 import { buildMoveScope, findReleaseGate, recordHandOver, signOutEarly } from './hand-over';
 import { findPickupRefusal, isCovered, lockPassPickups, type PassPickup } from './pass-pickups';
@@ -113,7 +107,5 @@ export async function releasePickups(
             : await runTransaction(context, (transaction) =>
                   releaseUnderLock(transaction, actor, verification, { ...request, gate }),
               );
-    if (refusedAttempts.length === 0) return;
-    await logAttempts(context, actor, verification.method, refusedAttempts);
-    throw toRefusalError(actor, listRefusals(refusedAttempts));
+    await assertNoRefusals(context, actor, verification.method, refusedAttempts);
 }
