@@ -35,10 +35,10 @@ const LABEL_BY_MOVE: Partial<Record<PickupMove, string>> = {
     undo_cancel_to_awaiting: 'Cancellation undone',
 };
 
-export function getStatusLabel(status: PickupStatus, outcome: CancelOutcome | null): string {
+export function getPickupStatusLabel(status: PickupStatus, outcome: CancelOutcome | null): string {
     return outcome ? LABEL_BY_OUTCOME[outcome] : LABEL_BY_STATUS[status];
 }
 
 export function getEventLabel(event: Pick<PickupEvent, 'move' | 'toStatus' | 'outcome'>): string {
-    return LABEL_BY_MOVE[event.move] ?? getStatusLabel(event.toStatus, event.outcome);
+    return LABEL_BY_MOVE[event.move] ?? getPickupStatusLabel(event.toStatus, event.outcome);
 }

@@ -4,7 +4,7 @@ import AppText from '../../components/ui/AppText';
 import ConfirmedActionButton from '../../components/ui/ConfirmedActionButton';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { SignedInDevice } from '../../contract/profile';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -43,7 +43,7 @@ export default function DevicesScreen(): ReactNode {
                 subtitle={`Since ${formatDateTime(device.signedInAt)}`}
                 trailing={!isCurrent && signOutButton}
             >
-                {isCurrent && <Pill label="This device" icon="check-circle" tone="success" />}
+                {isCurrent && <TonePill label="This device" icon="check-circle" tone="success" />}
             </ListRow>
         );
     }

@@ -11,7 +11,7 @@ import AppText from '../../components/ui/AppText';
 import Avatar from '../../components/ui/Avatar';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import { useIdentity } from '../../hooks/use-identity';
 import { openScreen } from '../../src/navigation/navigate';
 import { colors } from '../../src/theme';
@@ -47,7 +47,7 @@ export default function SettingsScreen(): ReactNode {
                     onPress={() => setIsDeletionOpen(true)}
                 >
                     {user.deletionRequestedAt !== null && (
-                        <Pill label="Requested" icon="delete-clock" tone="warning" />
+                        <TonePill label="Requested" icon="delete-clock" tone="warning" />
                     )}
                 </ListRow>
             </Panel>

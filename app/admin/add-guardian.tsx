@@ -7,7 +7,7 @@ import PersonSummary from '../../components/office/PersonSummary';
 import ContactFields from '../../components/people/ContactFields';
 import GuardianSuggestions from '../../components/students/GuardianSuggestions';
 import LinkFields from '../../components/students/LinkFields';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import FormTextField from '../../components/ui/FormTextField';
 import Panel from '../../components/ui/Panel';
 import type { SchoolPerson } from '../../contract/people';
@@ -62,7 +62,7 @@ function GuardianForm({ student }: { student: StudentRecord }): ReactNode {
                         person={existingGuardian}
                         subtitle={describePerson(existingGuardian)}
                         trailing={
-                            <ActionButton
+                            <AppButton
                                 label="Change"
                                 variant="outline"
                                 size="compact"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import LateChangeCard from '../../components/plans/LateChangeCard';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { LateChange } from '../../contract/late-changes';
@@ -33,7 +33,7 @@ export default function ApprovalsScreen(): ReactNode {
                 title="No cut-off is set"
                 message="Every change by a guardian applies at once. With a cut-off, late changes to buses and walkers wait here for your answer."
             >
-                <ActionButton label="Set a cut-off" onPress={() => openScreen('SchoolDetails')} />
+                <AppButton label="Set a cut-off" onPress={() => openScreen('SchoolDetails')} />
             </EmptyState>
         );
     }

@@ -6,7 +6,7 @@ import WeekdaysPanel from '../../components/setup/WeekdaysPanel';
 import AppText from '../../components/ui/AppText';
 import MonthCalendar from '../../components/ui/MonthCalendar';
 import Panel from '../../components/ui/Panel';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import WrapRow from '../../components/ui/WrapRow';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -31,8 +31,8 @@ export default function CalendarScreen(): ReactNode {
                                 onSelect={(date) => openScreen('CalendarPeriod', { date })}
                             />
                             <WrapRow>
-                                <Pill {...MARKS_BY_CALENDAR_KIND.holiday} />
-                                <Pill {...MARKS_BY_CALENDAR_KIND.half_day} />
+                                <TonePill {...MARKS_BY_CALENDAR_KIND.holiday} />
+                                <TonePill {...MARKS_BY_CALENDAR_KIND.half_day} />
                                 <AppText variant="caption">Choose a date to mark it.</AppText>
                             </WrapRow>
                         </Panel>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import ClassDialog from '../../components/classes/ClassDialog';
 import TaskScreen from '../../components/layout/TaskScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import DataList, { type Column } from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
@@ -59,7 +59,7 @@ export default function ClassesScreen(): ReactNode {
             title="Classes"
             isWide
             hasOwnScroll
-            footer={<ActionButton label="Add class" icon="plus" onPress={() => setDialog({})} />}
+            footer={<AppButton label="Add class" icon="plus" onPress={() => setDialog({})} />}
         >
             <QueryBoundary query={query} subject="the classes">
                 {(classes) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import UnresolvedList from '../../components/day-closing/UnresolvedList';
 import TaskScreen from '../../components/layout/TaskScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -30,7 +30,7 @@ export default function CloseDayScreen(): ReactNode {
             hasOwnScroll
             footer={
                 isOpen && (
-                    <ActionButton
+                    <AppButton
                         label="Close the day"
                         icon={isLocked ? 'lock' : 'flag-checkered'}
                         isDisabled={isLocked}

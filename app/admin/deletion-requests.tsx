@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { DELETION_PERIOD_DAYS, type DeletionRequest } from '../../contract/deletion';
 import { addDays, getLocalDate } from '../../contract/school-time';
@@ -51,7 +51,7 @@ export default function DeletionRequestsScreen(): ReactNode {
         const dueDate = getLocalDate(new Date(dueAt), school.timezone);
         const isDueSoon = dueDate <= addDays(today, DUE_SOON_DAYS);
         return (
-            <Pill
+            <TonePill
                 label={`Due ${formatDate(dueDate)}`}
                 icon={isDueSoon ? 'clock-alert' : 'calendar-clock'}
                 tone={isDueSoon ? 'danger' : 'warning'}
@@ -61,7 +61,7 @@ export default function DeletionRequestsScreen(): ReactNode {
 
     function renderEraseButton(request: DeletionRequest): ReactNode {
         return (
-            <ActionButton
+            <AppButton
                 label="Erase"
                 accessibilityLabel={`Erase ${request.name}`}
                 variant="dangerOutline"

@@ -3,7 +3,7 @@ import TaskScreen from '../../components/layout/TaskScreen';
 import FamilyCallPanels from '../../components/plans/FamilyCallPanels';
 import FamilySearch from '../../components/plans/FamilySearch';
 import PlanMenu from '../../components/plans/PlanMenu';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { openScreen } from '../../src/navigation/navigate';
@@ -27,7 +27,7 @@ export default function FamilyRequestScreen({ route }: ScreenProps<'FamilyReques
             title="Family phoned in"
             footer={
                 caller && (
-                    <ActionButton
+                    <AppButton
                         label="Arrange pickup"
                         icon="account-switch"
                         onPress={() => openScreen('ArrangePickup', { studentId, guardianId })}

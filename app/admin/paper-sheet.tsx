@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import { buildPaperSheetDocument } from '../../components/paper/paperSheetDocument';
 import PickupStatusPill from '../../components/pickup/PickupStatusPill';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
 import DataList, { type Column } from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import ListRow from '../../components/ui/ListRow';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import SearchField from '../../components/ui/SearchField';
 import type { PaperRow } from '../../contract/paper';
@@ -31,7 +31,11 @@ function renderCollectors({ collectors, restrictedNames }: PaperRow): ReactNode 
         <>
             <AppText variant="caption">{formatNames(collectors) || 'Nobody is linked'}</AppText>
             {restrictedNames.length > 0 && (
-                <Pill tone="danger" icon="cancel" label={`Not ${formatList(restrictedNames)}`} />
+                <TonePill
+                    tone="danger"
+                    icon="cancel"
+                    label={`Not ${formatList(restrictedNames)}`}
+                />
             )}
         </>
     );
@@ -78,7 +82,7 @@ export default function PaperSheetScreen(): ReactNode {
             hasOwnScroll
             footer={
                 !!sheet.data?.rows.length && (
-                    <ActionButton
+                    <AppButton
                         label="Print today’s sheet"
                         icon="printer"
                         isBusy={printing.isPending}

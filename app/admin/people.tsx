@@ -3,7 +3,7 @@ import TaskScreen from '../../components/layout/TaskScreen';
 import FilterBar from '../../components/office/FilterBar';
 import PersonSummary from '../../components/office/PersonSummary';
 import PersonStatusPill from '../../components/people/PersonStatusPill';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import DataList, { type Column } from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import Icon from '../../components/ui/Icon';
@@ -90,11 +90,7 @@ export default function PeopleScreen(): ReactNode {
             isWide
             hasOwnScroll
             footer={
-                <ActionButton
-                    label="Add person"
-                    icon="plus"
-                    onPress={() => openScreen('AddPerson')}
-                />
+                <AppButton label="Add person" icon="plus" onPress={() => openScreen('AddPerson')} />
             }
         >
             <QueryBoundary query={query} subject="the people">

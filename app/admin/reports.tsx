@@ -3,7 +3,7 @@ import TaskScreen from '../../components/layout/TaskScreen';
 import DayChart from '../../components/record/DayChart';
 import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
-import DateField from '../../components/ui/DateField';
+import CalendarField from '../../components/ui/CalendarField';
 import EmptyState from '../../components/ui/EmptyState';
 import ListRow from '../../components/ui/ListRow';
 import OptionChip from '../../components/ui/OptionChip';
@@ -101,7 +101,7 @@ export default function ReportsScreen(): ReactNode {
                         onPressItem={({ date }) => openScreen('PickupRecord', { date })}
                         header={
                             <Panel>
-                                <DateField
+                                <CalendarField
                                     label="Four weeks to"
                                     value={toDate}
                                     onChange={setToDate}

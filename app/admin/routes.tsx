@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import DataList, { type Column } from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import Icon from '../../components/ui/Icon';
 import ListRow from '../../components/ui/ListRow';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { BusRoute } from '../../contract/bus-routes';
 import { formatCount } from '../../contract/text';
@@ -15,7 +15,7 @@ import { openScreen } from '../../src/navigation/navigate';
 import { colors } from '../../src/theme';
 import { MODE_APPEARANCES } from '../../src/utils/pickupLabels';
 
-const NEEDS_DRIVER = <Pill label="Needs a driver" icon="alert" tone="danger" />;
+const NEEDS_DRIVER = <TonePill label="Needs a driver" icon="alert" tone="danger" />;
 
 const COLUMNS: Column<BusRoute>[] = [
     {
@@ -68,11 +68,7 @@ export default function RoutesScreen(): ReactNode {
             isWide
             hasOwnScroll
             footer={
-                <ActionButton
-                    label="Add route"
-                    icon="plus"
-                    onPress={() => openScreen('NewRoute')}
-                />
+                <AppButton label="Add route" icon="plus" onPress={() => openScreen('NewRoute')} />
             }
         >
             <QueryBoundary query={query} subject="the routes">

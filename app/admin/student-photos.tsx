@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import PhotoBatch from '../../components/photo/PhotoBatch';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import CountGrid from '../../components/ui/CountGrid';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
@@ -46,7 +46,7 @@ export default function StudentPhotosScreen(): ReactNode {
                     title="Upload many photos at once"
                     message={`Name each file after the student’s ID, such as ${exampleId ?? '10482'}.jpg. You see what matches before anything is uploaded.`}
                 >
-                    <ActionButton
+                    <AppButton
                         label="Choose files"
                         icon="folder-open"
                         onPress={() => chooseFiles(students)}

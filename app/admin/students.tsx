@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import StudentFilters, { type StudentFilter } from '../../components/students/StudentFilters';
 import StudentList from '../../components/students/StudentList';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import RoundButton from '../../components/ui/RoundButton';
@@ -37,7 +37,7 @@ export default function StudentsScreen(): ReactNode {
                     title="No students yet"
                     message="Add them one by one, or bring in the whole roster at once."
                 >
-                    <ActionButton
+                    <AppButton
                         label="Import roster"
                         icon="database-import"
                         variant="outline"
@@ -81,7 +81,7 @@ export default function StudentsScreen(): ReactNode {
                 />
             }
             footer={
-                <ActionButton
+                <AppButton
                     label="Add student"
                     icon="plus"
                     onPress={() =>

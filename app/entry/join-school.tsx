@@ -3,7 +3,7 @@ import AccountFooter from '../../components/account/AccountFooter';
 import DeletionDialog from '../../components/account/DeletionDialog';
 import EntryScreen from '../../components/account/EntryScreen';
 import InviteCodeField from '../../components/invites/InviteCodeField';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import Callout from '../../components/ui/Callout';
 import type { Membership } from '../../contract/invites';
 import { formatList } from '../../contract/text';
@@ -69,7 +69,7 @@ export default function JoinSchoolScreen({ email }: Props): ReactNode {
                         icon="timer-sand"
                         message="This screen moves on by itself, and we e-mail you when they have confirmed."
                     />
-                    <ActionButton
+                    <AppButton
                         label="Enter another code"
                         variant="outline"
                         onPress={() => setHasAnotherCode(true)}
@@ -78,11 +78,11 @@ export default function JoinSchoolScreen({ email }: Props): ReactNode {
             ) : (
                 <>
                     <InviteCodeField form={form} />
-                    <ActionButton label="Join" isBusy={form.isSubmitting} onPress={form.submit} />
+                    <AppButton label="Join" isBusy={form.isSubmitting} onPress={form.submit} />
                 </>
             )}
             {membership.formerSchoolNames.length > 0 && (
-                <ActionButton
+                <AppButton
                     label="Request data deletion"
                     variant="text"
                     size="compact"

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import EntryScreen from '../../components/account/EntryScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import FormTextField from '../../components/ui/FormTextField';
 import WrapRow from '../../components/ui/WrapRow';
 import {
@@ -58,15 +58,10 @@ export default function SignInCodeScreen({ email, onBack }: Props): ReactNode {
                 contentStyle={styles.code}
                 onSubmitEditing={form.submit}
             />
-            <ActionButton label="Sign in" isBusy={form.isSubmitting} onPress={form.submit} />
+            <AppButton label="Sign in" isBusy={form.isSubmitting} onPress={form.submit} />
             <WrapRow style={styles.links}>
-                <ActionButton
-                    label="Change address"
-                    variant="text"
-                    size="compact"
-                    onPress={onBack}
-                />
-                <ActionButton
+                <AppButton label="Change address" variant="text" size="compact" onPress={onBack} />
+                <AppButton
                     label="Send again"
                     variant="text"
                     size="compact"

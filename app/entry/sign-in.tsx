@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import EntryScreen from '../../components/account/EntryScreen';
 import SocialLoginButtons from '../../components/account/SocialLoginButtons';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import FormTextField from '../../components/ui/FormTextField';
 import { authEndpoints } from '../../contract/auth';
 import { useApiForm } from '../../hooks/use-api-form';
@@ -42,7 +42,7 @@ export default function SignInScreen(): ReactNode {
                 enterKeyHint="send"
                 onSubmitEditing={form.submit}
             />
-            <ActionButton label="Send me a code" isBusy={form.isSubmitting} onPress={form.submit} />
+            <AppButton label="Send me a code" isBusy={form.isSubmitting} onPress={form.submit} />
             <SocialLoginButtons />
         </EntryScreen>
     );

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import EntryScreen from '../../components/account/EntryScreen';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import Callout from '../../components/ui/Callout';
 import { formatCount } from '../../contract/text';
 import { useApiMutation } from '../../hooks/use-api-mutation';
@@ -46,14 +46,14 @@ export default function UnlockScreen(): ReactNode {
     return (
         <EntryScreen title="Bellward is locked" message="Use your face or fingerprint to open it.">
             {warning ? <Callout tone="danger" message={warning} /> : null}
-            <ActionButton
+            <AppButton
                 label="Unlock"
                 icon="fingerprint"
                 size="gate"
                 isBusy={unlock.isPending}
                 onPress={unlock.run}
             />
-            <ActionButton label="Sign in another way" variant="text" onPress={confirmFullSignIn} />
+            <AppButton label="Sign in another way" variant="text" onPress={confirmFullSignIn} />
         </EntryScreen>
     );
 }

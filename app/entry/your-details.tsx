@@ -4,7 +4,7 @@ import AccountFooter from '../../components/account/AccountFooter';
 import NameAndPhoneFields from '../../components/account/NameAndPhoneFields';
 import EntryScreen from '../../components/account/EntryScreen';
 import PrivacySwitches from '../../components/account/PrivacySwitches';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import { contactDetailsSchema, privacySchema } from '../../contract/profile';
 import type { Account, User } from '../../contract/session';
 import { useApiForm } from '../../hooks/use-api-form';
@@ -44,7 +44,7 @@ export default function YourDetailsScreen({ account, user }: Props): ReactNode {
                 privacy={{ isListed, sharesPhone }}
                 onChange={form.setValue}
             />
-            <ActionButton label="Continue" isBusy={form.isSubmitting} onPress={form.submit} />
+            <AppButton label="Continue" isBusy={form.isSubmitting} onPress={form.submit} />
             <AccountFooter email={account.email} />
         </EntryScreen>
     );

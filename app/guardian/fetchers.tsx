@@ -3,7 +3,7 @@ import FetcherRow from '../../components/fetchers/FetcherRow';
 import SchoolChips from '../../components/layout/SchoolChips';
 import TaskScreen from '../../components/layout/TaskScreen';
 import AuthorityCallout from '../../components/plans/AuthorityCallout';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import EmptyState from '../../components/ui/EmptyState';
 import Panel from '../../components/ui/Panel';
@@ -78,7 +78,7 @@ export default function FetchersScreen({
             title="Approved fetchers"
             footer={
                 !!query.data?.wards.length && (
-                    <ActionButton
+                    <AppButton
                         label="Add a fetcher"
                         icon="account-plus"
                         onPress={() => openScreen('FetcherForm', params)}

@@ -6,7 +6,7 @@ import WardChipsField from '../../components/plans/WardChipsField';
 import WardPlanBoundary from '../../components/plans/WardPlanBoundary';
 import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
-import DateField from '../../components/ui/DateField';
+import CalendarField from '../../components/ui/CalendarField';
 import Panel from '../../components/ui/Panel';
 import { absenceSchema, type WardPlan } from '../../contract/plans';
 import { useApiForm } from '../../hooks/use-api-form';
@@ -53,7 +53,7 @@ function AbsenceForm({ plan, guardianId }: FormProps): ReactNode {
                     control={form.control}
                     name="date"
                     render={({ field, fieldState }) => (
-                        <DateField
+                        <CalendarField
                             label="Date"
                             value={field.value}
                             error={fieldState.error?.message}

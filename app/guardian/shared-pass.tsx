@@ -7,7 +7,7 @@ import PassDatesPanel from '../../components/passes/PassDatesPanel';
 import PrintPassesButton from '../../components/passes/PrintPassesButton';
 import RevokedPassState from '../../components/passes/RevokedPassState';
 import SharedPassCard from '../../components/passes/SharedPassCard';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import EmptyState from '../../components/ui/EmptyState';
 import WrapRow from '../../components/ui/WrapRow';
 import type { SharedPassDay } from '../../contract/passes';
@@ -35,7 +35,7 @@ function SharedPass({ fetcherId, date, fetcherName, days }: Props): ReactNode {
                 days={[day]}
                 style={styles.action}
             />
-            <ActionButton
+            <AppButton
                 label="Share"
                 icon="share-variant"
                 isBusy={isSharing}

@@ -4,7 +4,7 @@ import AuthorityCallout from '../../components/plans/AuthorityCallout';
 import PendingPlanCallout from '../../components/plans/PendingPlanCallout';
 import UpcomingPickupRow from '../../components/plans/UpcomingPickupRow';
 import WardPlanBoundary from '../../components/plans/WardPlanBoundary';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import type { UpcomingPickup } from '../../contract/plans';
@@ -30,7 +30,7 @@ export default function UpcomingPickupsScreen({
                     overline={ward.name}
                     hasOwnScroll
                     footer={
-                        <ActionButton
+                        <AppButton
                             label="Arrange pickup"
                             icon="account-switch"
                             onPress={() => openScreen('ArrangePickup', params)}

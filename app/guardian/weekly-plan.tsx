@@ -5,11 +5,11 @@ import PendingPlanCallout from '../../components/plans/PendingPlanCallout';
 import WalkerConsentButton from '../../components/plans/WalkerConsentButton';
 import WardPlanBoundary from '../../components/plans/WardPlanBoundary';
 import WeeklyPlanDialog from '../../components/plans/WeeklyPlanDialog';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import type { PlannableWard, WardPlan } from '../../contract/plans';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
@@ -41,7 +41,7 @@ export default function WeeklyPlanScreen({
                 onPress={() => setEditedWeekday(weekday)}
             >
                 {saved?.clubEndTime ? (
-                    <Pill
+                    <TonePill
                         icon="clock-outline"
                         tone="info"
                         label={`${saved.clubName} until ${formatTimeOfDay(saved.clubEndTime)}`}
@@ -64,7 +64,7 @@ export default function WeeklyPlanScreen({
                     title={TITLE}
                     overline={plan.ward.name}
                     footer={
-                        <ActionButton
+                        <AppButton
                             label="Upcoming dates and passes"
                             icon="calendar-clock"
                             onPress={() => openScreen('UpcomingPickups', params)}

@@ -4,7 +4,7 @@ import TaskScreen from '../../components/layout/TaskScreen';
 import NotificationRow from '../../components/notifications/NotificationRow';
 import OlderPageButton from '../../components/notifications/OlderPageButton';
 import PermissionPrompt from '../../components/notifications/PermissionPrompt';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
@@ -28,7 +28,7 @@ export default function AlertsScreen(): ReactNode {
             {unreadCount > 0 && (
                 <WrapRow style={styles.summary}>
                     <AppText variant="heading">{`${unreadCount} unread`}</AppText>
-                    <ActionButton
+                    <AppButton
                         label="Mark all read"
                         icon="check-all"
                         size="compact"

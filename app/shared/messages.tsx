@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import TaskScreen from '../../components/layout/TaskScreen';
 import ThreadRow from '../../components/messages/ThreadRow';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
@@ -38,7 +38,7 @@ export default function MessagesScreen(): ReactNode {
             title="Messages"
             hasOwnScroll
             footer={
-                <ActionButton
+                <AppButton
                     label="New message"
                     icon="square-edit-outline"
                     onPress={() => openScreen('NewMessage')}

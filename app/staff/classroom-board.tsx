@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import ClassBoard from '../../components/classroom/ClassBoard';
 import TaskScreen from '../../components/layout/TaskScreen';
 import ChooserChip from '../../components/roster/ChooserChip';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import WrapRow from '../../components/ui/WrapRow';
@@ -41,7 +41,7 @@ export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBo
                             openScreen('ClassroomBoard', { classLabel: label ?? classLabel })
                         }
                     />
-                    <ActionButton
+                    <AppButton
                         label="Projector"
                         icon="projector-screen"
                         variant="outline"

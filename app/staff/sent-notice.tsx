@@ -8,7 +8,7 @@ import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import ListRow from '../../components/ui/ListRow';
-import Pill from '../../components/ui/Pill';
+import TonePill from '../../components/ui/TonePill';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import type { SentNotice, UnreadRecipient } from '../../contract/notices';
 import { useApiQuery } from '../../hooks/use-api-query';
@@ -48,7 +48,7 @@ function renderRecipient({ name, phone, studentName, hasJoined }: UnreadRecipien
             subtitle={`Guardian of ${studentName}`}
             trailing={<CallButton name={name} phone={phone} />}
         >
-            {!hasJoined && <Pill label="Has not joined" icon="account-clock" tone="warning" />}
+            {!hasJoined && <TonePill label="Has not joined" icon="account-clock" tone="warning" />}
         </ListRow>
     );
 }

@@ -3,7 +3,7 @@ import PanelGrid from '../../components/layout/PanelGrid';
 import TaskScreen from '../../components/layout/TaskScreen';
 import PlatformSourcePanel from '../../components/roster-import/PlatformSourcePanel';
 import TeamCard from '../../components/teams/TeamCard';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import Callout from '../../components/ui/Callout';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
@@ -53,7 +53,7 @@ export default function TeamsScreen(): ReactNode {
             isWide
             footer={
                 isAdmin && (
-                    <ActionButton
+                    <AppButton
                         label="Add team"
                         icon="plus"
                         onPress={() => openScreen('TeamForm')}

@@ -7,7 +7,7 @@ import PinEntry from '../../components/gate/PinEntry';
 import QrScanner from '../../components/gate/QrScanner';
 import TaskScreen from '../../components/layout/TaskScreen';
 import StudentChooser from '../../components/roster/StudentChooser';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import Callout from '../../components/ui/Callout';
 import EmptyState from '../../components/ui/EmptyState';
 import { OFFLINE_NOTICE, useCodeCheck, type GateNotice } from '../../hooks/use-code-check';
@@ -70,7 +70,7 @@ function VerifyFlow({ studentId }: { studentId?: string }): ReactNode {
                 <Callout key={notice.message} {...notice} />
             ))}
             {studentId ? (
-                <ActionButton
+                <AppButton
                     label={`Here for ${studentName}`}
                     accessibilityLabel={`Here for ${studentName}. Clear`}
                     icon="close-circle"
@@ -81,7 +81,7 @@ function VerifyFlow({ studentId }: { studentId?: string }): ReactNode {
             {/* The person named in an emergency has no code to show. */}
             {student?.emergencyId ? <EmergencyLink emergencyId={student.emergencyId} /> : null}
             {check.unassignedAttemptId ? (
-                <ActionButton
+                <AppButton
                     label={STUDENT_QUESTION}
                     icon="account-search"
                     onPress={() => setIsChoosingStudent(true)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { signOut } from '../../src/services/sessionLifecycle';
 import { colors, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 
 type Props = { email: string };
@@ -12,7 +12,7 @@ export default function AccountFooter({ email }: Props): ReactNode {
     return (
         <View style={styles.footer}>
             <AppText variant="caption" style={styles.address}>{`Signed in as ${email}`}</AppText>
-            <ActionButton label="Sign out" variant="text" size="compact" onPress={signOut} />
+            <AppButton label="Sign out" variant="text" size="compact" onPress={signOut} />
         </View>
     );
 }

@@ -8,7 +8,7 @@ import { IdentityContext } from '../../hooks/use-identity';
 import { getOwnDeletion, requestDeletion, withdrawDeletion } from '../../src/services/deletionApi';
 import { showToast } from '../../src/services/toasts';
 import { getFormatters } from '../../src/utils/formatting';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
@@ -35,13 +35,13 @@ export default function DeletionDialog({ onClose }: Props): ReactNode {
     }
 
     const mainAction = query.data?.request ? (
-        <ActionButton
+        <AppButton
             label="Withdraw request"
             isBusy={withdrawal.isPending}
             onPress={() => withdrawal.run({})}
         />
     ) : (
-        <ActionButton
+        <AppButton
             label="Request deletion"
             variant="danger"
             isDisabled={!query.data}
@@ -55,7 +55,7 @@ export default function DeletionDialog({ onClose }: Props): ReactNode {
             onDismiss={onClose}
             actions={
                 <>
-                    <ActionButton label="Close" variant="text" onPress={onClose} />
+                    <AppButton label="Close" variant="text" onPress={onClose} />
                     {mainAction}
                 </>
             }

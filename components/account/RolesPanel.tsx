@@ -4,10 +4,10 @@ import { useIdentity } from '../../hooks/use-identity';
 import { getMembership } from '../../src/services/invitesApi';
 import { switchActingUser } from '../../src/services/sessionLifecycle';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import JoinSchoolDialog from './JoinSchoolDialog';
 import { ROLE_ICONS } from './roleIcons';
 
@@ -26,7 +26,7 @@ export default function RolesPanel(): ReactNode {
                 const schoolName =
                     account.schools.find((school) => school.id === schoolId)?.name ?? '';
                 const switchButton = (
-                    <ActionButton
+                    <AppButton
                         label="Switch"
                         accessibilityLabel={`Switch to ${ROLE_LABELS[role]} at ${schoolName}`}
                         variant="outline"
@@ -46,7 +46,7 @@ export default function RolesPanel(): ReactNode {
             })}
             {membership.data?.joinRequests.map(({ inviteId, schoolName, state }) => (
                 <ListRow key={inviteId} icon="school" title={schoolName}>
-                    <Pill {...REQUEST_PILLS[state]} />
+                    <TonePill {...REQUEST_PILLS[state]} />
                 </ListRow>
             ))}
             <ListRow

@@ -6,7 +6,7 @@ import { TABS_BY_ROLE } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
 import { signOut } from '../../src/services/sessionLifecycle';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 function describeSignOut(waitingActionCount: number): string {
     if (waitingActionCount === 0)
@@ -31,5 +31,5 @@ export default function SignOutButton(): ReactNode {
         setTimeout(signOut);
     }
 
-    return <ActionButton label="Sign out" icon="logout" onPress={confirmSignOut} />;
+    return <AppButton label="Sign out" icon="logout" onPress={confirmSignOut} />;
 }

@@ -6,7 +6,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { signInWithProvider } from '../../src/services/signIn';
 import { listSocialProviders } from '../../src/services/signInApi';
 import { colors, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 
@@ -35,7 +35,7 @@ export default function SocialLoginButtons(): ReactNode {
                 <View style={styles.rule} />
             </View>
             {providers.map((provider) => (
-                <ActionButton
+                <AppButton
                     key={provider.providerId}
                     label={`Continue with ${provider.name}`}
                     icon={PROVIDER_ICONS[provider.providerId]}

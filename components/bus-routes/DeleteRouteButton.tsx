@@ -5,7 +5,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { closeScreen } from '../../src/navigation/navigate';
 import { deleteRoute } from '../../src/services/busRoutesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { busRoute: BusRoute };
 
@@ -27,7 +27,7 @@ export default function DeleteRouteButton({ busRoute }: Props): ReactNode {
     }
 
     return (
-        <ActionButton
+        <AppButton
             label="Delete route"
             icon="trash-can-outline"
             variant="dangerOutline"

@@ -7,7 +7,7 @@ import { assignRiders, removeRider } from '../../src/services/busRoutesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { formatStopTitle } from '../../src/utils/runLabels';
 import FormSelectField from '../ui/FormSelectField';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import FormDialog from '../ui/FormDialog';
 import SwitchRow from '../ui/SwitchRow';
 
@@ -61,7 +61,7 @@ export default function EditRiderDialog({ busRoute, rider, onClose }: Props): Re
                     />
                 )}
             />
-            <ActionButton
+            <AppButton
                 label="Take off this route"
                 variant="dangerOutline"
                 isBusy={removal.isPending}

@@ -4,7 +4,7 @@ import { formatCount } from '../../contract/text';
 import { formatStopTitle } from '../../src/utils/runLabels';
 import type { StopGroup } from '../../src/utils/runProgress';
 import MustBeMetPill from '../bus/MustBeMetPill';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
@@ -24,7 +24,7 @@ export default function RouteStopPanel({ busRoute, stop, riders }: Props): React
                 subtitle={riders.length > 0 ? formatCount(riders.length, 'rider') : 'No riders'}
                 trailing={
                     stop && (
-                        <ActionButton
+                        <AppButton
                             label="Add"
                             accessibilityLabel={`Add riders at ${stop.label}`}
                             icon="account-plus"

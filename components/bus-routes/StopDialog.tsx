@@ -6,7 +6,7 @@ import { createTextSchema } from '../../contract/fields';
 import { useApiForm } from '../../hooks/use-api-form';
 import { getDevices } from '../../src/device/devices';
 import { formatPosition, parsePosition, type ParsedPosition } from '../../src/utils/positionText';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 import FormDialog from '../ui/FormDialog';
 import FormTextField from '../ui/FormTextField';
@@ -91,7 +91,7 @@ export default function StopDialog({ stop, onSave, onClose }: Props): ReactNode 
                 autoCorrect={false}
                 onSubmitEditing={form.submit}
             />
-            <ActionButton
+            <AppButton
                 label="Use where I am now"
                 icon="crosshairs-gps"
                 variant="outline"

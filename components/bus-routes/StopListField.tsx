@@ -5,7 +5,7 @@ import { getDevices } from '../../src/device/devices';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { colors, radii, spacing } from '../../src/theme';
 import { formatPosition } from '../../src/utils/positionText';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import Panel from '../ui/Panel';
@@ -97,7 +97,7 @@ export default function StopListField({ kind, stops, onChange, error }: Props): 
             )}
             {stops.map(renderStop)}
             {error ? <Callout tone="danger" message={error} /> : null}
-            <ActionButton
+            <AppButton
                 label="Add stop"
                 icon="map-marker-plus"
                 variant="outline"

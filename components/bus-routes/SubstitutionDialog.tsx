@@ -5,7 +5,7 @@ import { useApiForm } from '../../hooks/use-api-form';
 import { useToday } from '../../hooks/use-server-time';
 import { setSubstitution } from '../../src/services/busRoutesApi';
 import AppText from '../ui/AppText';
-import DateField from '../ui/DateField';
+import CalendarField from '../ui/CalendarField';
 import FormDialog from '../ui/FormDialog';
 import FormTextField from '../ui/FormTextField';
 import DriverField from './DriverField';
@@ -32,7 +32,7 @@ export default function SubstitutionDialog({ busRoute, onClose }: Props): ReactN
                 control={form.control}
                 name="date"
                 render={({ field, fieldState }) => (
-                    <DateField
+                    <CalendarField
                         label="Date"
                         value={field.value}
                         onChange={field.onChange}

@@ -4,7 +4,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { setSubstitution } from '../../src/services/busRoutesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
@@ -48,7 +48,7 @@ export default function SubstitutionsPanel({ busRoute }: Props): ReactNode {
                     }
                 />
             ))}
-            <ActionButton
+            <AppButton
                 label="Name a substitute"
                 icon="account-switch"
                 variant="outline"

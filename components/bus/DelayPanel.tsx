@@ -5,7 +5,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { reportDelay } from '../../src/services/runsApi';
 import { showToast } from '../../src/services/toasts';
 import { sizes } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
@@ -25,7 +25,7 @@ export default function DelayPanel({ run }: Props): ReactNode {
             <AppText variant="caption">One tap tells the families who are still waiting.</AppText>
             <WrapRow>
                 {DELAY_CHOICES_MINUTES.map((delayMinutes) => (
-                    <ActionButton
+                    <AppButton
                         key={delayMinutes}
                         label={`${delayMinutes} min`}
                         accessibilityLabel={`Running ${delayMinutes} min late`}

@@ -7,7 +7,7 @@ import { formatRiderProgress, RIDER_APPEARANCES, RUN_APPEARANCES } from '../../s
 import { countRiders } from '../../src/utils/runProgress';
 import CountGrid from '../ui/CountGrid';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WideActionCard from '../ui/WideActionCard';
 import DelayPanel from './DelayPanel';
 import StopTimeline from './StopTimeline';
@@ -40,7 +40,7 @@ export default function DriverOverview({ run }: Props): ReactNode {
                 onPress={() => openScreen('DriverRun', { runId: run.id })}
             />
             <DelayPanel run={run} />
-            <Panel title="Stops" accessory={<Pill {...RUN_APPEARANCES[run.status]} />}>
+            <Panel title="Stops" accessory={<TonePill {...RUN_APPEARANCES[run.status]} />}>
                 <StopTimeline
                     stops={run.stops}
                     location={location}

@@ -4,7 +4,7 @@ import { useLocationSharingStore } from '../../src/state/locationSharingStore';
 import { RUN_APPEARANCES } from '../../src/utils/runLabels';
 import { countRiders } from '../../src/utils/runProgress';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import SharingNotice from './SharingNotice';
 
 const SHARING_APPEARANCE = {
@@ -27,7 +27,7 @@ export default function DriverRunHeader({ run }: Props): ReactNode {
                     : `${aboard} of ${total} on board`
             }
             accessory={
-                <Pill
+                <TonePill
                     {...(isActive && isSharing ? SHARING_APPEARANCE : RUN_APPEARANCES[run.status])}
                 />
             }

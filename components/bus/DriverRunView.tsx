@@ -5,7 +5,7 @@ import { startRun } from '../../src/services/runsApi';
 import { colors } from '../../src/theme';
 import { countRiders } from '../../src/utils/runProgress';
 import TaskScreen from '../layout/TaskScreen';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import EmptyState from '../ui/EmptyState';
 import CallOfficeButton from './CallOfficeButton';
@@ -40,9 +40,9 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
     } as const;
 
     function renderFooter(): ReactNode {
-        if (run.status === 'not_started') return <ActionButton label="Start run" {...startProps} />;
+        if (run.status === 'not_started') return <AppButton label="Start run" {...startProps} />;
         if (isBoarding) return <MissingRiders riders={run.riders} lineCount={3} />;
-        return isReadyToEnd && <ActionButton {...endProps} />;
+        return isReadyToEnd && <AppButton {...endProps} />;
     }
 
     return (
@@ -71,9 +71,9 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
                 </AppText>
             )}
             <DelayPanel run={run} />
-            {isActive && !isReadyToEnd && <ActionButton variant="outline" {...endProps} />}
+            {isActive && !isReadyToEnd && <AppButton variant="outline" {...endProps} />}
             {run.status === 'ended' && (
-                <ActionButton label="Start again" variant="outline" {...startProps} />
+                <AppButton label="Start again" variant="outline" {...startProps} />
             )}
             {isEnding && <EndRunDialog run={run} onClose={() => setIsEnding(false)} />}
         </TaskScreen>

@@ -4,7 +4,7 @@ import { formatCount } from '../../contract/text';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useIsQueueDelayed, useWaitingActionCount } from '../../hooks/use-offline-queue';
 import { endRun } from '../../src/services/runsApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
@@ -24,7 +24,7 @@ export default function EndRunDialog({ run, onClose }: Props): ReactNode {
             <AppDialog
                 title={`${formatCount(aboardRiders.length, 'child is', 'children are')} still on board`}
                 onDismiss={onClose}
-                actions={<ActionButton label="Back to the list" onPress={onClose} />}
+                actions={<AppButton label="Back to the list" onPress={onClose} />}
             >
                 <Callout
                     tone="danger"
@@ -40,7 +40,7 @@ export default function EndRunDialog({ run, onClose }: Props): ReactNode {
         <AppDialog
             title={run.kind === 'bus' ? 'Walk to the back of the bus' : 'Check the back of the cab'}
             onDismiss={onClose}
-            actions={<ActionButton label="Not yet" variant="text" onPress={onClose} />}
+            actions={<AppButton label="Not yet" variant="text" onPress={onClose} />}
         >
             <AppText>Look on and under every seat. A sleeping child is easy to miss.</AppText>
             <MissingRiders riders={run.riders} />
@@ -51,7 +51,7 @@ export default function EndRunDialog({ run, onClose }: Props): ReactNode {
                     message="Connect to end the run. Your taps are saved on this device."
                 />
             )}
-            <ActionButton
+            <AppButton
                 label="Every seat is empty"
                 size="gate"
                 isBusy={ending.isPending}

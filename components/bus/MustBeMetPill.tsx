@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 export default function MustBeMetPill(): ReactNode {
-    return <Pill label="Must be met" icon="human-male-child" tone="warning" />;
+    return <TonePill label="Must be met" icon="human-male-child" tone="warning" />;
 }

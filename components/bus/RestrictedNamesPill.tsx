@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatList } from '../../contract/text';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 type Props = { names: string[] };
 
@@ -8,6 +8,10 @@ type Props = { names: string[] };
 export default function RestrictedNamesPill({ names }: Props): ReactNode {
     if (names.length === 0) return null;
     return (
-        <Pill label={`${formatList(names)} may not collect`} icon="shield-alert" tone="danger" />
+        <TonePill
+            label={`${formatList(names)} may not collect`}
+            icon="shield-alert"
+            tone="danger"
+        />
     );
 }

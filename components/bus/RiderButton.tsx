@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { isAboard, type Rider } from '../../contract/runs';
 import { enqueueRiderAction } from '../../src/services/riderActions';
 import UndoButton from '../pickup/UndoButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 /** Drop appears where Board was, so a double tap would otherwise report the child as home. */
 const DOUBLE_TAP_GUARD_MS = 1500;
@@ -26,7 +26,7 @@ export default function RiderButton({ runId, rider }: Props): ReactNode {
 
     if (rider.state === 'expected') {
         return (
-            <ActionButton
+            <AppButton
                 label="Board"
                 accessibilityLabel={`Board ${rider.name}`}
                 size="gate"
@@ -37,7 +37,7 @@ export default function RiderButton({ runId, rider }: Props): ReactNode {
     }
     if (isAboard(rider)) {
         return (
-            <ActionButton
+            <AppButton
                 label="Drop"
                 accessibilityLabel={`Drop ${rider.name}`}
                 size="gate"

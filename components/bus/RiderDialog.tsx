@@ -7,11 +7,11 @@ import { RIDER_APPEARANCES } from '../../src/utils/runLabels';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import UndoButton from '../pickup/UndoButton';
 import WaitingPill from '../pickup/WaitingPill';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import MustBeMetPill from './MustBeMetPill';
 import RestrictedNamesPill from './RestrictedNamesPill';
@@ -29,12 +29,12 @@ export default function RiderDialog({ runId, rider, onClose }: Props): ReactNode
         <AppDialog
             title={rider.name}
             onDismiss={onClose}
-            actions={<ActionButton label="Close" variant="text" onPress={onClose} />}
+            actions={<AppButton label="Close" variant="text" onPress={onClose} />}
         >
             <View style={styles.portrait}>
                 <Avatar name={rider.name} photoUrl={rider.photoUrl} size={128} />
                 <WrapRow style={styles.pills}>
-                    <Pill {...RIDER_APPEARANCES[rider.state]} />
+                    <TonePill {...RIDER_APPEARANCES[rider.state]} />
                     {rider.state === 'expected' && (
                         <PickupStatusPill pickup={{ status: rider.status, outcome: null }} />
                     )}
@@ -45,7 +45,7 @@ export default function RiderDialog({ runId, rider, onClose }: Props): ReactNode
             </View>
             {rider.state === 'aboard' && (
                 <>
-                    <ActionButton
+                    <AppButton
                         label="Nobody met"
                         icon="account-alert"
                         variant="dangerOutline"

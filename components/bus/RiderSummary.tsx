@@ -7,7 +7,7 @@ import { RIDER_APPEARANCES } from '../../src/utils/runLabels';
 import WaitingPill from '../pickup/WaitingPill';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import MustBeMetPill from './MustBeMetPill';
 import RestrictedNamesPill from './RestrictedNamesPill';
 
@@ -29,7 +29,7 @@ export default function RiderSummary({ rider, trailing }: Props): ReactNode {
             {waitingKind && isQueueDelayed ? (
                 <WaitingPill pickupId={rider.pickupId} />
             ) : (
-                <Pill {...RIDER_APPEARANCES[rider.state]} />
+                <TonePill {...RIDER_APPEARANCES[rider.state]} />
             )}
             {rider.mustBeMet && <MustBeMetPill />}
             <RestrictedNamesPill names={rider.restrictedNames} />

@@ -8,7 +8,7 @@ import CallButton from '../messages/CallButton';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import DelayPill from './DelayPill';
 import RunMap from './RunMap';
@@ -33,7 +33,7 @@ export default function RunOverview({ run }: Props): ReactNode {
                 trailing={<CallButton name={run.driverName} phone={run.driverPhone} />}
             />
             <WrapRow>
-                <Pill {...RUN_APPEARANCES[run.status]} />
+                <TonePill {...RUN_APPEARANCES[run.status]} />
                 <DelayPill run={run} />
                 <AppText variant="caption">{formatRiderProgress(run.riders)}</AppText>
             </WrapRow>

@@ -3,7 +3,7 @@ import type { Run } from '../../contract/runs';
 import { useRunLocation } from '../../hooks/use-runs';
 import { useServerTime } from '../../hooks/use-server-time';
 import { describeLocation, RUN_APPEARANCES } from '../../src/utils/runLabels';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import DelayPill from './DelayPill';
 
@@ -17,7 +17,7 @@ export default function RunPills({ run }: Props): ReactNode {
         run.status === 'active' ? describeLocation(location, now) : RUN_APPEARANCES[run.status];
     return (
         <WrapRow>
-            <Pill label={label} icon={icon} tone={tone} />
+            <TonePill label={label} icon={icon} tone={tone} />
             <DelayPill run={run} />
         </WrapRow>
     );

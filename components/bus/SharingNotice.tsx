@@ -6,7 +6,7 @@ import { startLocationUpdates } from '../../src/services/locationSharing';
 import { startRun } from '../../src/services/runsApi';
 import { showErrorToast, showToast } from '../../src/services/toasts';
 import { useLocationSharingStore } from '../../src/state/locationSharingStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 import WrapRow from '../ui/WrapRow';
 
@@ -29,7 +29,7 @@ export default function SharingNotice({ run }: Props): ReactNode {
                 icon="cellphone-marker"
                 title="Your other device shares the location"
             >
-                <ActionButton
+                <AppButton
                     label="Share from this one"
                     variant="outline"
                     isBusy={move.isPending}
@@ -47,13 +47,13 @@ export default function SharingNotice({ run }: Props): ReactNode {
             message="The run goes on, but families cannot see where you are. Turn on location, and allow precise location."
         >
             <WrapRow>
-                <ActionButton
+                <AppButton
                     label="Open Settings"
                     variant="outline"
                     size="compact"
                     onPress={() => openSettings().catch(showErrorToast)}
                 />
-                <ActionButton
+                <AppButton
                     label="Try again"
                     variant="outline"
                     size="compact"

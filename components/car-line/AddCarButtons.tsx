@@ -9,7 +9,7 @@ import { showToast } from '../../src/services/toasts';
 import { sizes, spacing } from '../../src/theme';
 import QrScanner from '../gate/QrScanner';
 import StudentChooser from '../roster/StudentChooser';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import CollectorChooser from './CollectorChooser';
@@ -34,7 +34,7 @@ export default function AddCarButtons({ gate }: Props): ReactNode {
 
     return (
         <View style={styles.buttons}>
-            <ActionButton
+            <AppButton
                 label="Pick a name"
                 icon="account-search"
                 variant="outline"
@@ -43,7 +43,7 @@ export default function AddCarButtons({ gate }: Props): ReactNode {
                 isBusy={addition.isPending}
                 onPress={() => setOpenDialog('students')}
             />
-            <ActionButton
+            <AppButton
                 label="Scan a pass"
                 icon="qrcode-plus"
                 size="compact"
@@ -54,7 +54,7 @@ export default function AddCarButtons({ gate }: Props): ReactNode {
                 <AppDialog
                     title={`Add cars at ${gate}`}
                     onDismiss={closeDialog}
-                    actions={<ActionButton label="Done" onPress={closeDialog} />}
+                    actions={<AppButton label="Done" onPress={closeDialog} />}
                 >
                     <QrScanner
                         isPaused={scan.isPending}

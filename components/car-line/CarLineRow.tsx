@@ -7,9 +7,9 @@ import { openScreen } from '../../src/navigation/navigate';
 import { colors, radii, spacing } from '../../src/theme';
 import CustodyPill from '../custody/CustodyPill';
 import RosterStudent from '../roster/RosterStudent';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ListRow from '../ui/ListRow';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import RoundButton from '../ui/RoundButton';
 import WrapRow from '../ui/WrapRow';
 import PositionBadge from './PositionBadge';
@@ -22,9 +22,9 @@ type Props = {
 };
 
 function renderProgress(gate: string, sentTo: string | null): ReactNode {
-    if (!sentTo) return <Pill label="Called" icon="bell-ring" tone="warning" />;
-    if (sentTo === gate) return <Pill label="On the way" icon="run" tone="success" />;
-    return <Pill label={`Was sent to ${sentTo}`} icon="alert" tone="danger" />;
+    if (!sentTo) return <TonePill label="Called" icon="bell-ring" tone="warning" />;
+    if (sentTo === gate) return <TonePill label="On the way" icon="run" tone="success" />;
+    return <TonePill label={`Was sent to ${sentTo}`} icon="alert" tone="danger" />;
 }
 
 export default function CarLineRow({
@@ -58,14 +58,14 @@ export default function CarLineRow({
                         <WrapRow style={styles.marks}>
                             {renderProgress(entry.gate, sentTo)}
                             {row.emergency && (
-                                <Pill label="Emergency" icon="alert-octagon" tone="danger" />
+                                <TonePill label="Emergency" icon="alert-octagon" tone="danger" />
                             )}
                             {row.hasCustodyWarning && <CustodyPill />}
                         </WrapRow>
                     </RosterStudent>
                 ))}
             </View>
-            <ActionButton
+            <AppButton
                 label="Verify"
                 accessibilityLabel={`Verify ${entry.holderName}`}
                 icon="qrcode-scan"

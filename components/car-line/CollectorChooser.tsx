@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { RosterRow } from '../../contract/attendance';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { getStudentDay } from '../../src/services/attendanceApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -18,7 +18,7 @@ export default function CollectorChooser({ row, onChoose, onClose }: Props): Rea
         <AppDialog
             title={`Who is here for ${row.studentName}?`}
             onDismiss={onClose}
-            actions={<ActionButton label="Cancel" variant="text" onPress={onClose} />}
+            actions={<AppButton label="Cancel" variant="text" onPress={onClose} />}
         >
             <QueryBoundary query={query} subject="who may collect">
                 {({ collectors }) =>

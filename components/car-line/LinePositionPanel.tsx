@@ -5,7 +5,7 @@ import { formatCount, formatList } from '../../contract/text';
 import { openScreen } from '../../src/navigation/navigate';
 import { leaveCarLine } from '../../src/services/carLineApi';
 import { switchActingUser } from '../../src/services/sessionLifecycle';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
@@ -35,7 +35,7 @@ export default function LinePositionPanel({
                 />
             </View>
             <WrapRow>
-                <ActionButton
+                <AppButton
                     label="Open my pass"
                     icon="qrcode"
                     size="compact"

@@ -5,7 +5,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { markPlanSeen } from '../../src/services/carLineApi';
 import { formatPlan } from '../../src/utils/pickupLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ListRow from '../ui/ListRow';
 
 type Props = { row: RosterRow; planChangedAt: string };
@@ -20,7 +20,7 @@ export default function PlanChangeRow({ row, planChangedAt }: Props): ReactNode 
             title={row.studentName}
             subtitle={joinDetails(...details)}
             trailing={
-                <ActionButton
+                <AppButton
                     label="Seen"
                     accessibilityLabel={`Seen: new plan of ${row.studentName}`}
                     variant="outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { RosterRow } from '../../contract/attendance';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { markSent } from '../../src/services/carLineApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     row: RosterRow;
@@ -14,7 +14,7 @@ export default function SentButton({ row, destination }: Props): ReactNode {
     const mutation = useApiMutation(markSent);
     const label = destination ? 'Sent' : 'Not sent';
     return (
-        <ActionButton
+        <AppButton
             label={label}
             accessibilityLabel={`${label}: ${row.studentName}`}
             icon={destination ? 'check' : undefined}

@@ -12,7 +12,7 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import PlanChangeRow from './PlanChangeRow';
 import SentButton from './SentButton';
@@ -36,8 +36,10 @@ function renderCalled({ row, call, sentTo, unseenChangeAt }: BoardStudent): Reac
             trailing={<SentButton row={row} destination={call.destination} />}
         >
             <WrapRow style={styles.marks}>
-                <Pill label={call.destination} icon={call.icon} tone="info" />
-                {unseenChangeAt && <Pill label="New plan" icon="swap-horizontal" tone="warning" />}
+                <TonePill label={call.destination} icon={call.icon} tone="info" />
+                {unseenChangeAt && (
+                    <TonePill label="New plan" icon="swap-horizontal" tone="warning" />
+                )}
                 {row.hasCustodyWarning && <CustodyPill />}
             </WrapRow>
         </ListRow>
@@ -75,7 +77,7 @@ export default function TeacherBoard({
     // Waiting cars come first, so that a long list of changes never pushes a call off the screen.
     const hasCalls = called.length > 0;
     const changesPill = hasCalls && changed.length > 0 && (
-        <Pill
+        <TonePill
             label={formatCount(changed.length, 'new plan')}
             icon="swap-horizontal"
             tone="warning"

@@ -8,7 +8,7 @@ import { openScreen } from '../../src/navigation/navigate';
 import { liftRestriction } from '../../src/services/custodyApi';
 import { CUSTODY_LABELS, describeRestriction } from '../../src/utils/custodyLabels';
 import ConfirmedActionButton from '../ui/ConfirmedActionButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import ListRow from '../ui/ListRow';
@@ -65,7 +65,7 @@ export default function CustodyPanel({ student }: Props): ReactNode {
         <Panel
             title="Custody"
             accessory={
-                <ActionButton
+                <AppButton
                     label="Add restriction"
                     icon="shield-plus"
                     variant="outline"

@@ -3,7 +3,7 @@ import type { Resolution, UnresolvedPickup } from '../../contract/day-closing';
 import { openScreen } from '../../src/navigation/navigate';
 import { resolvePickups } from '../../src/services/oversightApi';
 import { showToast } from '../../src/services/toasts';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import ChoiceList, { type Choice } from '../ui/ChoiceList';
 import ReasonDialog from '../ui/ReasonDialog';
@@ -53,7 +53,7 @@ export default function ResolutionDialog({ pickup, onClose }: Props): ReactNode 
             <AppDialog
                 title={studentName}
                 onDismiss={onClose}
-                actions={<ActionButton label="Cancel" variant="text" onPress={onClose} />}
+                actions={<AppButton label="Cancel" variant="text" onPress={onClose} />}
             >
                 <ChoiceList choices={choices} selectedValues={[]} onPress={handleAnswer} />
             </AppDialog>

@@ -7,7 +7,7 @@ import { formatPlan } from '../../src/utils/pickupLabels';
 import { createSearchMatcher } from '../../src/utils/search';
 import UnresolvedDaysCallout from '../overview/UnresolvedDaysCallout';
 import PickupStatusPill from '../pickup/PickupStatusPill';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import DataList, { type Column } from '../ui/DataList';
 import EmptyState from '../ui/EmptyState';
@@ -73,7 +73,7 @@ export default function UnresolvedList({ closing }: Props): ReactNode {
         >
             <AppText>Choose each one and say what became of them.</AppText>
             {scheduledIds.length > 1 && (
-                <ActionButton
+                <AppButton
                     label={`Mark the ${scheduledIds.length} never clocked in as absent`}
                     variant="outline"
                     onPress={() => setIsMarkingAbsent(true)}

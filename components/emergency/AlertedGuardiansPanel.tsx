@@ -4,7 +4,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 
 type Props = { guardians: AlertedGuardian[] };
@@ -20,16 +20,16 @@ export default function AlertedGuardiansPanel({ guardians }: Props): ReactNode {
                 <ListRow key={id} title={name} subtitle={relation}>
                     <WrapRow>
                         {seenAt ? (
-                            <Pill
+                            <TonePill
                                 tone="success"
                                 icon="eye-check"
                                 label={`Seen at ${formatTime(seenAt)}`}
                             />
                         ) : (
-                            <Pill tone="neutral" icon="eye-off" label="Not seen yet" />
+                            <TonePill tone="neutral" icon="eye-off" label="Not seen yet" />
                         )}
                         {(isExcluded || !mayCollect) && (
-                            <Pill tone="danger" icon="cancel" label="May not collect" />
+                            <TonePill tone="danger" icon="cancel" label="May not collect" />
                         )}
                     </WrapRow>
                 </ListRow>

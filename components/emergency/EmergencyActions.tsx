@@ -4,7 +4,7 @@ import type { Emergency } from '../../contract/emergencies';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { withdrawEmergency } from '../../src/services/emergenciesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 import ChangeEmergencyDialog from './ChangeEmergencyDialog';
 
@@ -26,13 +26,13 @@ export default function EmergencyActions({ emergency }: Props): ReactNode {
 
     return (
         <WrapRow>
-            <ActionButton
+            <AppButton
                 label="Change"
                 variant="outline"
                 onPress={() => setIsChanging(true)}
                 style={styles.action}
             />
-            <ActionButton
+            <AppButton
                 label="Withdraw"
                 variant="dangerOutline"
                 isBusy={withdrawal.isPending}

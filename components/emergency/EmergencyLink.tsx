@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { openScreen } from '../../src/navigation/navigate';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 type Props = { emergencyId: string };
@@ -8,7 +8,7 @@ type Props = { emergencyId: string };
 export default function EmergencyLink({ emergencyId }: Props): ReactNode {
     return (
         <Callout tone="danger" title="An emergency pickup was raised today">
-            <ActionButton
+            <AppButton
                 label="Open emergency pickup"
                 variant="dangerOutline"
                 onPress={() => openScreen('Emergency', { emergencyId })}

@@ -7,7 +7,7 @@ import { releaseEmergency } from '../../src/services/emergenciesApi';
 import { showToast } from '../../src/services/toasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { useGateStore } from '../../src/state/gateStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { emergency: Emergency };
 
@@ -35,7 +35,7 @@ export default function EmergencyReleaseButton({ emergency }: Props): ReactNode 
     }
 
     return (
-        <ActionButton
+        <AppButton
             label="Release"
             icon="card-account-details"
             variant="success"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { EmergencyState } from '../../contract/emergencies';
 import type { StatusAppearance } from '../../src/utils/pickupLabels';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 const APPEARANCE_BY_STATE: Record<EmergencyState, StatusAppearance> = {
     open: { label: 'Waiting to be collected', icon: 'clock-outline', tone: 'warning' },
@@ -14,5 +14,5 @@ const APPEARANCE_BY_STATE: Record<EmergencyState, StatusAppearance> = {
 type Props = { state: EmergencyState };
 
 export default function EmergencyStatePill({ state }: Props): ReactNode {
-    return <Pill {...APPEARANCE_BY_STATE[state]} />;
+    return <TonePill {...APPEARANCE_BY_STATE[state]} />;
 }

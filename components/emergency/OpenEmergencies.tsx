@@ -7,7 +7,7 @@ import { listEmergencies } from '../../src/services/emergenciesApi';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import EmergencyStatePill from './EmergencyStatePill';
 
 /** Today's emergency pickups that still need staff. Draws nothing when there are none. */
@@ -31,10 +31,10 @@ export default function OpenEmergencies(): ReactNode {
                 >
                     {state !== 'open' && <EmergencyStatePill state={state} />}
                     {guardians.some(({ objectedAt }) => objectedAt) && (
-                        <Pill tone="danger" icon="hand-back-right" label="A guardian objects" />
+                        <TonePill tone="danger" icon="hand-back-right" label="A guardian objects" />
                     )}
                     {needsCalls && (
-                        <Pill tone="danger" icon="phone-alert" label="Call the family" />
+                        <TonePill tone="danger" icon="phone-alert" label="Call the family" />
                     )}
                 </ListRow>
             ))}

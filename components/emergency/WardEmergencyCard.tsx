@@ -7,7 +7,7 @@ import { respondToEmergency } from '../../src/services/emergenciesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { getFormatters } from '../../src/utils/formatting';
 import CallButton from '../messages/CallButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import WrapRow from '../ui/WrapRow';
@@ -51,7 +51,7 @@ export default function WardEmergencyCard({ emergency, userId, school }: Props):
                 <AppText variant="strong">You objected. The office has been alerted.</AppText>
             ) : null}
             {!seenAt && (
-                <ActionButton
+                <AppButton
                     label="I have seen this"
                     isBusy={respond.pendingInput === 'seen'}
                     onPress={() => respond.run('seen')}
@@ -65,7 +65,7 @@ export default function WardEmergencyCard({ emergency, userId, school }: Props):
                     style={styles.action}
                 />
                 {!objectedAt && (
-                    <ActionButton
+                    <AppButton
                         label="I object"
                         variant="dangerOutline"
                         size="compact"

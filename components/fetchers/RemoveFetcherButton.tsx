@@ -5,7 +5,7 @@ import { closeScreen } from '../../src/navigation/navigate';
 import { removeFetcher } from '../../src/services/fetchersApi';
 import { showToast } from '../../src/services/toasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     fetcher: Fetcher;
@@ -41,7 +41,7 @@ export default function RemoveFetcherButton({
     }
 
     return (
-        <ActionButton
+        <AppButton
             label="Remove fetcher"
             icon="account-remove"
             variant="dangerOutline"

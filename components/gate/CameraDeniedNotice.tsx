@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { openAppSettings } from '../../src/device/app-settings';
 import { showErrorToast } from '../../src/services/toasts';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 const BROWSER_HELP = 'Select the icon beside the address bar, allow Camera, then reload this page.';
@@ -21,7 +21,7 @@ export default function CameraDeniedNotice(): ReactNode {
             message={needsBrowserHelp ? BROWSER_HELP : 'Allow it in Settings to scan passes.'}
         >
             {!needsBrowserHelp && (
-                <ActionButton
+                <AppButton
                     label="Open Settings"
                     icon="cog"
                     variant="outline"

@@ -6,7 +6,7 @@ import { formatHolderRole } from '../../src/utils/matchCard';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 type Props = { holder: PassHolder };
 
@@ -22,10 +22,10 @@ export default function HolderPanel({ holder }: Props): ReactNode {
                 <AppText variant="title">{holder.name}</AppText>
                 <AppText variant="caption">{formatHolderRole(holder)}</AppText>
                 {holder.isNew && (
-                    <Pill tone="warning" icon="account-alert" label="First pickup: check ID" />
+                    <TonePill tone="warning" icon="account-alert" label="First pickup: check ID" />
                 )}
                 {holder.hasNewPhoto && (
-                    <Pill tone="warning" icon="camera" label="Photo changed today" />
+                    <TonePill tone="warning" icon="camera" label="Photo changed today" />
                 )}
             </View>
         </Panel>

@@ -9,7 +9,7 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 type Props = { ward: MatchedWard; isSelected: boolean; onToggle: () => void };
 
@@ -25,7 +25,7 @@ export default function MatchedWardRow({ ward, isSelected, onToggle }: Props): R
     if (refusal) {
         return (
             <ListRow {...rowProps}>
-                <Pill tone="danger" icon="cancel" label={REFUSAL_TITLES[refusal.reason]} />
+                <TonePill tone="danger" icon="cancel" label={REFUSAL_TITLES[refusal.reason]} />
                 <AppText variant="caption">{describeRefusal(refusal, formatters)}</AppText>
             </ListRow>
         );
@@ -43,7 +43,7 @@ export default function MatchedWardRow({ ward, isSelected, onToggle }: Props): R
         >
             <CustodyWarning warnings={ward.custodyWarnings} isCompact />
             {ward.hasOtherPlan && (
-                <Pill
+                <TonePill
                     tone="warning"
                     icon="swap-horizontal"
                     label={`Plan was ${formatPlan(pickup)}`}
@@ -51,7 +51,7 @@ export default function MatchedWardRow({ ward, isSelected, onToggle }: Props): R
             )}
             {isCancelled && <PickupStatusPill pickup={pickup} />}
             {isEarlySignOut(pickup.status) && !isCancelled && (
-                <Pill
+                <TonePill
                     tone="info"
                     icon="clock-alert"
                     label={

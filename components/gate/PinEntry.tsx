@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PIN_LENGTH } from '../../contract/passes';
 import { sizes, spacing, typography } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Panel from '../ui/Panel';
 import TextField from '../ui/TextField';
 
@@ -34,7 +34,7 @@ export default function PinEntry({ isBusy, onSubmit }: Props): ReactNode {
                     style={styles.input}
                 />
             </View>
-            <ActionButton
+            <AppButton
                 label="Check"
                 accessibilityLabel="Check PIN"
                 size="gate"

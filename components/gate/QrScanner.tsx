@@ -6,7 +6,7 @@ import { useCameraPermission } from '../../hooks/use-camera-permission';
 import { useScanFilter, type ScanFilterOptions } from '../../hooks/use-scan-filter';
 import { prepareQrDecoder } from '../../src/device/qr-decoder';
 import { colors, radii, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import CameraDeniedNotice from './CameraDeniedNotice';
@@ -36,7 +36,7 @@ export default function QrScanner(props: Props): ReactNode {
                 title="The camera did not start"
                 message="Another app may be using it."
             >
-                <ActionButton
+                <AppButton
                     label="Try again"
                     variant="outline"
                     onPress={() => setHasFailed(false)}
@@ -70,7 +70,7 @@ export default function QrScanner(props: Props): ReactNode {
                 </>
             )}
             {permission?.status === 'undetermined' && (
-                <ActionButton
+                <AppButton
                     label="Allow camera"
                     icon="camera"
                     variant="outline"

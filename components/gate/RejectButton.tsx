@@ -3,7 +3,7 @@ import type { RejectionReason } from '../../contract/verification';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import type { GateNotice } from '../../hooks/use-code-check';
 import { rejectVerification } from '../../src/services/verificationApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import type { Choice } from '../ui/ChoiceList';
 import ChooserDialog from '../ui/ChooserDialog';
 
@@ -40,7 +40,7 @@ export default function RejectButton({ verificationId, onClose }: Props): ReactN
     });
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="Reject"
                 variant="dangerOutline"
                 size="gate"

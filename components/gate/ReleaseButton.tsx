@@ -7,7 +7,7 @@ import type { GateNotice } from '../../hooks/use-code-check';
 import { releasePickups } from '../../src/services/verificationApi';
 import { useGateStore } from '../../src/state/gateStore';
 import { colors } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import ReasonDialog from '../ui/ReasonDialog';
 
@@ -62,7 +62,7 @@ export default function ReleaseButton({ card, pickupIds, onClose }: Props): Reac
                     {names || 'Tick who is leaving'}
                 </AppText>
             )}
-            <ActionButton
+            <AppButton
                 label={formatReleaseLabel(wards.length, card.wards.length)}
                 icon="check-circle"
                 variant="success"

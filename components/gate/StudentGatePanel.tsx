@@ -6,7 +6,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { liftPinLock } from '../../src/services/verificationApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import EmergencyLink from '../emergency/EmergencyLink';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 type Props = { studentId: string };
@@ -38,7 +38,7 @@ export default function StudentGatePanel({ studentId }: Props): ReactNode {
                     message="Five wrong PINs were given. A QR still works, and the office can lift the lock."
                 >
                     {isAdmin && (
-                        <ActionButton
+                        <AppButton
                             label="Lift PIN lock"
                             icon="lock-open"
                             variant="outline"

@@ -10,7 +10,7 @@ import { invitePeople } from '../../src/services/invitesApi';
 import { showToast } from '../../src/services/toasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { renderInviteLetters } from '../../src/utils/inviteLetters';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import ChooserDialog from '../ui/ChooserDialog';
 import Panel from '../ui/Panel';
@@ -71,7 +71,7 @@ export default function BulkInvitePanel({ overview }: Props): ReactNode {
             )}
             <WrapRow>
                 {uninvited.length > 0 && (
-                    <ActionButton
+                    <AppButton
                         label={
                             invited.length > 0
                                 ? `E-mail ${uninvited.length} not yet invited`
@@ -84,7 +84,7 @@ export default function BulkInvitePanel({ overview }: Props): ReactNode {
                     />
                 )}
                 {invited.length > 0 && (
-                    <ActionButton
+                    <AppButton
                         label={`Remind ${formatPeopleCount(invited)}`}
                         icon="bell-ring"
                         variant={uninvited.length > 0 ? 'outline' : 'solid'}
@@ -93,7 +93,7 @@ export default function BulkInvitePanel({ overview }: Props): ReactNode {
                         style={styles.button}
                     />
                 )}
-                <ActionButton
+                <AppButton
                     label="Print letters"
                     icon="printer"
                     variant="outline"

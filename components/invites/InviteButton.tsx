@@ -4,7 +4,7 @@ import type { IssuedInvite } from '../../contract/invites';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { invitePeople } from '../../src/services/invitesApi';
 import { showToast } from '../../src/services/toasts';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import IssuedInviteDialog from './IssuedInviteDialog';
 
 type Props = { userId: string; name: string };
@@ -20,7 +20,7 @@ export default function InviteButton({ userId, name }: Props): ReactNode {
     });
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="Invite"
                 accessibilityLabel={`Invite ${name}`}
                 icon="email-fast"

@@ -8,7 +8,7 @@ import { showErrorToast } from '../../src/services/toasts';
 import { colors, radii, spacing } from '../../src/theme';
 import { renderInviteLetters } from '../../src/utils/inviteLetters';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
@@ -29,13 +29,13 @@ export default function IssuedInviteDialog({ invite, onClose }: Props): ReactNod
             onDismiss={onClose}
             actions={
                 <>
-                    <ActionButton
+                    <AppButton
                         label="Print letter"
                         icon="printer"
                         variant="outline"
                         onPress={printLetter}
                     />
-                    <ActionButton label="Done" onPress={onClose} />
+                    <AppButton label="Done" onPress={onClose} />
                 </>
             }
         >

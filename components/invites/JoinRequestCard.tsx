@@ -7,7 +7,7 @@ import { decideJoinRequest } from '../../src/services/invitesApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
 import CallButton from '../messages/CallButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import Panel from '../ui/Panel';
@@ -50,7 +50,7 @@ export default function JoinRequestCard({ request }: Props): ReactNode {
                 {`On the roster: ${joinDetails(ROLE_LABELS[request.role], rosterEmail ?? 'no e-mail address', rosterPhone ?? 'no phone number')}`}
             </AppText>
             <WrapRow>
-                <ActionButton
+                <AppButton
                     label="Confirm"
                     accessibilityLabel={`Confirm ${personName}`}
                     size="compact"
@@ -58,7 +58,7 @@ export default function JoinRequestCard({ request }: Props): ReactNode {
                     onPress={() => confirmDecision('accepted')}
                 />
                 <CallButton name={personName} phone={rosterPhone} />
-                <ActionButton
+                <AppButton
                     label="Decline"
                     accessibilityLabel={`Decline ${personName}`}
                     variant="dangerOutline"

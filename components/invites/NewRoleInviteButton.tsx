@@ -6,7 +6,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { createRoleInvite } from '../../src/services/invitesApi';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
 import { ROLE_ICONS } from '../account/roleIcons';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ChooserDialog from '../ui/ChooserDialog';
 import IssuedInviteDialog from './IssuedInviteDialog';
 
@@ -26,7 +26,7 @@ export default function NewRoleInviteButton(): ReactNode {
     });
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="New invite code"
                 icon="plus"
                 isBusy={creation.isPending}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     /** Completes "Revoke …", as in "the invite for Ana Ruiz". */
@@ -23,7 +23,7 @@ export default function RevokeButton({ subject, revoke }: Props): ReactNode {
     }
 
     return (
-        <ActionButton
+        <AppButton
             label="Revoke"
             accessibilityLabel={`Revoke ${subject}`}
             variant="dangerOutline"

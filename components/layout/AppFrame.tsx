@@ -4,7 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import EmptyState from '../ui/EmptyState';
 
 type Props = { children: ReactNode };
@@ -18,7 +18,7 @@ function renderCrash({ resetErrorBoundary }: FallbackProps): ReactNode {
                 title="This screen could not be shown"
                 message="Nothing that you saved is lost."
             >
-                <ActionButton label="Try again" onPress={resetErrorBoundary} />
+                <AppButton label="Try again" onPress={resetErrorBoundary} />
             </EmptyState>
         </View>
     );

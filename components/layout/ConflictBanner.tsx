@@ -6,7 +6,7 @@ import { dismissRefusedActions } from '../../src/services/offlineQueue';
 import type { ActionKind } from '../../src/services/offlineQueueStorage';
 import { useOfflineQueueStore } from '../../src/state/offlineQueueStore';
 import { spacing, tones } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 
@@ -44,7 +44,7 @@ export default function ConflictBanner(): ReactNode {
                 >
                     {title}
                 </AppText>
-                <ActionButton
+                <AppButton
                     label="Dismiss"
                     variant="dangerOutline"
                     size="compact"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FormSubmission } from '../../hooks/use-api-form';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import TaskScreen, { type TaskScreenProps } from './TaskScreen';
 
 type Props = Omit<TaskScreenProps, 'footer'> & { form: FormSubmission; submitLabel: string };
@@ -13,11 +13,7 @@ export default function FormScreen({ form, submitLabel, ...screenProps }: Props)
         <TaskScreen
             {...screenProps}
             footer={
-                <ActionButton
-                    label={submitLabel}
-                    isBusy={form.isSubmitting}
-                    onPress={form.submit}
-                />
+                <AppButton label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
             }
         />
     );

@@ -8,7 +8,7 @@ import { useConnectionStore } from '../../src/state/connectionStore';
 import { colors, radii, sizes, spacing } from '../../src/theme';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import PullToRefresh from '../ui/PullToRefresh';
 import Backdrop from './Backdrop';
 import ScrollColumn from './ScrollColumn';
@@ -50,7 +50,7 @@ export default function RoleHomeScreen({ headerAction, isWide, children }: Props
                             {user.name}
                         </AppText>
                     </View>
-                    <Pill {...CONNECTION_PILLS[connectionStatus]} />
+                    <TonePill {...CONNECTION_PILLS[connectionStatus]} />
                 </Panel>
                 {children}
             </ScrollColumn>

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { ToastAction } from '../../src/services/toasts';
 import { useHeaderStore } from '../../src/state/headerStore';
 import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -47,7 +47,7 @@ function renderToast(
                     {text1}
                 </AppText>
                 {action ? (
-                    <ActionButton
+                    <AppButton
                         label={action.label}
                         variant="text"
                         size="compact"

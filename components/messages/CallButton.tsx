@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { openDialer } from '../../src/services/dialer';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
-type Props = Pick<ComponentProps<typeof ActionButton>, 'size' | 'variant' | 'style'> & {
+type Props = Pick<ComponentProps<typeof AppButton>, 'size' | 'variant' | 'style'> & {
     name: string;
     phone: string | null;
     label?: string;
@@ -17,7 +17,7 @@ export default function CallButton({
 }: Props): ReactNode {
     if (!phone) return null;
     return (
-        <ActionButton
+        <AppButton
             label={label}
             accessibilityLabel={`Call ${name}`}
             icon="phone"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '../../contract/messages';
 import { formatCount } from '../../contract/text';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 const VISIBLE_REMAINING_COUNT = 200;
 
@@ -16,9 +16,9 @@ export default function LengthCounter({ length }: Props): ReactNode {
     return (
         <View aria-live="polite" style={styles.counter}>
             {remainingCount < 0 ? (
-                <Pill label={`${countText} too many`} icon="alert-circle" tone="danger" />
+                <TonePill label={`${countText} too many`} icon="alert-circle" tone="danger" />
             ) : (
-                <Pill label={`${countText} left`} icon="text" tone="neutral" />
+                <TonePill label={`${countText} left`} icon="text" tone="neutral" />
             )}
         </View>
     );

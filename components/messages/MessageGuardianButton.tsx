@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useOpenThread } from '../../hooks/use-threads';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { studentId: string; guardianId: string; name: string };
 
 export default function MessageGuardianButton({ studentId, guardianId, name }: Props): ReactNode {
     const openThread = useOpenThread();
     return (
-        <ActionButton
+        <AppButton
             label="Message"
             accessibilityLabel={`Message ${name}`}
             icon="message-text"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { radii, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { replies: string[]; onSend: (body: string) => void };
 
@@ -15,7 +15,7 @@ export default function QuickReplies({ replies, onSend }: Props): ReactNode {
             contentContainerStyle={styles.content}
         >
             {replies.map((reply) => (
-                <ActionButton
+                <AppButton
                     key={reply}
                     label={reply}
                     accessibilityLabel={`Send: ${reply}`}

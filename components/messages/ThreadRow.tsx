@@ -9,7 +9,7 @@ import { describeThread } from '../../src/utils/threadLabels';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import CountBadge from '../ui/CountBadge';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 type Props = { thread: Thread };
 
@@ -47,7 +47,9 @@ export default function ThreadRow({ thread }: Props): ReactNode {
                             ? `You: ${lastMessage.body}`
                             : lastMessage?.body}
                     </AppText>
-                    {hasFailedSend && <Pill label="Not sent" icon="alert-circle" tone="danger" />}
+                    {hasFailedSend && (
+                        <TonePill label="Not sent" icon="alert-circle" tone="danger" />
+                    )}
                     {unreadCount > 0 && (
                         <View role="img" aria-label={`${unreadCount} unread`}>
                             <CountBadge count={unreadCount} />

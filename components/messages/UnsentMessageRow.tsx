@@ -8,7 +8,7 @@ import {
     type UnsentMessage,
 } from '../../src/state/outboxStore';
 import { spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 import Bubble from './Bubble';
 
@@ -32,13 +32,13 @@ export default function UnsentMessageRow({ message }: Props): ReactNode {
         <View>
             <Bubble isOwn body={message.body} footnote="Not sent" footnoteIcon="alert-circle" />
             <WrapRow style={styles.actions}>
-                <ActionButton
+                <AppButton
                     label="Discard"
                     variant="text"
                     size="compact"
                     onPress={() => discardMessage(message)}
                 />
-                <ActionButton
+                <AppButton
                     label="Send again"
                     icon="refresh"
                     variant="danger"

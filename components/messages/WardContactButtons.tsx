@@ -5,7 +5,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { useOpenThread } from '../../hooks/use-threads';
 import { getWardCallTarget } from '../../src/services/messagesApi';
 import { spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 import CallButton from './CallButton';
 
@@ -25,7 +25,7 @@ export default function WardContactButtons({ studentId }: Props): ReactNode {
     const openThread = useOpenThread();
     return (
         <WrapRow>
-            <ActionButton
+            <AppButton
                 label="Message teacher"
                 icon="message-text"
                 variant="outline"

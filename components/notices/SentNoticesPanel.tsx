@@ -9,7 +9,7 @@ import { describeAudience, describeReadCount } from '../../src/utils/noticeLabel
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import QueryBoundary from '../ui/QueryBoundary';
 
 /** Refetched on each visit and not on each read, since it counts the recipients of ten notices. */
@@ -27,7 +27,7 @@ export default function SentNoticesPanel(): ReactNode {
                 onPress={() => openScreen('SentNotice', { noticeId: notice.id })}
             >
                 <AppText numberOfLines={2}>{notice.body}</AppText>
-                <Pill
+                <TonePill
                     label={describeReadCount(notice)}
                     icon={isReadByAll ? 'check-all' : 'eye-outline'}
                     tone={isReadByAll ? 'success' : 'warning'}

@@ -5,7 +5,7 @@ import { toggleCategoryMute, useNotificationStore } from '../../src/state/notifi
 import type { MutableCategory } from '../../src/utils/notificationLabels';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import SwitchRow from '../ui/SwitchRow';
 import MailCoverToggle from './MailCoverToggle';
 import PermissionPrompt from './PermissionPrompt';
@@ -48,7 +48,7 @@ export default function NotificationToggles(): ReactNode {
             <PermissionPrompt />
             <ListRow
                 title="Emergencies and safety"
-                trailing={<Pill label="Always on" icon="lock" tone="neutral" />}
+                trailing={<TonePill label="Always on" icon="lock" tone="neutral" />}
             />
             {TOGGLES.filter(({ roles }) => hasAnyRole(roles)).map(
                 ({ category, title, subtitle }) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     label: string;
@@ -12,7 +12,7 @@ type Props = {
 export default function OlderPageButton({ label, query }: Props): ReactNode {
     if (!query.hasNextPage) return null;
     return (
-        <ActionButton
+        <AppButton
             label={label}
             variant="outline"
             size="compact"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePushPermission } from '../../hooks/use-push-permission';
 import { getDevices } from '../../src/device/devices';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 /** Offers to turn system notifications on. Draws nothing once they are. */
@@ -22,7 +22,7 @@ export default function PermissionPrompt(): ReactNode {
             }
         >
             {enableNotifications && (
-                <ActionButton
+                <AppButton
                     label="Turn on notifications"
                     variant="outline"
                     size="compact"

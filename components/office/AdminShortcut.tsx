@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useIdentity } from '../../hooks/use-identity';
 import type { MenuScreenName } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { label: string; screen: MenuScreenName };
 
@@ -10,7 +10,7 @@ type Props = { label: string; screen: MenuScreenName };
 export default function AdminShortcut({ label, screen }: Props): ReactNode {
     if (useIdentity().user.role !== 'admin') return null;
     return (
-        <ActionButton
+        <AppButton
             label={label}
             variant="outline"
             size="compact"

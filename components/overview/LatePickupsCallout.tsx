@@ -4,7 +4,7 @@ import { formatCount } from '../../contract/text';
 import { useIdentity } from '../../hooks/use-identity';
 import { useServerTime } from '../../hooks/use-server-time';
 import { isLate } from '../../src/utils/rosterCounts';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 import StudentGroupDialog from './StudentGroupDialog';
 
@@ -22,7 +22,7 @@ export default function LatePickupsCallout({ rows }: Props): ReactNode {
             title={`${formatCount(lateRows.length, 'child has', 'children have')} not been collected`}
             message={`It is over ${formatCount(lateAfterMinutes, 'minute')} since their dismissal.`}
         >
-            <ActionButton
+            <AppButton
                 label="See who"
                 variant="outline"
                 size="compact"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getStatusLabel } from '../../contract/status-labels';
+import { getPickupStatusLabel } from '../../contract/status-labels';
 import { joinDetails } from '../../contract/text';
 import { openScreen } from '../../src/navigation/navigate';
 import { formatPlan } from '../../src/utils/pickupLabels';
@@ -19,7 +19,7 @@ export default function StudentGroupDialog({ group, onClose }: Props): ReactNode
                 title: row.studentName,
                 subtitle: joinDetails(
                     row.classLabel,
-                    getStatusLabel(row.status, row.outcome),
+                    getPickupStatusLabel(row.status, row.outcome),
                     formatPlan(row),
                 ),
                 leading: <Avatar name={row.studentName} photoUrl={row.photoUrl} />,

@@ -4,7 +4,7 @@ import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
 import { openScreen } from '../../src/navigation/navigate';
 import { listUnresolvedDays } from '../../src/services/oversightApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 type Props = { excludedDate?: string };
@@ -20,7 +20,7 @@ export default function UnresolvedDaysCallout({ excludedDate }: Props): ReactNod
             title={`${formatDate(day.date)} is not closed`}
             message={`${formatCount(day.unresolvedCount, 'child has', 'children have')} no outcome on the record.`}
         >
-            <ActionButton
+            <AppButton
                 label="Close that day"
                 variant="dangerOutline"
                 size="compact"

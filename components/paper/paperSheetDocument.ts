@@ -1,7 +1,7 @@
 import { groupBy } from '../../contract/collections';
 import type { PaperRow } from '../../contract/paper';
 import { OPEN_STATUSES } from '../../contract/pickup-status';
-import { getStatusLabel } from '../../contract/status-labels';
+import { getPickupStatusLabel } from '../../contract/status-labels';
 import { formatList, joinDetails } from '../../contract/text';
 import type { Formatters } from '../../src/utils/formatting';
 import { html, type Html } from '../../src/utils/html';
@@ -56,7 +56,7 @@ function renderRow(row: PaperRow, { formatTime }: Formatters): Html {
             <strong>${restriction}</strong>
         </td>
         <td>
-            ${OPEN_STATUSES.includes(row.status) ? '' : getStatusLabel(row.status, row.outcome)}
+            ${OPEN_STATUSES.includes(row.status) ? '' : getPickupStatusLabel(row.status, row.outcome)}
         </td>
         <td></td>
         <td></td>

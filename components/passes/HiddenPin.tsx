@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStoredPin } from '../../hooks/use-passes';
 import { colors, radii, spacing } from '../../src/theme';
 import { formatPin } from '../../src/utils/passSheet';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
@@ -22,7 +22,7 @@ export default function HiddenPin({ passId, isForcedVisible }: Props): ReactNode
     }
     if (!pin || !(isRevealed || isForcedVisible)) {
         return (
-            <ActionButton
+            <AppButton
                 label="Show PIN"
                 icon="eye"
                 variant="outline"

@@ -7,7 +7,7 @@ import {
     type PassRequest,
 } from '../../src/services/passIssuing';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     date: string;
@@ -35,7 +35,7 @@ export default function NewPassButton({ date, fetcherId, isReplacement }: Props)
     }
 
     return (
-        <ActionButton
+        <AppButton
             label={isReplacement ? 'Replace this pass' : 'Issue a new pass'}
             icon="refresh"
             variant={isReplacement ? 'outline' : 'solid'}

@@ -5,7 +5,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useIdentity } from '../../hooks/use-identity';
 import { usePassIssuer } from '../../hooks/use-passes';
 import { printSharedPasses } from '../../src/services/passPrinting';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     fetcherId: string;
@@ -22,7 +22,7 @@ export default function PrintPassesButton({ fetcherId, date, days, style }: Prop
         printSharedPasses(issuer, school, { fetcherId, date }, printedDays),
     );
     return (
-        <ActionButton
+        <AppButton
             label={days.length > 1 ? `Print all ${days.length} passes` : 'Print'}
             icon="printer"
             variant="outline"

@@ -6,7 +6,7 @@ import { replaceScreen } from '../../src/navigation/navigate';
 import { changeRole } from '../../src/services/peopleApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ChooserDialog from '../ui/ChooserDialog';
 import { ROLE_CHOICES, ROLE_LOSS_MESSAGES } from './roleChoices';
 
@@ -39,7 +39,7 @@ export default function ChangeRoleButton({ person }: Props): ReactNode {
 
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="Change role"
                 icon="account-switch"
                 variant="outline"

@@ -5,7 +5,7 @@ import { useBulkPhotoUpload } from '../../hooks/use-bulk-photo-upload';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import type { PhotoMatching } from '../../src/utils/photoMatching';
 import ProgressMeter from '../setup/ProgressMeter';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import DataList from '../ui/DataList';
@@ -46,7 +46,7 @@ export default function PhotoBatch({ matching, onClose }: Props): ReactNode {
                 />
             )}
             {canStart && (
-                <ActionButton
+                <AppButton
                     label={
                         hasStarted ? 'Continue' : `Upload ${formatCount(matches.length, 'photo')}`
                     }
@@ -55,9 +55,9 @@ export default function PhotoBatch({ matching, onClose }: Props): ReactNode {
                 />
             )}
             {isRunning ? (
-                <ActionButton label="Pause" icon="pause" variant="outline" onPress={stop} />
+                <AppButton label="Pause" icon="pause" variant="outline" onPress={stop} />
             ) : (
-                <ActionButton label="Choose other files" variant="outline" onPress={onClose} />
+                <AppButton label="Choose other files" variant="outline" onPress={onClose} />
             )}
         </Panel>
     );

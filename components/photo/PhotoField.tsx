@@ -5,7 +5,7 @@ import { usePhotoUpload } from '../../hooks/use-photo-upload';
 import { captureImage, pickLibraryImage } from '../../src/device/photos/pickImage';
 import { buildPhotoUrl } from '../../src/services/photosApi';
 import { colors, spacing } from '../../src/theme';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import Avatar from '../ui/Avatar';
 import FieldFrame, { type FieldFrameProps } from '../ui/FieldFrame';
@@ -37,14 +37,14 @@ export default function PhotoField({
             <View style={styles.row}>
                 <Avatar name={name.trim() || '?'} photoUrl={photoUrl} size={88} />
                 <WrapRow style={styles.actions}>
-                    <ActionButton
+                    <AppButton
                         label="Choose photo"
                         icon="image"
                         variant="outline"
                         size="compact"
                         onPress={() => upload.start(pickLibraryImage)}
                     />
-                    <ActionButton
+                    <AppButton
                         label="Take photo"
                         icon="camera"
                         variant="outline"
@@ -52,7 +52,7 @@ export default function PhotoField({
                         onPress={() => upload.start(captureImage)}
                     />
                     {photoUrl ? (
-                        <ActionButton
+                        <AppButton
                             label="Remove photo"
                             variant="text"
                             size="compact"
@@ -66,7 +66,7 @@ export default function PhotoField({
                 <AppDialog
                     title="Uploading the photo…"
                     onDismiss={upload.cancel}
-                    actions={<ActionButton label="Cancel" variant="text" onPress={upload.cancel} />}
+                    actions={<AppButton label="Cancel" variant="text" onPress={upload.cancel} />}
                 >
                     <ActivityIndicator size="large" color={colors.navy} aria-label="Uploading" />
                 </AppDialog>

@@ -6,7 +6,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { useWaitingKind } from '../../hooks/use-offline-queue';
 import { useServerTime } from '../../hooks/use-server-time';
 import { listCorrections, undoMove } from '../../src/services/attendanceApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ReasonDialog from '../ui/ReasonDialog';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
@@ -51,7 +51,7 @@ export default function UndoButton({ pickupId, studentName, isCompact }: Props):
     return (
         <>
             {correction && !isExpired && !waitingKind && (
-                <ActionButton
+                <AppButton
                     label={isCompact ? 'Undo' : formatUndoLabel(correction)}
                     accessibilityLabel={`${formatUndoLabel(correction)} for ${studentName}`}
                     icon="undo"

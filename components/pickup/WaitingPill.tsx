@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsQueueDelayed, useWaitingKind } from '../../hooks/use-offline-queue';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 
 type Props = { pickupId: string };
 
@@ -9,5 +9,5 @@ export default function WaitingPill({ pickupId }: Props): ReactNode {
     const waitingKind = useWaitingKind(pickupId);
     const isQueueDelayed = useIsQueueDelayed();
     if (!waitingKind || !isQueueDelayed) return null;
-    return <Pill label="Waiting to sync" icon="cloud-upload-outline" tone="warning" />;
+    return <TonePill label="Waiting to sync" icon="cloud-upload-outline" tone="warning" />;
 }

@@ -4,7 +4,7 @@ import { useToday } from '../../hooks/use-server-time';
 import { formatPlan } from '../../src/utils/pickupLabels';
 import { listOpenDates } from '../../src/utils/planOptions';
 import Callout from '../ui/Callout';
-import DateField from '../ui/DateField';
+import CalendarField from '../ui/CalendarField';
 
 type Props = { plan: WardPlan; value: string | null; onChange: (date: string) => void };
 
@@ -27,7 +27,7 @@ export default function ArrangementDateField({ plan, value, onChange }: Props): 
                     }
                 />
             )}
-            <DateField
+            <CalendarField
                 label="Date"
                 hint={
                     chosenPickup &&

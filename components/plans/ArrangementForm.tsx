@@ -7,7 +7,7 @@ import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { openScreen } from '../../src/navigation/navigate';
 import { getOptionKey, listPlanOptions, type PlanOption } from '../../src/utils/planOptions';
 import TaskScreen from '../layout/TaskScreen';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 import FormTextField from '../ui/FormTextField';
 import Panel from '../ui/Panel';
@@ -92,7 +92,7 @@ export default function ArrangementForm({ plan, guardianId, initialDate }: Props
             footer={
                 <>
                     {errorMessage ? <Callout tone="danger" message={errorMessage} /> : null}
-                    <ActionButton
+                    <AppButton
                         label="Confirm pickup"
                         isBusy={form.isSubmitting}
                         onPress={form.submit}
@@ -119,14 +119,14 @@ export default function ArrangementForm({ plan, guardianId, initialDate }: Props
                     {listPlanOptions(plan, wards, guardianId !== undefined).map(renderOption)}
                 </View>
                 <WrapRow>
-                    <ActionButton
+                    <AppButton
                         label="Add a fetcher"
                         icon="account-plus"
                         variant="outline"
                         size="compact"
                         onPress={() => openScreen('FetcherForm', params)}
                     />
-                    <ActionButton
+                    <AppButton
                         label="Add a cab"
                         icon="taxi"
                         variant="outline"

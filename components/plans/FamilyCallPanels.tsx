@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { LinkedGuardian, StudentRecord } from '../../contract/students';
 import { joinDetails } from '../../contract/text';
 import CustodyWarning from '../custody/CustodyWarning';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
@@ -54,7 +54,7 @@ export default function FamilyCallPanels({
                     subtitle={student.classLabel}
                     leading={<Avatar name={student.name} photoUrl={student.photoUrl} size={56} />}
                     trailing={
-                        <ActionButton
+                        <AppButton
                             label="Change"
                             accessibilityLabel="Change child"
                             variant="outline"

@@ -10,7 +10,7 @@ import { requestConfirmation } from '../../src/state/confirmationStore';
 import { colors, radii, spacing } from '../../src/theme';
 import { formatPlan, MODE_APPEARANCES } from '../../src/utils/pickupLabels';
 import CallButton from '../messages/CallButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ListRow from '../ui/ListRow';
@@ -69,7 +69,7 @@ export default function LateChangeCard({ change }: Props): ReactNode {
                 trailing={<CallButton name={change.guardianName} phone={change.guardianPhone} />}
             />
             <WrapRow>
-                <ActionButton
+                <AppButton
                     label="Decline"
                     accessibilityLabel={`Decline the change for ${change.studentName}`}
                     variant="dangerOutline"
@@ -77,7 +77,7 @@ export default function LateChangeCard({ change }: Props): ReactNode {
                     onPress={handleDecline}
                     style={styles.button}
                 />
-                <ActionButton
+                <AppButton
                     label="Approve"
                     accessibilityLabel={`Approve the change for ${change.studentName}`}
                     isBusy={decision.pendingInput === true}

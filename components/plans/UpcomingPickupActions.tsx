@@ -7,7 +7,7 @@ import { withdrawAbsence, withdrawArrangement } from '../../src/services/plansAp
 import { showPlanResult } from '../../src/services/planToasts';
 import { showToast } from '../../src/services/toasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 
 type Props = { params: WardParams; pickup: UpcomingPickup; dateLabel: string };
@@ -41,9 +41,9 @@ export default function UpcomingPickupActions({ params, pickup, dateLabel }: Pro
         if (isConfirmed) absenceWithdrawal.run(input);
     }
 
-    function renderButton(buttonProps: ComponentProps<typeof ActionButton>): ReactNode {
+    function renderButton(buttonProps: ComponentProps<typeof AppButton>): ReactNode {
         return (
-            <ActionButton
+            <AppButton
                 variant="outline"
                 size="compact"
                 accessibilityLabel={`${buttonProps.label}, ${dateLabel}`}

@@ -13,7 +13,7 @@ import {
 import { formatDismissal } from '../../src/utils/planLabels';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import UpcomingPickupActions from './UpcomingPickupActions';
 
@@ -36,7 +36,7 @@ export default function UpcomingPickupRow({ params, pickup, isToday }: Props): R
         <View style={styles.row}>
             <WrapRow style={styles.header}>
                 <AppText variant="heading">{dateLabel}</AppText>
-                <Pill {...appearance} />
+                <TonePill {...appearance} />
             </WrapRow>
             {!pickup.isReportedAbsent && (
                 <ListRow

@@ -4,7 +4,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { giveWalkerConsent, withdrawWalkerConsent } from '../../src/services/plansApi';
 import { showPlanResult } from '../../src/services/planToasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { ward: PlannableWard; guardianId?: string };
 
@@ -39,14 +39,14 @@ export default function WalkerConsentButton({ ward, guardianId }: Props): ReactN
     }
 
     return ward.walkerConsent ? (
-        <ActionButton
+        <AppButton
             label="Withdraw consent"
             variant="dangerOutline"
             isBusy={withdrawal.isPending}
             onPress={handleWithdraw}
         />
     ) : (
-        <ActionButton
+        <AppButton
             label={`Give consent for ${ward.name}`}
             variant="outline"
             isBusy={grant.isPending}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../contract/school-time';
 import { useToday } from '../../hooks/use-server-time';
 import { spacing } from '../../src/theme';
-import DateField from '../ui/DateField';
+import CalendarField from '../ui/CalendarField';
 import RoundButton from '../ui/RoundButton';
 
 type Props = { date: string; onChange: (date: string) => void };
@@ -21,7 +21,7 @@ export default function DateStepper({ date, onChange }: Props): ReactNode {
                 />
             </View>
             <View style={styles.field}>
-                <DateField
+                <CalendarField
                     label="Date"
                     value={date}
                     onChange={onChange}

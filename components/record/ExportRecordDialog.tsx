@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/use-server-time';
 import { exportFile } from '../../src/device/file-export';
 import { exportRecord } from '../../src/services/oversightApi';
 import AppText from '../ui/AppText';
-import DateField from '../ui/DateField';
+import CalendarField from '../ui/CalendarField';
 import FormDialog from '../ui/FormDialog';
 
 const DATE_FIELDS = [
@@ -45,7 +45,7 @@ export default function ExportRecordDialog({ date, studentId, onClose }: Props):
                     control={form.control}
                     name={name}
                     render={({ field, fieldState }) => (
-                        <DateField
+                        <CalendarField
                             label={label}
                             value={field.value}
                             onChange={field.onChange}

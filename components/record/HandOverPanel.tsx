@@ -9,7 +9,7 @@ import { openScreen } from '../../src/navigation/navigate';
 import { spacing } from '../../src/theme';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import UndoButton from '../pickup/UndoButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
@@ -47,7 +47,7 @@ export default function HandOverPanel({ record }: Props): ReactNode {
                 ))}
             </WrapRow>
             {isEarlierDate && UNRESOLVED_STATUSES.includes(record.status) && (
-                <ActionButton
+                <AppButton
                     label="Close that day"
                     icon="flag-checkered"
                     onPress={() => openScreen('CloseDay', { date: record.date })}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FailedAttempt } from '../../contract/record';
 import { formatCount } from '../../contract/text';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import ListRow from '../ui/ListRow';
 import { toAttemptEntry } from './recordEntries';
@@ -21,7 +21,7 @@ export default function UnattributedAttempts({ attempts }: Props): ReactNode {
                 <AppDialog
                     title={title}
                     onDismiss={closeDialog}
-                    actions={<ActionButton label="Done" onPress={closeDialog} />}
+                    actions={<AppButton label="Done" onPress={closeDialog} />}
                 >
                     <RecordTimeline entries={attempts.map(toAttemptEntry)} />
                 </AppDialog>

@@ -15,7 +15,7 @@ import {
 import { getErrorMessage } from '../../src/services/toasts';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import FormScreen from '../layout/FormScreen';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import Callout from '../ui/Callout';
 import ConnectionFields from './ConnectionFields';
@@ -75,7 +75,7 @@ export default function ConnectionForm({ title, connection }: Props): ReactNode 
         <FormScreen title={title} form={{ ...form, isSubmitting }} submitLabel="Save and test">
             <ConnectionFields form={form} hasStoredSecret={connection !== null} />
             {connection && (
-                <ActionButton
+                <AppButton
                     label="Disconnect the platform"
                     variant="dangerOutline"
                     isBusy={removal.isPending}
@@ -86,7 +86,7 @@ export default function ConnectionForm({ title, connection }: Props): ReactNode 
                 <AppDialog
                     title="The connection failed"
                     onDismiss={dismissFailure}
-                    actions={<ActionButton label="Check the details" onPress={dismissFailure} />}
+                    actions={<AppButton label="Check the details" onPress={dismissFailure} />}
                 >
                     <Callout tone="danger" message={failureMessage} />
                 </AppDialog>

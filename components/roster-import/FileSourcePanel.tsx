@@ -4,7 +4,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useRosterUpload } from '../../hooks/use-roster-upload';
 import { exportFile } from '../../src/device/file-export';
 import { downloadRosterTemplate } from '../../src/services/rosterImportApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 
@@ -20,13 +20,13 @@ export default function FileSourcePanel(): ReactNode {
             <AppText>
                 {`Your own spreadsheet (CSV or XLSX) or a OneRoster zip, up to ${MAX_ROSTER_MEGABYTES} MB. You see every change before it is saved.`}
             </AppText>
-            <ActionButton
+            <AppButton
                 label="Upload a file"
                 icon="file-upload"
                 isBusy={upload.isPending}
                 onPress={upload.run}
             />
-            <ActionButton
+            <AppButton
                 label="Download the template"
                 icon="download"
                 variant="outline"

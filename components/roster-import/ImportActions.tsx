@@ -5,7 +5,7 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { applyRosterImport, discardRosterImport } from '../../src/services/rosterImportApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { describeRemovals } from '../../src/utils/rosterImportLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 
 type Props = Pick<RosterImport, 'previewId' | 'preview'>;
@@ -42,7 +42,7 @@ export default function ImportActions({ previewId, preview }: Props): ReactNode 
 
     if (!preview || !hasChanges(preview)) {
         return (
-            <ActionButton
+            <AppButton
                 label={preview ? 'Close this import' : 'Cancel'}
                 variant="outline"
                 isBusy={discard.isPending}
@@ -52,14 +52,14 @@ export default function ImportActions({ previewId, preview }: Props): ReactNode 
     }
     return (
         <WrapRow>
-            <ActionButton
+            <AppButton
                 label="Discard"
                 variant="outline"
                 isBusy={discard.isPending}
                 isDisabled={apply.isPending}
                 onPress={handleDiscard}
             />
-            <ActionButton
+            <AppButton
                 label={preview.counts.rejectedRows > 0 ? 'Apply the rest' : 'Apply import'}
                 isBusy={apply.isPending}
                 onPress={() => handleApply(preview)}

@@ -3,11 +3,11 @@ import { CHANGE_KINDS, type RosterImport } from '../../contract/roster-import';
 import { useFormatters } from '../../hooks/use-formatters';
 import { openScreen } from '../../src/navigation/navigate';
 import { LABELS_BY_ENTRY_KIND } from '../../src/utils/rosterImportLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import RejectedRowsCallout from './RejectedRowsCallout';
 
@@ -43,7 +43,7 @@ export default function ImportOutcome({ rosterImport }: Props): ReactNode {
                 {CHANGE_KINDS.filter((kind) => counts[kind] > 0).map((kind) => {
                     const { label, icon, tone } = LABELS_BY_ENTRY_KIND[kind];
                     return (
-                        <Pill
+                        <TonePill
                             key={kind}
                             label={`${label}: ${counts[kind]}`}
                             icon={icon}
@@ -54,7 +54,7 @@ export default function ImportOutcome({ rosterImport }: Props): ReactNode {
             </WrapRow>
             <RejectedRowsCallout previewId={previewId} rowCount={counts.rejectedRows} />
             {counts.addedPeople > 0 && (
-                <ActionButton
+                <AppButton
                     label="Invite the new people"
                     icon="email-fast"
                     onPress={() => openScreen('Invites')}

@@ -4,7 +4,7 @@ import { useApiQuery } from '../../hooks/use-api-query';
 import { openScreen } from '../../src/navigation/navigate';
 import { startPlatformSync } from '../../src/services/rosterImportApi';
 import { getPlatformConnection } from '../../src/services/schoolPlatformApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
@@ -30,7 +30,7 @@ export default function PlatformSourcePanel(): ReactNode {
                             its address and credentials.
                         </AppText>
                     )}
-                    <ActionButton
+                    <AppButton
                         label="Sync from school platform"
                         icon="sync"
                         isBusy={sync.isPending}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatCount } from '../../contract/text';
 import { openScreen } from '../../src/navigation/navigate';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 type Props = { previewId: string; rowCount: number };
@@ -14,7 +14,7 @@ export default function RejectedRowsCallout({ previewId, rowCount }: Props): Rea
             title={`${formatCount(rowCount, 'row')} rejected`}
             message="Correct the roster and import it again. Nobody is added twice."
         >
-            <ActionButton
+            <AppButton
                 label="See rejected rows"
                 variant="dangerOutline"
                 size="compact"

@@ -5,7 +5,7 @@ import { useWaitingKinds } from '../../hooks/use-offline-queue';
 import { enqueueClockIn } from '../../src/services/clockIn';
 import { showToast } from '../../src/services/toasts';
 import { listClassLabels } from '../../src/utils/rosterFilters';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import type { Choice } from '../ui/ChoiceList';
 import ChooserDialog from '../ui/ChooserDialog';
 
@@ -40,7 +40,7 @@ export default function ClassClockInButton({ roster }: Props): ReactNode {
 
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="Clock in a class"
                 icon="account-multiple-check"
                 isDisabled={!scheduledRows.some(({ classLabel }) => classLabel)}

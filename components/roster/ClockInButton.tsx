@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { RosterRow } from '../../contract/attendance';
 import { useWaitingKind } from '../../hooks/use-offline-queue';
 import { enqueueClockIn } from '../../src/services/clockIn';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = { row: RosterRow; size?: 'compact' | 'regular' };
 
@@ -11,7 +11,7 @@ export default function ClockInButton({ row, size = 'compact' }: Props): ReactNo
     const waitingKind = useWaitingKind(row.id);
     if (row.status !== 'scheduled' || waitingKind) return null;
     return (
-        <ActionButton
+        <AppButton
             label="Clock in"
             accessibilityLabel={`Clock in ${row.studentName}`}
             size={size}

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { filterByScope, filterByStates, WHOLE_SCHOOL_SCOPE } from '../../src/utils/rosterFilters';
 import AdminShortcut from '../office/AdminShortcut';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import DataList from '../ui/DataList';
 import EmptyState from '../ui/EmptyState';
 import { ROSTER_COLUMNS } from './rosterColumns';
@@ -48,7 +48,7 @@ export default function RosterList(props: RosterFiltersProps): ReactNode {
             }
             emptyState={
                 <EmptyState icon="account-search" title="No student matches">
-                    <ActionButton label="Show everyone" variant="outline" onPress={clearFilters} />
+                    <AppButton label="Show everyone" variant="outline" onPress={clearFilters} />
                 </EmptyState>
             }
         />

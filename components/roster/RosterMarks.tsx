@@ -7,7 +7,7 @@ import { spacing } from '../../src/theme';
 import CustodyPill from '../custody/CustodyPill';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import WaitingPill from '../pickup/WaitingPill';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 
 type Props = { row: RosterRow };
@@ -20,9 +20,9 @@ export default function RosterMarks({ row }: Props): ReactNode {
         <WrapRow style={styles.marks}>
             <PickupStatusPill pickup={isClockingIn ? { ...row, status: 'clocked_in' } : row} />
             <WaitingPill pickupId={row.id} />
-            {row.emergency && <Pill label="Emergency" icon="alert-octagon" tone="danger" />}
+            {row.emergency && <TonePill label="Emergency" icon="alert-octagon" tone="danger" />}
             {hasNewPlan && !row.emergency && (
-                <Pill label="New plan" icon="swap-horizontal" tone="warning" />
+                <TonePill label="New plan" icon="swap-horizontal" tone="warning" />
             )}
             {row.hasCustodyWarning && <CustodyPill />}
         </WrapRow>

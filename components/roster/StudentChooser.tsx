@@ -4,7 +4,7 @@ import { OPEN_STATUSES, type PickupStatus } from '../../contract/pickup-status';
 import { joinDetails } from '../../contract/text';
 import { useRoster } from '../../hooks/use-roster';
 import { getStatusAppearance } from '../../src/utils/pickupLabels';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppDialog from '../ui/AppDialog';
 import Avatar from '../ui/Avatar';
 import ChoiceList, { type Choice } from '../ui/ChoiceList';
@@ -48,7 +48,7 @@ export default function StudentChooser({
         <AppDialog
             title={title}
             onDismiss={onClose}
-            actions={<ActionButton label="Cancel" variant="text" onPress={onClose} />}
+            actions={<AppButton label="Cancel" variant="text" onPress={onClose} />}
         >
             <QueryBoundary query={roster} subject="the roster">
                 {({ rows }) => (

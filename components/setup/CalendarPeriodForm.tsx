@@ -9,9 +9,9 @@ import { deleteCalendarPeriod, saveCalendarPeriod } from '../../src/services/sch
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import { MARKS_BY_CALENDAR_KIND } from '../../src/utils/calendarPeriods';
 import FormScreen from '../layout/FormScreen';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
-import DateField from '../ui/DateField';
+import CalendarField from '../ui/CalendarField';
 import FormTextField from '../ui/FormTextField';
 import OptionChip from '../ui/OptionChip';
 import Panel from '../ui/Panel';
@@ -90,12 +90,12 @@ export default function CalendarPeriodForm({ title, date, period }: Props): Reac
                     ))}
                 </WrapRow>
                 <FormTextField control={control} name="label" label="Name (optional)" />
-                <DateField
+                <CalendarField
                     label="First day"
                     value={startDate.value}
                     onChange={handleStartDateChange}
                 />
-                <DateField
+                <CalendarField
                     label="Last day"
                     value={endDate.value}
                     onChange={endDate.onChange}
@@ -116,7 +116,7 @@ export default function CalendarPeriodForm({ title, date, period }: Props): Reac
                     />
                 )}
                 {period && (
-                    <ActionButton
+                    <AppButton
                         label="Remove from calendar"
                         variant="dangerOutline"
                         icon="delete"

@@ -5,7 +5,7 @@ import { openScreen } from '../../src/navigation/navigate';
 import { skipSetupStep } from '../../src/services/schoolApi';
 import { sizes, spacing } from '../../src/theme';
 import type { SetupStep } from '../../src/utils/setupSteps';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import WrapRow from '../ui/WrapRow';
@@ -35,7 +35,7 @@ export default function SetupStepRow({ step }: Props): ReactNode {
                     leading={<IconTile icon="lock" tone="neutral" />}
                 />
                 <WrapRow style={styles.actions}>
-                    <ActionButton
+                    <AppButton
                         label="Import the roster"
                         accessibilityLabel={`Import the roster to unlock ${title}`}
                         variant="outline"
@@ -56,7 +56,7 @@ export default function SetupStepRow({ step }: Props): ReactNode {
             />
             {skip && (
                 <WrapRow style={styles.actions}>
-                    <ActionButton
+                    <AppButton
                         label={skip.label}
                         variant="outline"
                         size="compact"

@@ -9,7 +9,7 @@ import { openScreen } from '../../src/navigation/navigate';
 import { updateWeekdays } from '../../src/services/schoolApi';
 import { showToast } from '../../src/services/toasts';
 import { toggleItem } from '../../src/utils/lists';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import FieldFrame from '../ui/FieldFrame';
 import ListRow from '../ui/ListRow';
 import OptionChip from '../ui/OptionChip';
@@ -47,7 +47,7 @@ export default function WeekdaysPanel(): ReactNode {
                 </WrapRow>
             </FieldFrame>
             {form.hasUnsavedChanges && (
-                <ActionButton
+                <AppButton
                     label="Save school days"
                     isBusy={form.isSubmitting}
                     onPress={form.submit}

@@ -8,7 +8,7 @@ import { signOutWalker } from '../../src/services/attendanceApi';
 import { requestConfirmation } from '../../src/state/confirmationStore';
 import UndoButton from '../pickup/UndoButton';
 import ClockInButton from '../roster/ClockInButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import OutcomeDialog from './OutcomeDialog';
 
 type Props = { row: RosterRow };
@@ -34,7 +34,7 @@ export default function StudentActions({ row }: Props): ReactNode {
         <>
             <ClockInButton row={row} size="regular" />
             {isWalkerReady && (
-                <ActionButton
+                <AppButton
                     label="Sign out to walk home"
                     icon="walk"
                     isBusy={signOut.isPending}
@@ -42,7 +42,7 @@ export default function StudentActions({ row }: Props): ReactNode {
                 />
             )}
             {OPEN_STATUSES.includes(status) && (
-                <ActionButton
+                <AppButton
                     label="Verify a fetcher"
                     icon="qrcode-scan"
                     variant={status === 'scheduled' || isWalkerReady ? 'outline' : 'solid'}
@@ -50,7 +50,7 @@ export default function StudentActions({ row }: Props): ReactNode {
                 />
             )}
             {status === 'cancelled' && (
-                <ActionButton
+                <AppButton
                     label="Found at school"
                     icon="account-check"
                     onPress={() => setIsReinstating(true)}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { RosterRow } from '../../contract/attendance';
 import { OPEN_STATUSES } from '../../contract/pickup-status';
 import { openScreen } from '../../src/navigation/navigate';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Panel from '../ui/Panel';
 import WrapRow from '../ui/WrapRow';
 import OutcomeDialog, { type OutcomeKind } from './OutcomeDialog';
@@ -18,24 +18,24 @@ export default function StudentExceptions({ row }: Props): ReactNode {
     return (
         <Panel>
             <WrapRow>
-                <ActionButton
+                <AppButton
                     {...buttonProps}
                     label="Alert parents"
                     onPress={() => openScreen('AlertParents', { studentId })}
                 />
                 {OPEN_STATUSES.includes(row.status) && (
                     <>
-                        <ActionButton
+                        <AppButton
                             {...buttonProps}
                             label="Mark absent"
                             onPress={() => setDialogKind('absent')}
                         />
-                        <ActionButton
+                        <AppButton
                             {...buttonProps}
                             label="Cancel pickup"
                             onPress={() => setDialogKind('other')}
                         />
-                        <ActionButton
+                        <AppButton
                             {...buttonProps}
                             label="Emergency"
                             accessibilityLabel="Emergency pickup"

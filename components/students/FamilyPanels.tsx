@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StudentRecord } from '../../contract/students';
 import { openScreen } from '../../src/navigation/navigate';
 import PersonSummary from '../office/PersonSummary';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import GuardianCard from './GuardianCard';
@@ -16,7 +16,7 @@ export default function FamilyPanels({ student }: Props): ReactNode {
             <Panel
                 title="Guardians"
                 accessory={
-                    <ActionButton
+                    <AppButton
                         label="Add guardian"
                         icon="plus"
                         size="compact"
@@ -41,7 +41,7 @@ export default function FamilyPanels({ student }: Props): ReactNode {
                 <Panel
                     title="Siblings"
                     accessory={
-                        <ActionButton
+                        <AppButton
                             label="Add sibling"
                             icon="plus"
                             variant="outline"

@@ -8,13 +8,13 @@ import { CUSTODY_LABELS } from '../../src/utils/custodyLabels';
 import InviteButton from '../invites/InviteButton';
 import ConfirmedActionButton from '../ui/ConfirmedActionButton';
 import PersonSummary from '../office/PersonSummary';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import EditLinkDialog from './EditLinkDialog';
 
-const ACCESS_PILLS: Record<LinkedGuardian['access'], ComponentProps<typeof Pill>> = {
+const ACCESS_PILLS: Record<LinkedGuardian['access'], ComponentProps<typeof TonePill>> = {
     collects: { label: 'May collect', icon: 'check-circle', tone: 'success' },
     view_only: { label: CUSTODY_LABELS.view_only, icon: 'eye', tone: 'danger' },
     barred: { label: CUSTODY_LABELS.barred, icon: 'cancel', tone: 'danger' },
@@ -37,13 +37,13 @@ export default function GuardianCard({ guardian, studentName }: Props): ReactNod
                 {guardian.phone ? <AppText variant="caption">{guardian.phone}</AppText> : null}
             </PersonSummary>
             <WrapRow>
-                <Pill {...ACCESS_PILLS[access]} />
-                {isInvitable && <Pill label="Not joined" icon="email-outline" tone="info" />}
+                <TonePill {...ACCESS_PILLS[access]} />
+                {isInvitable && <TonePill label="Not joined" icon="email-outline" tone="info" />}
             </WrapRow>
             <WrapRow>
                 {isInvitable && <InviteButton userId={guardianId} name={name} />}
                 {access !== 'deactivated' && (
-                    <ActionButton
+                    <AppButton
                         label="Edit link"
                         accessibilityLabel={`Edit link to ${name}`}
                         variant="outline"

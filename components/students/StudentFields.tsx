@@ -8,7 +8,7 @@ import { toClassChoice } from '../../src/utils/recordLabels';
 import ClassDialog from '../classes/ClassDialog';
 import FormSelectField from '../ui/FormSelectField';
 import PhotoField from '../photo/PhotoField';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import type { Choice } from '../ui/ChoiceList';
 import FormTextField from '../ui/FormTextField';
 import Panel from '../ui/Panel';
@@ -49,7 +49,7 @@ export default function StudentFields({ form, savedStudent }: Props): ReactNode 
                     choices={classes.map(toClassChoice)}
                 />
                 <WrapRow>
-                    <ActionButton
+                    <AppButton
                         label="New class"
                         icon="plus"
                         variant="text"

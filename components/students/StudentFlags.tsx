@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Student } from '../../contract/students';
 import CustodyPill from '../custody/CustodyPill';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 
 type Props = { student: Student };
@@ -11,8 +11,8 @@ export default function StudentFlags({ student }: Props): ReactNode {
     const needsGuardian = !isWithdrawn && student.guardianNames.length === 0;
     return (
         <WrapRow>
-            {isWithdrawn && <Pill label="Withdrawn" icon="account-off" tone="neutral" />}
-            {needsGuardian && <Pill label="No guardian" icon="link-off" tone="warning" />}
+            {isWithdrawn && <TonePill label="Withdrawn" icon="account-off" tone="neutral" />}
+            {needsGuardian && <TonePill label="No guardian" icon="link-off" tone="warning" />}
             {student.hasCustodyRestriction && <CustodyPill />}
         </WrapRow>
     );

@@ -4,7 +4,7 @@ import { useIdentity } from '../../hooks/use-identity';
 import { openScreen } from '../../src/navigation/navigate';
 import { deleteTeam } from '../../src/services/teamsApi';
 import ConfirmedActionButton from '../ui/ConfirmedActionButton';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import WrapRow from '../ui/WrapRow';
 import StaffingDialog from './StaffingDialog';
 
@@ -19,7 +19,7 @@ export default function TeamActions({ team }: Props): ReactNode {
     if (user.role === 'admin') {
         return (
             <WrapRow>
-                <ActionButton
+                <AppButton
                     label="Edit"
                     accessibilityLabel={`Edit ${name}`}
                     icon="pencil"
@@ -46,7 +46,7 @@ export default function TeamActions({ team }: Props): ReactNode {
     if (user.id !== team.leadId) return null;
     return (
         <>
-            <ActionButton
+            <AppButton
                 label="Manage members and gate"
                 accessibilityLabel={`Manage members and gate of ${name}`}
                 icon="account-edit"

@@ -4,7 +4,7 @@ import { formatCount, formatList } from '../../contract/text';
 import { useIdentity } from '../../hooks/use-identity';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import TeamActions from './TeamActions';
 
@@ -30,9 +30,9 @@ export default function TeamCard({ team }: Props): ReactNode {
     return (
         <Panel title={team.name} testID="team-card">
             <WrapRow>
-                <Pill label={team.gate} icon="gate" tone="info" />
+                <TonePill label={team.gate} icon="gate" tone="info" />
                 {team.memberIds.includes(user.id) && (
-                    <Pill label="Your team" icon="check-circle" tone="success" />
+                    <TonePill label="Your team" icon="check-circle" tone="success" />
                 )}
             </WrapRow>
             <ListRow

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { colors } from '../../src/theme';
 import { createSearchMatcher } from '../../src/utils/search';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import ListRow from './ListRow';
@@ -64,7 +64,7 @@ export default function ChoiceList<Value extends string>({
             )}
             {matches.slice(0, shownCount).map(renderChoice)}
             {matches.length > shownCount && (
-                <ActionButton
+                <AppButton
                     label={`Show more (${matches.length - shownCount})`}
                     variant="outline"
                     size="compact"

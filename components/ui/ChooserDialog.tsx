@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import ChoiceList, { type Choice } from './ChoiceList';
 
@@ -28,7 +28,7 @@ export default function ChooserDialog<Value extends string>({
         <AppDialog
             title={title}
             onDismiss={onClose}
-            actions={<ActionButton label="Cancel" variant="text" onPress={onClose} />}
+            actions={<AppButton label="Cancel" variant="text" onPress={onClose} />}
         >
             <ChoiceList
                 choices={choices}

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { dismissConfirmation, useConfirmationStore } from '../../src/state/confirmationStore';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import AppText from './AppText';
 
@@ -18,12 +18,8 @@ export default function ConfirmationDialog(): ReactNode {
             onDismiss={dismissConfirmation}
             actions={
                 <>
-                    <ActionButton
-                        label={cancelLabel}
-                        variant="text"
-                        onPress={dismissConfirmation}
-                    />
-                    <ActionButton
+                    <AppButton label={cancelLabel} variant="text" onPress={dismissConfirmation} />
+                    <AppButton
                         label={confirmLabel}
                         variant={isDestructive ? 'danger' : 'solid'}
                         onPress={() => answer(true)}

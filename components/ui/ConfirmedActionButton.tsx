@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { requestConfirmation, type Confirmation } from '../../src/state/confirmationStore';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 
-type Props = Omit<ComponentProps<typeof ActionButton>, 'onPress' | 'isBusy'> & {
+type Props = Omit<ComponentProps<typeof AppButton>, 'onPress' | 'isBusy'> & {
     confirmation: Confirmation;
     action: () => Promise<unknown>;
     onSuccess?: () => void;
@@ -23,7 +23,7 @@ export default function ConfirmedActionButton({
     }
 
     return (
-        <ActionButton
+        <AppButton
             variant={confirmation.isDestructive ? 'dangerOutline' : 'outline'}
             {...buttonProps}
             isBusy={mutation.isPending}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FormSubmission } from '../../hooks/use-api-form';
 import { confirmDiscard } from '../../hooks/use-discard-guard';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 
 type Props = {
@@ -31,8 +31,8 @@ export default function FormDialog({
             onDismiss={handleDismiss}
             actions={
                 <>
-                    <ActionButton label="Cancel" variant="text" onPress={onClose} />
-                    <ActionButton
+                    <AppButton label="Cancel" variant="text" onPress={onClose} />
+                    <AppButton
                         label={submitLabel}
                         variant={isDestructive ? 'danger' : 'solid'}
                         isBusy={form.isSubmitting}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatList } from '../../contract/text';
 import { toggleItem } from '../../src/utils/lists';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import ChoiceList, { type Choice } from './ChoiceList';
 import type { FieldFrameProps } from './FieldFrame';
@@ -36,7 +36,7 @@ export default function MultiSelectField<Value extends string>({
                 <AppDialog
                     title={frameProps.label}
                     onDismiss={close}
-                    actions={<ActionButton label="Done" onPress={close} />}
+                    actions={<AppButton label="Done" onPress={close} />}
                 >
                     <ChoiceList
                         isMultiple

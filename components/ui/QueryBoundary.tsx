@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ApiError } from '../../contract/errors';
 import { getErrorMessage } from '../../src/services/toasts';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
 
@@ -32,7 +32,7 @@ function renderFallback(
     if (isAccessError(error)) return <EmptyState icon="link-variant-off" {...textProps} />;
     return (
         <EmptyState icon="cloud-alert" tone="danger" {...textProps}>
-            <ActionButton label="Retry" icon="refresh" isBusy={isFetching} onPress={refetch} />
+            <AppButton label="Retry" icon="refresh" isBusy={isFetching} onPress={refetch} />
         </EmptyState>
     );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { confirmArrival } from '../../src/services/wardsApi';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 
 type Props = {
     studentId: string;
@@ -17,7 +17,7 @@ export default function ArrivedHomeButton({
 }: Props): ReactNode {
     const arrival = useApiMutation(() => confirmArrival({ studentId }, { userId }));
     return (
-        <ActionButton
+        <AppButton
             label="Arrived home"
             accessibilityLabel={accessibilityLabel}
             icon="home-heart"

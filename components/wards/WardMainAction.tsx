@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { CollectableWard } from '../../contract/wards';
 import { openScreen } from '../../src/navigation/navigate';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import ArrivedHomeButton from './ArrivedHomeButton';
 
 type Props = { ward: CollectableWard };
@@ -11,7 +11,7 @@ export default function WardMainAction({ ward }: Props): ReactNode {
     if (ward.pickup?.status === 'released')
         return <ArrivedHomeButton studentId={studentId} userId={ward.guardianId} />;
     return (
-        <ActionButton
+        <AppButton
             label="Arrange pickup"
             icon="account-switch"
             onPress={() => openScreen('ArrangePickup', { studentId })}

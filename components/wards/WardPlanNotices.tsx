@@ -3,7 +3,7 @@ import { OPEN_STATUSES } from '../../contract/pickup-status';
 import type { CollectableWard } from '../../contract/wards';
 import { openScreen } from '../../src/navigation/navigate';
 import PendingPlanCallout from '../plans/PendingPlanCallout';
-import ActionButton from '../ui/ActionButton';
+import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
 
 type Props = { ward: CollectableWard };
@@ -22,7 +22,7 @@ export default function WardPlanNotices({ ward: { id, pickup, pendingPlan } }: P
                 />
             )}
             {!emergency && fetcherId !== null && (
-                <ActionButton
+                <AppButton
                     label="Open their pass"
                     icon="qrcode"
                     variant="outline"

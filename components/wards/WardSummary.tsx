@@ -10,7 +10,7 @@ import { getFormatters } from '../../src/utils/formatting';
 import PickupStatusPill from '../pickup/PickupStatusPill';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
-import Pill from '../ui/Pill';
+import TonePill from '../ui/TonePill';
 import WrapRow from '../ui/WrapRow';
 import PickupFacts from './PickupFacts';
 
@@ -38,10 +38,14 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
                     <WrapRow style={styles.status}>
                         {pickup && <PickupStatusPill pickup={pickup} />}
                         {isOutdated && (
-                            <Pill label="No update today yet" icon="sync" tone="neutral" />
+                            <TonePill label="No update today yet" icon="sync" tone="neutral" />
                         )}
                         {!isOutdated && !pickup && (
-                            <Pill label="No school today" icon="calendar-remove" tone="neutral" />
+                            <TonePill
+                                label="No school today"
+                                icon="calendar-remove"
+                                tone="neutral"
+                            />
                         )}
                         <AppText variant="caption">{labels}</AppText>
                     </WrapRow>

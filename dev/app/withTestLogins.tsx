@@ -2,7 +2,7 @@ import axios from 'axios';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import ActionButton from '../../components/ui/ActionButton';
+import AppButton from '../../components/ui/AppButton';
 import AppText from '../../components/ui/AppText';
 import WrapRow from '../../components/ui/WrapRow';
 import { ALL_ROLES, type Role } from '../../contract/roles';
@@ -32,7 +32,7 @@ export function withTestLogins(App: ComponentType): ComponentType {
                         <AppText variant="overline">Test logins</AppText>
                         <WrapRow style={styles.buttons}>
                             {ALL_ROLES.map((role) => (
-                                <ActionButton
+                                <AppButton
                                     key={role}
                                     label={ROLE_LABELS[role]}
                                     variant="outline"

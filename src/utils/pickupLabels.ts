@@ -6,7 +6,7 @@ import {
     type PickupEvent,
     type PickupMode,
 } from '../../contract/pickups';
-import { getEventLabel, getStatusLabel } from '../../contract/status-labels';
+import { getEventLabel, getPickupStatusLabel } from '../../contract/status-labels';
 import { joinDetails } from '../../contract/text';
 import type { Tone } from '../theme';
 
@@ -44,7 +44,7 @@ export function getStatusAppearance(
     outcome: CancelOutcome | null = null,
 ): StatusAppearance {
     const style = outcome ? STYLE_BY_OUTCOME[outcome] : STYLE_BY_STATUS[status];
-    return { ...style, label: getStatusLabel(status, outcome) };
+    return { ...style, label: getPickupStatusLabel(status, outcome) };
 }
 
 export function getEventAppearance(

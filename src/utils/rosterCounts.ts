@@ -2,7 +2,7 @@ import type { RosterRow } from '../../contract/attendance';
 import { groupBy } from '../../contract/collections';
 import { pickupStatusSchema, PRESENT_STATUSES } from '../../contract/pickup-status';
 import { addMinutes } from '../../contract/school-time';
-import { getStatusLabel } from '../../contract/status-labels';
+import { getPickupStatusLabel } from '../../contract/status-labels';
 
 export type RosterGroup = { label: string; rows: RosterRow[] };
 export type RosterBreakdown = { title: string; groups: RosterGroup[] };
@@ -25,7 +25,9 @@ function groupRows(rows: RosterRow[], getLabel: (row: RosterRow) => string): Ros
 export function buildStatusBreakdown(rows: RosterRow[]): RosterBreakdown {
     const rowsByStatus = groupBy(rows, ({ status }) => status);
     const statusGroups = pickupStatusSchema.options.flatMap((status) =>
-        groupRows(rowsByStatus.get(status) ?? [], ({ outcome }) => getStatusLabel(status, outcome)),
+        groupRows(rowsByStatus.get(status) ?? [], ({ outcome }) =>
+            getPickupStatusLabel(status, outcome),
+        ),
     );
     return { title: 'Everyone, by status', groups: statusGroups };
 }

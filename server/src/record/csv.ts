@@ -5,7 +5,7 @@ import type { PickupEvent } from '../../../contract/pickups';
 import { HAND_OVER_METHOD_LABELS, type FailedAttempt } from '../../../contract/record';
 import { REFUSAL_TITLES } from '../../../contract/refusals';
 import { addDays, getLocalTime } from '../../../contract/school-time';
-import { getEventLabel, getStatusLabel } from '../../../contract/status-labels';
+import { getEventLabel, getPickupStatusLabel } from '../../../contract/status-labels';
 import type { Context } from '../context';
 import { listPickupEvents } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
@@ -59,7 +59,7 @@ async function buildDayLines(
         row.date,
         row.studentName,
         row.classLabel,
-        getStatusLabel(row.status, row.outcome),
+        getPickupStatusLabel(row.status, row.outcome),
         row.collectorName,
         row.collectorRelation,
         row.method && (row.authorisedByName ?? 'Default plan'),

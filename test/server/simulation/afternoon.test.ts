@@ -6,7 +6,7 @@ import { dayClosingEndpoints } from '../../../contract/day-closing';
 import { sortNewestFirst } from '../../../contract/paging';
 import { PICKUP_MOVES } from '../../../contract/pickup-status';
 import { toInstant } from '../../../contract/school-time';
-import { getStatusLabel } from '../../../contract/status-labels';
+import { getPickupStatusLabel } from '../../../contract/status-labels';
 import { sql } from '../../../server/src/database/database';
 import { buildStatusBreakdown } from '../../../src/utils/rosterCounts';
 import { listMoves } from '../../support/attendance-scenarios';
@@ -80,7 +80,9 @@ test("the offline phone's boardings keep their original time", () => {
 test("the office's live counts equal the record after every stage", () => {
     for (const { time, officeRows, recordRows } of afternoon.snapshots) {
         const officeGroups = buildStatusBreakdown(officeRows).groups;
-        const recordGroups = groupBy(recordRows, (row) => getStatusLabel(row.status, row.outcome));
+        const recordGroups = groupBy(recordRows, (row) =>
+            getPickupStatusLabel(row.status, row.outcome),
+        );
 
         expect(new Map(officeGroups.map(({ label, rows }) => [label, rows.length])), time).toEqual(
             new Map([...recordGroups].map(([label, rows]) => [label, rows.length])),

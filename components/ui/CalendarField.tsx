@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../hooks/use-formatters';
-import ActionButton from './ActionButton';
+import AppButton from './AppButton';
 import AppDialog from './AppDialog';
 import type { FieldFrameProps } from './FieldFrame';
 import MonthCalendar, { type MonthCalendarProps } from './MonthCalendar';
@@ -12,7 +12,7 @@ type Props = FieldFrameProps &
         onChange: (date: string) => void;
     };
 
-export default function DateField({
+export default function CalendarField({
     value,
     onChange,
     isDateDisabled,
@@ -28,7 +28,7 @@ export default function DateField({
                 <AppDialog
                     title={frameProps.label}
                     onDismiss={close}
-                    actions={<ActionButton label="Cancel" variant="text" onPress={close} />}
+                    actions={<AppButton label="Cancel" variant="text" onPress={close} />}
                 >
                     <MonthCalendar
                         selectedDate={value}

@@ -6,7 +6,7 @@ import Icon, { type IconName } from './Icon';
 
 type Props = { label: string; icon: IconName; tone: Tone };
 
-export default function Pill({ label, icon, tone }: Props): ReactNode {
+export default function TonePill({ label, icon, tone }: Props): ReactNode {
     const { foreground, background } = tones[tone];
     return (
         <View style={[styles.pill, { backgroundColor: background }]}>

@@ -47,7 +47,7 @@ type Props = {
 };
 
 /** Paper's Button keeps its label on one line, which clips it under large text. */
-export default function ActionButton({
+export default function AppButton({
     label,
     onPress,
     variant = 'solid',
