@@ -8,20 +8,26 @@ import { getSocket, subscribeToSocket } from './socket';
 /** The server drops a socket when its access changes. That reconnect should not flash the banner. */
 const OFFLINE_DELAY_MS = 2000;
 const HANDSHAKE_RETRY_DELAY_MS = 2000;
+const ACCOUNT_RETRY_DELAY_MS = 5000;
 /** After this long in the background the process may have been suspended, and its socket closed. */
 const SUSPENSION_THRESHOLD_MS = 10_000;
-
-function refreshAccountSilently(): void {
-    // A failure leaves the cached account, and the next reconnect tries again.
-    refreshAccount().catch(() => {});
-}
 
 /** Keeps the socket connected and the queries current. Returns the function that stops it. */
 export function startConnection(): () => void {
     const socket = getSocket();
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let accountTimer: ReturnType<typeof setTimeout> | undefined;
     let networkType: NetInfoState['type'] | undefined;
     let backgroundedAt: number | undefined;
+
+    /** A failure leaves the cached account, so it is retried without a toast. */
+    function refreshAccountSilently(): void {
+        clearTimeout(accountTimer);
+        if (!socket.connected) return;
+        refreshAccount().catch(() => {
+            accountTimer = setTimeout(refreshAccountSilently, ACCOUNT_RETRY_DELAY_MS);
+        });
+    }
 
     function setStatus(status: 'live' | 'offline'): void {
         clearTimeout(timer);
