@@ -62,5 +62,5 @@ export async function auditScreen(page: Page, name: string) {
     await saveScreenshot(page, name);
     expect.soft(await listAxeFindings(page), `axe findings on ${name}`).toEqual([]);
     expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
-    if (process.env.LARGE_TEXT) await auditLargeText(page, name);
+    await auditLargeText(page, name);
 }
