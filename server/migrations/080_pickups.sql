@@ -1,3 +1,12 @@
+-- A version 7 UUID. Its time prefix keeps a day's rows together in every index on the id, so a bell
+-- writes a few index pages and not one for each child.
+CREATE FUNCTION create_ordered_id(created_at timestamptz DEFAULT clock_timestamp()) RETURNS uuid
+LANGUAGE sql VOLATILE
+RETURN (
+    lpad(to_hex((date_part('epoch', created_at) * 1000)::bigint), 12, '0')
+        || '7' || substr(gen_random_uuid()::text, 16)
+)::uuid;
+
 -- Marks the dates whose pickups have been created.
 CREATE TABLE opened_days (
     school_id uuid REFERENCES schools,
@@ -8,7 +17,7 @@ CREATE TABLE opened_days (
 
 -- Only movePickups writes the status columns, and only syncPickups writes the plan columns.
 CREATE TABLE pickups (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     school_id uuid NOT NULL REFERENCES schools,
     student_id uuid NOT NULL REFERENCES students,
     date date NOT NULL,

@@ -30,7 +30,7 @@ RETURN ARRAY(
 
 -- Each device issues its own pass for a holder and date, since only that device knows the PIN.
 CREATE TABLE passes (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     school_id uuid NOT NULL REFERENCES schools,
     date date NOT NULL,
     guardian_id uuid REFERENCES users,
@@ -72,7 +72,7 @@ $$;
 
 -- One accepted scan or PIN, shown to staff as one match card.
 CREATE TABLE verifications (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     pass_id uuid NOT NULL REFERENCES passes ON DELETE CASCADE,
     staff_id uuid NOT NULL REFERENCES users,
     method text NOT NULL CHECK (method IN ('qr', 'pin')),
@@ -91,7 +91,7 @@ CREATE TABLE open_verifications (
 );
 
 CREATE TABLE verification_attempts (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     pickup_id uuid REFERENCES pickups ON DELETE SET NULL,
     staff_id uuid NOT NULL REFERENCES users,
     method text NOT NULL CHECK (method IN ('qr', 'pin', 'emergency')),
@@ -103,7 +103,7 @@ CREATE INDEX ON verification_attempts (pickup_id) WHERE pickup_id IS NOT NULL;
 CREATE INDEX ON verification_attempts (staff_id, at);
 
 CREATE TABLE pin_locks (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     pickup_id uuid NOT NULL REFERENCES pickups ON DELETE CASCADE,
     locked_at timestamptz NOT NULL,
     lifted_by uuid REFERENCES users,
@@ -114,7 +114,7 @@ CREATE INDEX ON pin_locks (pickup_id);
 
 -- Names are copied, so that a later edit of a fetcher or team does not rewrite the record.
 CREATE TABLE releases (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    id uuid PRIMARY KEY DEFAULT create_ordered_id(),
     pickup_id uuid NOT NULL REFERENCES pickups,
     method text NOT NULL CHECK (method IN ('qr', 'pin', 'emergency', 'paper')),
     -- The verification or emergency behind the release, by which a retried request is recognised.

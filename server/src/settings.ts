@@ -11,7 +11,7 @@ const existingFile = z.string().refine(existsSync, 'must be the path of an exist
 const settingsSchema = z
     .object({
         DATABASE_URL: requiredString,
-        DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+        DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
         SECRET_KEY: requiredString.min(32, 'must have at least 32 characters'),
         SMTP_URL: requiredString.pipe(
             z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),

@@ -1,5 +1,6 @@
 import type { UserNotification } from '../../../contract/notification';
 import type { Context } from '../context';
+import { batchCalls } from '../database/batching';
 import { sql, type Sql } from '../database/database';
 
 /** Bounds every search of a user's notifications, so that its cost does not grow with history. */
@@ -62,18 +63,32 @@ export async function listUnreadSequences(
     return rows.map(({ sequence }) => sequence);
 }
 
-export async function markDelivered(
+type Acknowledgement = { authId: string; sequences: number[] };
+
+async function markAllDelivered(
     { database }: Context,
-    authId: string,
-    sequences: number[],
-): Promise<void> {
+    acknowledgements: readonly Acknowledgement[],
+): Promise<void[]> {
+    const authIds = acknowledgements.flatMap(({ authId, sequences }) =>
+        sequences.map(() => authId),
+    );
+    const sequences = acknowledgements.flatMap((acknowledgement) => acknowledgement.sequences);
     await database.query(sql`
+        WITH acknowledged AS MATERIALIZED (
+            SELECT users.id AS user_id, sequence
+            FROM unnest(${authIds}::uuid[], ${sequences}::bigint[]) requested (auth_id, sequence)
+            JOIN users USING (auth_id)
+        )
         UPDATE notifications SET delivered = true
-        FROM users
-        WHERE users.auth_id = ${authId} AND user_id = users.id
-            AND sequence = ANY (${sequences}) AND NOT delivered
+        FROM acknowledged
+        WHERE notifications.user_id = acknowledged.user_id
+            AND notifications.sequence = acknowledged.sequence AND NOT delivered
     `);
+    return acknowledgements.map(() => undefined);
 }
+
+/** Every guardian's device acknowledges a bell in the same second, so these share commits. */
+export const markDelivered = batchCalls(markAllDelivered);
 
 /** Returns the account's notifications that matched `condition` and were unread until now. */
 export function markReadWhere(

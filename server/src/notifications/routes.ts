@@ -22,7 +22,7 @@ export const notificationRoutes = [
     }),
 
     defineRoute(notificationEndpoints.acknowledgeNotifications, ({ context, session, input }) =>
-        markDelivered(context, session.authId, input.sequences),
+        markDelivered(context, { authId: session.authId, sequences: input.sequences }),
     ),
 
     defineRoute(notificationEndpoints.markNotificationsRead, ({ context, session, input }) =>

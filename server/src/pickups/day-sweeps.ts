@@ -10,7 +10,7 @@ import { syncPickups } from './sync';
 
 /** One batch is being sent to guardians while the next are written, and the gate keeps connections. */
 const BELL_BATCH_SIZE = 150;
-const BELL_CONCURRENCY = 3;
+const BELL_CONCURRENCY = 5;
 
 const DATED_TOPICS: Topic[] = ['pickups', 'plans', 'runs'];
 
