@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
@@ -7,8 +8,29 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
     'input:not([type=file]), textarea, button, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
 
+const FONT_FILES = ['latin', 'latin-ext', 'vietnamese', 'greek', 'cyrillic'].map((subset) =>
+    readFileSync(
+        require.resolve(`@fontsource-variable/roboto/files/roboto-${subset}-wght-normal.woff2`),
+        'base64',
+    ),
+);
+
+/** Text is measured in Android's system font, so that a result does not depend on installed fonts. */
+function loadPhoneFont(page: Page) {
+    return page.evaluate(async (fontFiles) => {
+        if ([...document.fonts].some(({ family }) => family === 'Roboto')) return;
+        for (const base64 of fontFiles) {
+            const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+            document.fonts.add(await new FontFace('Roboto', bytes, { weight: '100 900' }).load());
+        }
+    }, FONT_FILES);
+}
+
 async function listAxeFindings(page: Page) {
-    const { violations } = await new AxeBuilder({ page })
+    // AxeBuilder would send and parse its megabyte of source again for every screen.
+    const isInjected = await page.evaluate(() => 'axe' in window);
+    const axeSource = isInjected ? '// Already injected' : undefined;
+    const { violations } = await new AxeBuilder({ page, axeSource })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })
         .analyze();
@@ -54,6 +76,7 @@ async function auditLargeText(page: Page, name: string) {
 
 /** Checks the open screen's accessibility. With `SCREENSHOT_DIRECTORY` set, it also saves screenshots. */
 export async function auditScreen(page: Page, name: string) {
+    await loadPhoneFont(page);
     await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
     // Contrast is measured on what is painted, so a dialog must have finished fading in.
     for (const surface of await page.getByTestId('modal-surface').all()) {
