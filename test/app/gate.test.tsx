@@ -5,7 +5,7 @@ import * as Linking from 'expo-linking';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import QRCode from 'react-native-qrcode-svg';
-import { emergenciesEndpoints, type Emergency } from '../../contract/emergencies';
+import { emergenciesEndpoints } from '../../contract/emergencies';
 import { ApiError } from '../../contract/errors';
 import { passesEndpoints } from '../../contract/passes';
 import { verificationEndpoints } from '../../contract/verification';
