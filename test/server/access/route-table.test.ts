@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { getOperationName, OPERATIONS } from '../../../dev/support/route-table/operations';
 import { API_PAGE_FILE, replaceRouteTable } from '../../../scripts/api-table';
 
-test('docs/api.md lists every route with its access', async () => {
+test('docs/api.md lists every route with its access', () => {
     const page = readFileSync(API_PAGE_FILE, 'utf8');
 
-    expect(page, 'Run npx tsx scripts/update-api-table.ts').toBe(await replaceRouteTable(page));
+    expect(page, 'Run npx tsx scripts/update-api-table.ts').toBe(replaceRouteTable(page));
 });
 
 test('only sign-in and the health checks are public', () => {
