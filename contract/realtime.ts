@@ -33,7 +33,7 @@ export type PickupUpdate = Pick<Pickup, 'studentId' | 'status' | 'outcome' | 'up
 export type ServerEvents = MessageEvents &
     RunEvents & {
         'pickup:update': PickupUpdate;
-        /** What staff get for a move of several pickups, so that a bell is one event and not 1,500. */
+        /** What staff get for several moves close together, so that a bell is not 1,500 events. */
         'pickup:batch': PickupUpdate[];
         'notification:new': UserNotification;
         /** `studentIds` narrows the change for clients that hold a whole roster. */

@@ -1,7 +1,4 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import http, { type RequestListener } from 'node:http';
-import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { createJobSweep, startJobQueue } from './background/jobs';
@@ -10,6 +7,7 @@ import type { Clock, Context } from './context';
 import { createDatabase, createPool } from './database/database';
 import { features } from './features';
 import { createExpressApp } from './http/app';
+import { createHttpServer } from './http/http-server';
 import { migrateDatabase } from './migrate';
 import { createRealtime } from './realtime/commands';
 import { startProcessBus } from './realtime/process-bus';
@@ -18,8 +16,6 @@ import type { Settings } from './settings';
 
 /** How long requests in progress may take to finish at shutdown. */
 const DRAIN_TIMEOUT_MS = 5000;
-/** Longer than common proxies keep an idle connection, so that they never reuse a closed one. */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 type ServerOptions = { settings: Settings; clock: Clock; logger: Logger };
 
@@ -30,14 +26,6 @@ export type RunningServer = {
     runSweeps: () => Promise<void>;
     stop: () => Promise<void>;
 };
-
-function createHttpServer(settings: Settings, listener: RequestListener): http.Server {
-    const { TLS_CERT_FILE, TLS_KEY_FILE } = settings;
-    const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
-    if (!TLS_CERT_FILE || !TLS_KEY_FILE) return http.createServer(options, listener);
-    const credentials = { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
-    return https.createServer({ ...options, ...credentials }, listener);
-}
 
 export async function startServer({
     settings,

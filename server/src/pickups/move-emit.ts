@@ -57,13 +57,14 @@ export function emitMove(
     now: Date,
 ): void {
     const updates = result.pickups.map((pickup) => buildUpdate(details, pickup));
-    const [firstUpdate] = updates;
-    if (!firstUpdate) return;
+    if (updates.length === 0) return;
     emitToGuardians(context, details, result, now.toISOString());
 
-    const staffRooms = [rooms.forStaff(details.schoolId)];
-    if (updates.length === 1) context.realtime.emit(staffRooms, 'pickup:update', firstUpdate);
-    else context.realtime.emit(staffRooms, 'pickup:batch', updates);
+    context.realtime.dispatch({
+        type: 'emit_updates',
+        room: rooms.forStaff(details.schoolId),
+        updates,
+    });
 
     if (result.pickups.some(({ routeId }) => routeId !== null)) {
         context.realtime.invalidate([rooms.forDrivers(details.schoolId)], ['runs']);

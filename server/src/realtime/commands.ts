@@ -1,4 +1,4 @@
-import type { ServerEvents, Topic } from '../../../contract/realtime';
+import type { PickupUpdate, ServerEvents, Topic } from '../../../contract/realtime';
 
 type RoomKind = 'session' | 'account' | 'user' | 'staff' | 'admin' | 'driver' | 'school';
 export type Room = `${RoomKind}:${string}`;
@@ -17,6 +17,7 @@ export const rooms = {
 
 export type RealtimeCommand =
     | { type: 'emit'; rooms: Room[]; event: keyof ServerEvents; payload: unknown }
+    | { type: 'emit_updates'; room: Room; updates: PickupUpdate[] }
     | { type: 'reauthenticate'; rooms: Room[] }
     | { type: 'reauthenticate_all' };
 

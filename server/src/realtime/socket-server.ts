@@ -1,7 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 import { ApiError } from '../../../contract/errors';
-import type { Acknowledgement } from '../../../contract/realtime';
+import type { Acknowledgement, ServerEvents } from '../../../contract/realtime';
 import { isStaffRole } from '../../../contract/roles';
 import type { Context } from '../context';
 import { toErrorBody } from '../http/errors';
@@ -9,6 +9,7 @@ import { authenticateSession } from '../session/authenticate';
 import { listSessionUsers } from '../session/queries';
 import { rooms, type RealtimeCommand, type Room } from './commands';
 import type { EventHandler } from './event-handler';
+import { coalesceUpdates } from './update-coalescer';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
@@ -76,12 +77,28 @@ export function createSocketServer(): SocketServer {
         }
     }
 
-    function applyCommand(command: RealtimeCommand): void {
-        if (command.type === 'reauthenticate_all') io.sockets.sockets.forEach(dropConnection);
-        else if (command.type === 'reauthenticate') command.rooms.forEach(reauthenticateRoom);
+    function emitToRooms(targetRooms: Room[], event: keyof ServerEvents, payload: unknown): void {
+        const occupiedRooms = targetRooms.filter((room) => io.sockets.adapter.rooms.has(room));
         // Socket.IO treats an empty room list as "everyone".
-        else if (command.rooms.length > 0)
-            io.to(command.rooms).emit(command.event, command.payload);
+        if (occupiedRooms.length > 0) io.to(occupiedRooms).emit(event, payload);
+    }
+
+    const emitUpdates = coalesceUpdates((room, updates) => {
+        if (updates.length === 1) emitToRooms([room], 'pickup:update', updates[0]);
+        else emitToRooms([room], 'pickup:batch', updates);
+    });
+
+    function applyCommand(command: RealtimeCommand): void {
+        switch (command.type) {
+            case 'emit':
+                return emitToRooms(command.rooms, command.event, command.payload);
+            case 'emit_updates':
+                return emitUpdates(command.room, command.updates);
+            case 'reauthenticate':
+                return command.rooms.forEach(reauthenticateRoom);
+            case 'reauthenticate_all':
+                return io.sockets.sockets.forEach(dropConnection);
+        }
     }
 
     /** Looks again if access changed while the rooms were being read. */
