@@ -2,6 +2,7 @@ import pMap from 'p-map';
 import { vi } from 'vitest';
 import { attendanceEndpoints } from '../../../contract/attendance';
 import { notificationEndpoints, type UserNotification } from '../../../contract/notification';
+import type { PickupUpdate } from '../../../contract/realtime';
 import type { Person } from '../../../dev/support/school-builder';
 import { rooms } from '../../../server/src/realtime/commands';
 import { applyPickupUpdate } from '../../../src/utils/pickupUpdates';
@@ -37,15 +38,28 @@ async function connectOffice(server: TestServer, admin: Person) {
     const connection = await server.connectSocket(admin);
     const { rows } = await admin.call(attendanceEndpoints.getRoster);
 
+    const listUpdates = () => [
+        ...connection.getPayloads('pickup:update'),
+        ...connection.getPayloads('pickup:batch').flat(),
+    ];
+
+    /** Staff updates are coalesced, so they are ordered only among themselves. */
+    async function flushUpdates() {
+        const marker = { pickupId: crypto.randomUUID() as string } as PickupUpdate;
+        const room = rooms.forStaff(admin.schoolId);
+        server.context.realtime.dispatch({ type: 'emit_updates', room, updates: [marker] });
+        await vi.waitUntil(
+            () => listUpdates().some(({ pickupId }) => pickupId === marker.pickupId),
+            30_000,
+        );
+    }
+
     function listLiveRows() {
-        const updates = [
-            ...connection.getPayloads('pickup:update'),
-            ...connection.getPayloads('pickup:batch').flat(),
-        ];
+        const updates = listUpdates();
         return rows.map((row) => updates.reduce(applyPickupUpdate, row));
     }
 
-    return { ...connection, listLiveRows };
+    return { ...connection, listLiveRows, flushUpdates };
 }
 
 /** Connects the office, and every guardian whose app is open. */
@@ -67,6 +81,7 @@ export async function connectAudience(server: TestServer, { school, admin, famil
         const hasMarker = ({ getPayloads }: Pick<typeof office, 'getPayloads'>) =>
             getPayloads('data:changed').some(({ studentIds }) => studentIds?.includes(markerId));
         await vi.waitUntil(() => [office, ...phones].every(hasMarker), { timeout: 30_000 });
+        await office.flushUpdates();
         await pMap(phones, (phone) => phone.acknowledgeDepartures(), CONCURRENCY);
     }
 
