@@ -4,8 +4,8 @@ export default defineConfig({
     test: {
         include: ['test/{server,contract,native}/**/*.test.ts'],
         setupFiles: ['test/support/seed-properties.ts'],
-        // Test files share loaded modules. Each has its own server and database.
-        isolate: false,
+        // `test.extend` mutates the test that it extends, so files must not share loaded modules.
+        isolate: true,
         maxWorkers: '100%',
         testTimeout: 60_000,
         hookTimeout: 60_000,
