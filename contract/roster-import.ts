@@ -72,6 +72,8 @@ const previewSchema = z.object({
     columns: z.array(columnSchema),
     /** Whether the source itself says that it lists every student. */
     coverage: z.enum(['complete', 'delta', 'unknown']),
+    /** Set when the file is in a legacy code page, which was taken to be Windows-1252. */
+    encodingWarning: z.string().nullable(),
     counts: z.record(entryKindSchema, z.number()),
     isMassWithdrawal: z.boolean(),
 });

@@ -28,7 +28,7 @@ function describeOrg({ studentCount, guardianCount, teacherCount }: OrgSummary):
 /** What was read, and the options that decide how it is read. */
 export default function PreviewSourcePanel({ rosterImport, preview }: Props): ReactNode {
     const { previewId, fileName, options } = rosterImport;
-    const { orgs, orgKey, columns, coverage } = preview;
+    const { orgs, orgKey, columns, coverage, encodingWarning } = preview;
     const chosenOrg = orgs.find((org) => org.orgKey === orgKey);
     const update = useApiMutation(updateImportOptions);
 
@@ -45,6 +45,9 @@ export default function PreviewSourcePanel({ rosterImport, preview }: Props): Re
                 }
                 icon={fileName === null ? 'sync' : 'file-table'}
             />
+            {encodingWarning !== null && (
+                <Callout tone="warning" title="Check the names" message={encodingWarning} />
+            )}
             {orgs.length > 1 && (
                 <SelectField
                     label="School to import"

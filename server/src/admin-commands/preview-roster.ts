@@ -83,6 +83,7 @@ export async function previewRoster(args: string[]): Promise<string> {
         options: DEFAULT_IMPORT_OPTIONS,
         asOfDate,
     });
+    if (preview.encodingWarning) console.error(`Warning: ${preview.encodingWarning}`);
     if (preview.orgs.length === 0) {
         const headers = preview.columns.map(({ header }) => header).join(', ');
         throw new Error(

@@ -6,6 +6,7 @@ import {
     type RosterColumn,
     type RosterPreview,
 } from '../../../contract/roster-import';
+import { formatList } from '../../../contract/text';
 import type { RosterDocument } from './files/read-roster-file';
 import { resolveDeltaReferences } from './oneroster/delta';
 import type { OneRosterDocument } from './oneroster/document';
@@ -20,6 +21,7 @@ import type { SpreadsheetDocument } from './spreadsheet/document';
 import { buildSpreadsheetRosters } from './spreadsheet/rosters';
 
 const MAX_STUDENT_COUNT = 20_000;
+const MAX_SAMPLE_NAME_COUNT = 3;
 
 export const EMPTY_SNAPSHOT: Snapshot = {
     platformSchoolId: null,
@@ -108,6 +110,20 @@ function warnOfOtherSchool(roster: SchoolRoster, { platformSchoolId }: Snapshot)
     });
 }
 
+/** Quotes names with letters outside ASCII, since only a reader can tell whether they are garbled. */
+function buildEncodingWarning(rosters: SchoolRoster[]): string {
+    const names = rosters
+        .flatMap(({ students, teachers }) => [
+            ...students,
+            ...students.flatMap(({ links }) => links.map(({ guardian }) => guardian)),
+            ...teachers,
+        ])
+        .flatMap(({ name }) => (name && /\P{ASCII}/u.test(name) ? name : []));
+    const sampleNames = [...new Set(names)].slice(0, MAX_SAMPLE_NAME_COUNT);
+    const sample = sampleNames.length > 0 ? `: ${formatList(sampleNames)}` : '';
+    return `The file is not saved as UTF-8, so it was read as Western European text${sample}. If any letters are wrong, save it as “CSV UTF-8” or as an .xlsx workbook, and upload it again.`;
+}
+
 function summarizeRoster({ orgKey, name, students, teachers }: SchoolRoster): OrgSummary {
     const links = students.flatMap((student) => student.links);
     return {
@@ -153,6 +169,7 @@ export function buildPreview(document: RosterDocument, request: PreviewRequest):
             orgKey: roster?.orgKey ?? null,
             columns,
             coverage,
+            encodingWarning: document.isLegacyEncoded ? buildEncodingWarning(rosters) : null,
             counts: countEntries(entries),
             isMassWithdrawal: draft !== undefined && isMassWithdrawal(draft),
         },

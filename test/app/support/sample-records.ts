@@ -86,6 +86,7 @@ export function buildRosterImport(
                 { header: 'Kind', sample: 'Maya Okafor', field: null },
             ],
             coverage: 'unknown',
+            encodingWarning: null,
             counts: { ...zeroCounts, ...counts } as RosterPreview['counts'],
             isMassWithdrawal: counts.withdrawnStudents !== undefined,
         },

@@ -1,8 +1,9 @@
-import { windows1252fromString } from '@exodus/bytes/single-byte.js';
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { createSinglebyteEncoder, windows1252fromString } from '@exodus/bytes/single-byte.js';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildSheetXml, buildXlsxFile, buildZipFile } from '../../../dev/support/roster-files';
 import { joinLines } from '../../support/roster-scenarios';
 import { previewForEmptySchool } from './school-model';
@@ -83,6 +84,45 @@ test('a CSV file saved another way gives the same result', () =>
             },
         ),
     ));
+
+describe('the encoding warning', () => {
+    async function readWarning(bytes: Uint8Array) {
+        return (await previewForEmptySchool(Buffer.from(bytes))).preview.encodingWarning;
+    }
+
+    test.for([
+        { encoding: 'shift_jis', text: '氏名\n山田 花子', createEncoder: createMultibyteEncoder },
+        { encoding: 'gbk', text: 'Name\n王小明', createEncoder: createMultibyteEncoder },
+        {
+            encoding: 'windows-1251',
+            text: 'Name\nИрина Петрова',
+            createEncoder: createSinglebyteEncoder,
+        },
+    ])('names the cause for a $encoding file', async ({ encoding, text, createEncoder }) => {
+        expect(await readWarning(createEncoder(encoding)(text))).toContain('not saved as UTF-8');
+    });
+
+    test('quotes the names that have letters outside ASCII', async () => {
+        const file = ENCODERS.windows1252(joinLines('Name', 'Maya Okafor', 'José Muñoz'));
+
+        expect(await readWarning(file)).toContain('text: José Muñoz.');
+    });
+
+    test('covers the files of a OneRoster zip', async () => {
+        const users = joinLines('sourcedId,role,givenName,familyName', '1,student,José,Muñoz');
+
+        expect(await readWarning(zipSync({ 'users.csv': ENCODERS.windows1252(users) }))).toContain(
+            'José Muñoz',
+        );
+    });
+
+    test.for(['utf8', 'utf8WithBom', 'utf16'] as const)(
+        'is absent for a %s file',
+        async (encoding) => {
+            expect(await readWarning(ENCODERS[encoding]('Name\nJosé Muñoz'))).toBeNull();
+        },
+    );
+});
 
 test('a workbook gives the same result as its CSV file', () =>
     fc.assert(

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parse } from 'csv-parse/sync';
 import { ApiError } from '../../../../contract/errors';
 import {
@@ -21,6 +21,11 @@ const BINARY_SIGNATURE_PATTERN = /^(%PDF|.{0,16}\0)/s;
 /** Excel saves UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
 export function decodeText(bytes: Uint8Array): string {
     return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+}
+
+/** Such a file does not name its code page, so `decodeText` may have garbled it. */
+export function isLegacyEncoded(bytes: Uint8Array): boolean {
+    return !isUtf8(bytes) && !getBOMEncoding(bytes);
 }
 
 type ParsedRows = { rows: TableRow[]; malformedRowNumber: number | null };

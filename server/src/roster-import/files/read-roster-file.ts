@@ -8,12 +8,14 @@ import {
 import type { OneRosterDocument } from '../oneroster/document';
 import { countKnownHeaders } from '../spreadsheet/columns';
 import { buildSpreadsheetDocument, type SpreadsheetDocument } from '../spreadsheet/document';
-import { readCsvTable } from './csv';
+import { isLegacyEncoded, readCsvTable } from './csv';
 import { isWorkbook, readWorksheets, type Worksheet } from './xlsx';
 import { isZipFile, openZip, type ZipEntry } from './zip';
 
 /** A parsed roster, before any option of the admin's has been applied. */
-export type RosterDocument = OneRosterDocument | SpreadsheetDocument;
+export type RosterDocument = (OneRosterDocument | SpreadsheetDocument) & {
+    isLegacyEncoded?: boolean;
+};
 
 function readTables(sheets: Worksheet[]): RosterDocument {
     // Read as a class list, users.csv would make a student of every teacher and parent.
@@ -22,7 +24,8 @@ function readTables(sheets: Worksheet[]): RosterDocument {
 }
 
 function readCsvFile(bytes: Buffer): RosterDocument {
-    return readTables([{ sheetName: '', ...readCsvTable(bytes, 'The file', countKnownHeaders) }]);
+    const sheet = { sheetName: '', ...readCsvTable(bytes, 'The file', countKnownHeaders) };
+    return { ...readTables([sheet]), isLegacyEncoded: isLegacyEncoded(bytes) };
 }
 
 async function readArchive(entries: ZipEntry[]): Promise<RosterDocument> {

@@ -1,5 +1,6 @@
 import { ApiError } from '../../../../contract/errors';
-import { decodeText, readCsvTable } from '../files/csv';
+import { decodeText, isLegacyEncoded, readCsvTable } from '../files/csv';
+import type { RosterDocument } from '../files/read-roster-file';
 import type { Table } from '../files/table';
 import type { ZipEntry } from '../files/zip';
 import { buildHeaderKey } from '../roster/values';
@@ -60,8 +61,8 @@ function toTableRecords({ headers, rows }: Table, fileName: FileName): SourceRec
     }));
 }
 
-async function readCsvRecords(entry: ZipEntry, fileName: FileName): Promise<SourceRecord[]> {
-    const table = readCsvTable(await entry.readBytes(), `${fileName}.csv`, countOneRosterHeaders);
+function readCsvRecords(bytes: Uint8Array, fileName: FileName): SourceRecord[] {
+    const table = readCsvTable(bytes, `${fileName}.csv`, countOneRosterHeaders);
     return toTableRecords(table, fileName);
 }
 
@@ -73,12 +74,13 @@ function parseJson(text: string): unknown {
     }
 }
 
-async function readRecords(
-    entry: ZipEntry,
+function readRecords(
+    path: string,
+    bytes: Uint8Array,
     collection: OneRosterCollection,
-): Promise<SourceRecord[]> {
-    if (/\.csv$/i.test(entry.path)) return readCsvRecords(entry, collection);
-    const records = readJsonCollection(parseJson(decodeText(await entry.readBytes())), collection);
+): SourceRecord[] {
+    if (/\.csv$/i.test(path)) return readCsvRecords(bytes, collection);
+    const records = readJsonCollection(parseJson(decodeText(bytes)), collection);
     if (records) return records.map(toSourceRecord);
     throw new ApiError(
         'invalid_input',
@@ -90,18 +92,24 @@ async function readRecords(
 async function readCoverage(entries: ZipEntry[]): Promise<OneRosterDocument['coverage']> {
     const entry = findOneRosterEntry(entries, 'manifest');
     if (!entry || !/\.csv$/i.test(entry.path)) return 'unknown';
-    const modes = (await readCsvRecords(entry, 'manifest'))
+    const modes = readCsvRecords(await entry.readBytes(), 'manifest')
         .filter(({ getField }) => /^file\.(users|roles)$/i.test(String(getField('propertyName'))))
         .map(({ getField }) => String(getField('value')).toLowerCase());
     if (modes.includes('delta')) return 'delta';
     return modes.includes('bulk') ? 'complete' : 'unknown';
 }
 
-export async function readOneRosterFiles(entries: ZipEntry[]): Promise<OneRosterDocument> {
-    const document = createOneRosterDocument(await readCoverage(entries));
+export async function readOneRosterFiles(entries: ZipEntry[]): Promise<RosterDocument> {
+    const document = {
+        ...createOneRosterDocument(await readCoverage(entries)),
+        isLegacyEncoded: false,
+    };
     for (const collection of ONEROSTER_COLLECTIONS) {
         const entry = findOneRosterEntry(entries, collection);
-        if (entry) addRecords(document, collection, await readRecords(entry, collection));
+        if (!entry) continue;
+        const bytes = await entry.readBytes();
+        addRecords(document, collection, readRecords(entry.path, bytes, collection));
+        document.isLegacyEncoded ||= isLegacyEncoded(bytes);
     }
     return document;
 }
