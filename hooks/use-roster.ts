@@ -1,9 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Roster } from '../contract/attendance';
 import { buildRosterQuery } from '../src/services/rosterCache';
+import { useConnectionStore } from '../src/state/connectionStore';
 import { useIdentity } from './use-identity';
 
 /** Today's roster, sorted by name, for staff. It is live, readable offline, and free to mount. */
 export function useRoster(): UseQueryResult<Roster> {
-    return useQuery(buildRosterQuery(useIdentity().user.id));
+    // A fetch before the socket connects could miss a change, and would have to be repeated.
+    const enabled = useConnectionStore((state) => !state.isFirstAttempt);
+    return useQuery({ ...buildRosterQuery(useIdentity().user.id), enabled });
 }
