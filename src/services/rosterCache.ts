@@ -6,12 +6,12 @@ import {
 } from '../../contract/attendance';
 import type { PickupUpdate } from '../../contract/realtime';
 import { applyPickupUpdate } from '../utils/pickupUpdates';
+import { insertRosterRows, sortRosterRows } from '../utils/rosterOrder';
 import { getRoster, listRosterRows } from './attendanceApi';
 import { buildQueryKey, queryClient } from './queryClient';
 
 /** Applied over every response too, because a response in flight may predate an update. */
 const latestUpdatesByPickupId = new Map<string, PickupUpdate>();
-const nameCollator = new Intl.Collator();
 let startedFetchCount = 0;
 
 const buildRosterKey = (userId: string): QueryKey => buildQueryKey(getRoster, userId, {});
@@ -21,16 +21,10 @@ function applyLatestUpdate(row: RosterRow): RosterRow {
     return update ? applyPickupUpdate(row, update) : row;
 }
 
-function prepareRows(rows: RosterRow[]): RosterRow[] {
-    return rows
-        .map(applyLatestUpdate)
-        .sort((first, second) => nameCollator.compare(first.studentName, second.studentName));
-}
-
 async function fetchRoster(userId: string): Promise<Roster> {
     startedFetchCount++;
     const roster = await getRoster({}, { userId });
-    return { ...roster, rows: prepareRows(roster.rows) };
+    return { ...roster, rows: sortRosterRows(roster.rows.map(applyLatestUpdate)) };
 }
 
 export function buildRosterQuery(userId: string): UseQueryOptions<Roster> {
@@ -65,7 +59,7 @@ export function clearRosterUpdates(): void {
     latestUpdatesByPickupId.clear();
 }
 
-/** Two rosters of an account with two staff roles would overflow Android's 2 MB storage row. */
+/** Only the acting user's roster is kept current, and each can take megabytes of storage. */
 export function removeOtherRosters(userId: string): void {
     queryClient.removeQueries({
         queryKey: [getRoster.path],
@@ -91,9 +85,10 @@ async function refetchRows(userId: string, studentIds: string[]): Promise<boolea
     if (startedFetchCount !== fetchCountAtStart) return true;
     const cachedDate = queryClient.getQueryData<Roster>(buildRosterKey(userId))?.date;
     if (!response || response.date !== cachedDate) return false;
+    const refetchedIds = new Set(studentIds);
     updateRows(userId, (rows) => {
-        const otherRows = rows.filter(({ studentId }) => !studentIds.includes(studentId));
-        return prepareRows([...otherRows, ...response.rows]);
+        const otherRows = rows.filter(({ studentId }) => !refetchedIds.has(studentId));
+        return insertRosterRows(otherRows, response.rows.map(applyLatestUpdate));
     });
     return true;
 }

@@ -131,6 +131,16 @@ describe('Roster', () => {
         expect(screen.queryByText(/Ana Ruiz/)).toBeNull();
     });
 
+    test('a refetched row moves to the position of its new name', async () => {
+        const { phone, maya } = await openRoster();
+        maya.name = 'Émi Okafor';
+
+        phone.socket.emitFromServer('data:changed', { topics: ['people'], studentIds: [maya.id] });
+        await advanceTime();
+
+        expect(screen.getAllByTestId('list-row')[0]).toHaveTextContent(/Émi Okafor/);
+    });
+
     test('the roster is readable after a restart with no signal', async () => {
         const { phone } = await openRoster();
         await phone.setOnline(false);
