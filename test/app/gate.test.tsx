@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import * as Print from 'expo-print';
-import * as Sharing from 'expo-sharing';
-import QRCode from 'react-native-qrcode-svg';
 import { emergenciesEndpoints } from '../../contract/emergencies';
 import { ApiError } from '../../contract/errors';
-import { passesEndpoints } from '../../contract/passes';
 import { verificationEndpoints } from '../../contract/verification';
 import { openScreen } from '../../src/navigation/navigate';
-import { readPin } from '../../src/services/pinStorage';
-import { signOut } from '../../src/services/sessionLifecycle';
-import { formatPin } from '../../src/utils/passSheet';
-import { TEST_DATE } from '../support/test-clock';
+import { getShownQr, launchMyPass, navigate } from './support/passes';
 import { advanceTime, createPhone, fillField, pressButton, type Phone } from './support/phone';
-import { buildEmergency, buildSharedPassDay } from './support/sample-records';
+import { buildEmergency } from './support/sample-records';
 
 let mockCameraStatus = 'granted';
 
@@ -34,34 +26,10 @@ jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),
     openSettings: jest.fn(),
 }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/pass.png' }));
 
 beforeEach(() => {
     mockCameraStatus = 'granted';
 });
-
-function getShownQr(): string {
-    return screen.UNSAFE_getByType(QRCode).props.value;
-}
-
-/** The stand-in takes the first candidate. */
-function getIssuedPass(phone: Phone) {
-    const { passId, pinCandidates } = phone.api.getInputs(passesEndpoints.issuePass).at(-1)!;
-    return { passId, pin: pinCandidates[0]! };
-}
-
-async function navigate(open: () => void) {
-    act(open);
-    await advanceTime();
-}
-
-async function launchMyPass(phone = createPhone()) {
-    await phone.launch('guardian');
-    await navigate(() => openScreen('MyPass'));
-    return phone;
-}
 
 /** Staff are on Verify, and `awaitingCount` of the guardian's two wards are awaiting. */
 async function launchGate(awaitingCount = 2) {
@@ -80,105 +48,6 @@ async function scanCode(data: string, elapsedMs = 1000) {
     await advanceTime(50);
     await advanceTime(elapsedMs);
 }
-
-describe('My pass', () => {
-    test('the PIN is hidden until tapped', async () => {
-        const pin = formatPin(getIssuedPass(await launchMyPass()).pin);
-        expect(screen.queryByText(pin)).toBeNull();
-
-        await pressButton('Show PIN');
-
-        expect(screen.getByText(pin)).toBeOnTheScreen();
-    });
-
-    test('after an offline restart it shows the current code, though it was never opened', async () => {
-        const phone = createPhone();
-        await phone.launch('guardian');
-        await phone.setOnline(false);
-        jest.setSystemTime(Date.now() + 25 * 60_000);
-
-        await phone.launch();
-        await navigate(() => openScreen('MyPass'));
-
-        expect(getShownQr()).toContain('T14:26:00');
-    });
-
-    test('once the fetched codes run out it asks for a connection', async () => {
-        const phone = await launchMyPass();
-        await phone.setOnline(false);
-
-        jest.setSystemTime(Date.now() + 31 * 60_000);
-
-        expect(await screen.findByText('Connect to refresh your QR')).toBeOnTheScreen();
-    });
-
-    test('the PIN is recovered after a lost reply', async () => {
-        const phone = createPhone();
-        const restoreReplies = phone.api.fail(passesEndpoints.issuePass, 'lost_reply');
-        await launchMyPass(phone);
-        const { pin } = getIssuedPass(phone);
-        restoreReplies();
-
-        await pressButton('Retry');
-        await pressButton('Show PIN');
-
-        expect(screen.getByText(formatPin(pin))).toBeOnTheScreen();
-    });
-
-    test('signing out deletes the stored PIN', async () => {
-        const phone = await launchMyPass();
-        const { sessionId } = phone.state.people.guardian.account;
-
-        await act(signOut);
-        await advanceTime();
-
-        expect(await readPin(sessionId, getIssuedPass(phone).passId)).toBeNull();
-    });
-
-    test('the PIN is never written to unencrypted storage', async () => {
-        const { pin } = getIssuedPass(await launchMyPass());
-        await advanceTime();
-
-        const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-        expect(entries.join()).not.toContain(`"${pin}"`);
-    });
-});
-
-describe('a shared pass', () => {
-    async function launchSharedPass() {
-        const phone = createPhone();
-        phone.api.handle(passesEndpoints.listSharedPasses, () => ({
-            fetcherName: 'Ana <Ruiz>',
-            days: [buildSharedPassDay()],
-        }));
-        await phone.launch('guardian');
-        await navigate(() =>
-            openScreen('SharedPass', { fetcherId: randomUUID(), date: TEST_DATE }),
-        );
-    }
-
-    test('Share hands a picture of the pass to the share sheet', async () => {
-        await launchSharedPass();
-
-        await pressButton('Share');
-
-        expect(Sharing.shareAsync).toHaveBeenCalledWith(
-            'file:///cache/pass.png',
-            expect.objectContaining({ mimeType: 'image/png' }),
-        );
-    });
-
-    test('Print sends the QR, with names as text', async () => {
-        await launchSharedPass();
-
-        await pressButton('Print');
-
-        expect(Print.printAsync).toHaveBeenCalledWith({
-            html: expect.stringMatching(/<svg[^]*Ana &lt;Ruiz&gt;/),
-        });
-    });
-});
 
 describe('Verify', () => {
     test('a code that stays in front of the camera is checked once', async () => {
