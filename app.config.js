@@ -1,4 +1,4 @@
-const { withInfoPlist } = require('expo/config-plugins');
+const { withGradleProperties, withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const NAVY = '#061B33';
@@ -14,6 +14,18 @@ function withoutBackgroundFetch(config) {
             (mode) => mode !== 'fetch',
         );
         return plistConfig;
+    });
+}
+
+/** AsyncStorage's default limit on Android is 6 MB, and a roster of 5,000 students takes over 4. */
+function withLargerAsyncStorage(config) {
+    return withGradleProperties(config, (gradleConfig) => {
+        const key = 'AsyncStorage_db_size_in_MB';
+        gradleConfig.modResults = [
+            ...gradleConfig.modResults.filter((property) => property.key !== key),
+            { type: 'property', key, value: '32' },
+        ];
+        return gradleConfig;
     });
 }
 
@@ -107,6 +119,7 @@ module.exports = ({ root = '.' }) => ({
         'expo-secure-store',
         'expo-web-browser',
         withoutBackgroundFetch,
+        withLargerAsyncStorage,
     ],
     extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
     experiments: { reactCompiler: true },

@@ -7,7 +7,7 @@ import { STAFF_ROLES } from './roles';
 const MAX_CLOCK_IN_COUNT = 2000;
 export const MAX_ROSTER_ROW_REQUEST_COUNT = 200;
 
-/** Holds labels and no further ids, because the whole roster must fit in one AsyncStorage row. */
+/** Holds labels and no further ids, because the whole roster is stored on each staff device. */
 export const rosterRowSchema = pickupSchema.extend({
     studentName: z.string(),
     photoUrl: z.string().nullable(),

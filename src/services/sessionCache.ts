@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { accountSchema, type Account } from '../../contract/session';
+import { cacheStorage } from '../device/cache-storage';
 import { queryClient } from './queryClient';
 
 /** The roster is about a megabyte, and during a dismissal an event changes it every second. */
@@ -61,11 +62,11 @@ export async function restorePersistedQueries(sessionId: string): Promise<void> 
     stopPersistingQueries();
     let isStopped = false;
     const storage = {
-        getItem: AsyncStorage.getItem,
-        removeItem: AsyncStorage.removeItem,
+        getItem: cacheStorage.getItem,
+        removeItem: cacheStorage.removeItem,
         // The persister throttles its writes, so one can still be due after sign-out.
         setItem: async (key: string, value: string) =>
-            isStopped || AsyncStorage.setItem(key, value),
+            isStopped || cacheStorage.setItem(key, value),
     };
     const options: PersistQueryClientOptions = {
         queryClient,
@@ -96,6 +97,9 @@ export function clearQueries(): void {
     queryClient.clear();
 }
 
-export function clearSessionCache(sessionId: string): Promise<void> {
-    return AsyncStorage.multiRemove([buildAccountKey(sessionId), buildQueriesKey(sessionId)]);
+export async function clearSessionCache(sessionId: string): Promise<void> {
+    await Promise.all([
+        AsyncStorage.removeItem(buildAccountKey(sessionId)),
+        cacheStorage.removeItem(buildQueriesKey(sessionId)),
+    ]);
 }

@@ -8,7 +8,10 @@ import { dependencies } from '../../package.json';
 type PermissionElement = { $: { 'android:name': string; 'tools:node'?: 'remove' } };
 type NativeConfig = {
     ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
-    android: { manifest: { manifest: { 'uses-permission': PermissionElement[] } } };
+    android: {
+        manifest: { manifest: { 'uses-permission': PermissionElement[] } };
+        gradleProperties: unknown[];
+    };
 };
 
 let nativeConfig: NativeConfig;
@@ -86,6 +89,14 @@ test('iOS allows no arbitrary plain-HTTP loads', () => {
 test('iOS may show an emergency as a time-sensitive notification', () => {
     expect(nativeConfig.ios.entitlements).toMatchObject({
         'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+});
+
+test("Android's AsyncStorage has room for a large school's roster", () => {
+    expect(nativeConfig.android.gradleProperties).toContainEqual({
+        type: 'property',
+        key: 'AsyncStorage_db_size_in_MB',
+        value: '32',
     });
 });
 
