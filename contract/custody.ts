@@ -45,13 +45,13 @@ const affectedPersonSchema = z.object({
     personId: idSchema,
     name: z.string(),
     /** `issued_fetcher` does not match the name, but was approved by a guardian who does. */
-    cause: z.enum(['guardian', 'fetcher', 'issued_fetcher']),
+    cause: z.enum(['guardian', 'fetcher', 'issued_fetcher', 'employee']),
     studentNames: z.array(z.string()),
 });
 export type AffectedPerson = z.infer<typeof affectedPersonSchema>;
 
 export const custodyEndpoints = {
-    /** The guardians and fetchers who would lose the right to collect. It changes nothing. */
+    /** The guardians, fetchers and employees whom the restriction would stop. It changes nothing. */
     previewRestriction: defineEndpoint({
         method: 'POST',
         path: '/custody/preview',

@@ -16,6 +16,7 @@ export const REFUSAL_TITLES = {
     already_released: 'Already released',
     card_closed: 'Verify again',
     not_on_team: 'Not on a pickup team',
+    staff_restricted: 'Ask a colleague',
     not_this_person: 'Rejected: not this person',
 } as const;
 
@@ -88,5 +89,7 @@ export function describeRefusal(
             return `The check for ${child} is over five minutes old, or something has changed since.`;
         case 'not_on_team':
             return 'Only a member of a pickup team can release a child. Ask the office to add you.';
+        case 'staff_restricted':
+            return 'A custody restriction on this child names you, so someone else must verify and release.';
     }
 }

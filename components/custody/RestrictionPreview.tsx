@@ -12,6 +12,7 @@ const CAUSE_LABELS: Record<AffectedPerson['cause'], string> = {
     guardian: 'Guardian of',
     fetcher: 'Fetcher with this name, for',
     issued_fetcher: 'Fetcher whom they approved for',
+    employee: 'Works here, so colleagues must handle',
 };
 
 type Props = { target: CustodyTarget };

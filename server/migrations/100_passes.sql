@@ -56,6 +56,13 @@ CREATE INDEX ON passes (fetcher_id) WHERE fetcher_id IS NOT NULL;
 CREATE INDEX ON passes (session_id, date);
 CREATE INDEX ON passes (issued_by, date) WHERE fetcher_id IS NOT NULL;
 
+CREATE FUNCTION is_unrestricted_admin(target_user_id uuid, target_pickup_id uuid) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN (SELECT role = 'admin' FROM users WHERE id = target_user_id) AND NOT EXISTS (
+    SELECT FROM restricted_employees JOIN pickups USING (student_id)
+    WHERE user_id = target_user_id AND pickups.id = target_pickup_id
+);
+
 -- Whoever issued a pass knows its codes, so it covers only children whom the issuing guardian may
 -- collect too. Returns on whose authority the holder collects, or no row if they may not.
 CREATE FUNCTION find_pass_authority(pass passes, target_pickup_id uuid) RETURNS TABLE (authorised_by uuid)
@@ -66,7 +73,7 @@ AS $$
     FROM collectors
     WHERE holder_id = pass.holder_id AND (
         pass.issued_by IN (SELECT holder_id FROM collectors)
-        OR (SELECT role = 'admin' FROM users WHERE id = pass.issued_by)
+        OR is_unrestricted_admin(pass.issued_by, target_pickup_id)
     )
 $$;
 

@@ -33,22 +33,23 @@ CREATE TABLE thread_reads (
 );
 
 -- A teacher who has not joined yet cannot read a message, and so does not count.
-CREATE VIEW active_class_teachers AS
-SELECT class_id, user_id
-FROM class_teachers
+CREATE VIEW active_student_teachers AS
+SELECT students.id AS student_id, user_id
+FROM students
+JOIN class_teachers USING (class_id)
 JOIN users ON users.id = user_id AND users.active AND users.role IN ('staff', 'admin')
-WHERE users.auth_id IS NOT NULL;
+WHERE users.auth_id IS NOT NULL
+    AND NOT EXISTS (SELECT FROM restricted_employees WHERE user_id = users.id AND student_id = students.id);
 
 -- Whom "Message teacher" reaches: the class's teachers, or the office when it has none.
 CREATE VIEW student_teachers AS
-SELECT students.id AS student_id, user_id, false AS is_office
-FROM students
-JOIN active_class_teachers USING (class_id)
+SELECT student_id, user_id, false AS is_office FROM active_student_teachers
 UNION ALL
 SELECT students.id, admins.id, true
 FROM students
 JOIN users admins ON admins.school_id = students.school_id AND admins.role = 'admin' AND admins.active
-WHERE NOT EXISTS (SELECT FROM active_class_teachers WHERE class_id = students.class_id);
+WHERE NOT EXISTS (SELECT FROM active_student_teachers WHERE student_id = students.id)
+    AND NOT EXISTS (SELECT FROM restricted_employees WHERE user_id = admins.id AND student_id = students.id);
 
 -- The regular driver of the student's route, and the substitute on the local date of instant.
 CREATE FUNCTION list_student_drivers(target_student_id uuid, instant timestamptz)
@@ -63,6 +64,7 @@ AS $$
         routes.driver_id, get_route_driver_id(routes.id, (instant AT TIME ZONE schools.timezone)::date)
     ])
     WHERE students.id = target_student_id AND students.withdrawn_at IS NULL
+        AND NOT EXISTS (SELECT FROM restricted_employees WHERE user_id = users.id AND student_id = students.id)
 $$;
 
 -- Guardians who may message each other, once for each ward of guardian_id that connects them.
@@ -108,6 +110,7 @@ AS $$
     SELECT user_id FROM student_teachers WHERE thread_kind = 'teachers' AND student_id = thread_student_id
     UNION ALL
     SELECT id FROM users WHERE thread_kind = 'staff' AND id = thread_peer_id AND active AND role IN ('staff', 'admin')
+        AND NOT EXISTS (SELECT FROM restricted_employees WHERE user_id = users.id AND student_id = thread_student_id)
     UNION ALL
     SELECT id FROM (VALUES (thread_guardian_id), (thread_peer_id)) pair (id)
     WHERE CASE thread_kind

@@ -4,6 +4,7 @@ import { ApiError } from '../../../contract/errors';
 import { isStaffRole } from '../../../contract/roles';
 import { addMinutes } from '../../../contract/school-time';
 import { listGuardianAccess } from '../access/guardians';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { runTransaction } from '../database/transaction';
@@ -40,8 +41,11 @@ async function requirePickupAccess(
     actor: Actor,
     pickup: NamedPickup | undefined,
 ): Promise<NamedPickup> {
-    if (pickup && (await hasPickupAccess(context, actor, pickup))) return pickup;
-    throw new ApiError('not_found', 'This pickup was not found.');
+    if (!pickup || !(await hasPickupAccess(context, actor, pickup))) {
+        throw new ApiError('not_found', 'This pickup was not found.');
+    }
+    assertUnrestricted(actor, [pickup.studentId]);
+    return pickup;
 }
 
 /** Only an admin corrects the record of an earlier date. */

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../contract/errors';
 import { canMove, type PickupMove } from '../../../contract/pickup-status';
 import { invalidateStudents } from '../access/guardians';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
@@ -29,6 +30,7 @@ function runPickupAction(
     return runTransaction(context, async (transaction) => {
         const [lockedPickup] = await lockPickups(transaction, schoolId, pickupIds);
         const pickup = requireFound(lockedPickup, 'pickup');
+        assertUnrestricted(actor, [pickup.studentId]);
         const replayedIds = await listReplayedPickupIds(transaction, pickupIds, actionId);
         if (replayedIds.length > 0) return;
         if (pickup.date !== date || !canMove(pickup.status, move)) {

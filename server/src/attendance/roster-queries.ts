@@ -1,16 +1,17 @@
 import type { RosterRow } from '../../../contract/attendance';
+import { redactRestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { emptySql, sql } from '../database/database';
 import { PICKUP_ROWS } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
 
 /** Today's rows for `studentIds`, or for the whole school. */
-export function listRosterRows(
+export async function listRosterRows(
     { database }: Context,
-    { schoolId, today }: Actor,
+    actor: Actor,
     studentIds?: readonly string[],
 ): Promise<RosterRow[]> {
-    return database.query(sql`
+    const rows = await database.query<RosterRow>(sql`
         SELECT pickups.*, build_photo_url(students.photo_id) AS photo_url, classes.label AS class_label,
             teams.name AS team_name, teams.gate, routes.name AS route_name,
             EXISTS (
@@ -21,10 +22,11 @@ export function listRosterRows(
         LEFT JOIN classes ON classes.id = students.class_id
         LEFT JOIN teams ON teams.id = coalesce(students.team_id, classes.team_id)
         LEFT JOIN routes ON routes.id = pickups.route_id
-        WHERE pickups.school_id = ${schoolId} AND pickups.date = ${today}
+        WHERE pickups.school_id = ${actor.schoolId} AND pickups.date = ${actor.today}
             ${studentIds ? sql`AND pickups.student_id = ANY (${studentIds})` : emptySql}
         ORDER BY students.name, students.id
     `);
+    return redactRestricted(actor, rows);
 }
 
 export async function listOwnClassLabels({ database }: Context, userId: string): Promise<string[]> {

@@ -1,4 +1,5 @@
 import { busRouteEndpoints } from '../../../contract/bus-routes';
+import { omitRestricted } from '../access/restricted-employees';
 import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { findRoute, listRoutes, listSubstitutions } from './queries';
@@ -12,11 +13,11 @@ export const busRouteRoutes = [
     ),
     defineRoute(busRouteEndpoints.getRoute, async ({ context, actor, input }) => ({
         ...requireFound(await findRoute(context, actor.schoolId, input.routeId), 'route'),
-        riders: await listAssignedRiders(context, input.routeId),
+        riders: omitRestricted(actor, await listAssignedRiders(context, input.routeId)),
         substitutions: await listSubstitutions(context, input.routeId, actor.today),
     })),
     defineRoute(busRouteEndpoints.saveRoute, ({ context, actor, input }) =>
-        saveRoute(context, actor.schoolId, input),
+        saveRoute(context, actor, input),
     ),
     defineRoute(busRouteEndpoints.deleteRoute, (request) =>
         withRoute(request, (transaction, route) =>
@@ -24,7 +25,9 @@ export const busRouteRoutes = [
         ),
     ),
     defineRoute(busRouteEndpoints.assignRiders, (request) =>
-        withRoute(request, (transaction, route) => assignRiders(transaction, route, request.input)),
+        withRoute(request, (transaction, route) =>
+            assignRiders(transaction, request.actor, route, request.input),
+        ),
     ),
     defineRoute(busRouteEndpoints.removeRider, (request) =>
         withRoute(request, (transaction, route) =>

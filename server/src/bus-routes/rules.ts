@@ -3,6 +3,7 @@ import type { AssignedRider, BusRoute } from '../../../contract/bus-routes';
 import { ApiError } from '../../../contract/errors';
 import type { Coordinates } from '../../../contract/geo';
 import { invalidateStudents } from '../access/guardians';
+import { assertUnrestricted } from '../access/restricted-employees';
 import { requireSchoolRecords, requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
@@ -30,6 +31,17 @@ import {
     type Assignment,
 } from './rider-queries';
 
+/** Whoever edits a route decides who drives its riders, and where they get off. */
+async function assertRidersUnrestricted(
+    context: Context,
+    actor: Actor,
+    routeId: string,
+): Promise<void> {
+    const riders = await listAssignedRiders(context, routeId);
+    const studentIds = riders.map(({ studentId }) => studentId);
+    assertUnrestricted(actor, studentIds);
+}
+
 /** Runs `work` under the lock of one of the actor's school's routes. */
 export function withRoute(
     { context, actor, input }: { context: Context; actor: Actor; input: { routeId: string } },
@@ -37,6 +49,7 @@ export function withRoute(
 ): Promise<void> {
     return runTransaction(context, async (transaction) => {
         const route = await lockRoute(transaction, actor.schoolId, input.routeId);
+        await assertRidersUnrestricted(transaction, actor, input.routeId);
         await work(transaction, requireFound(route, 'route'));
     });
 }
@@ -79,9 +92,11 @@ function listPositions(stops: readonly Coordinates[]): Coordinates[] {
     return stops.map(({ lat, lng }) => ({ lat, lng }));
 }
 
-export function saveRoute(context: Context, schoolId: string, fields: RouteFields): Promise<void> {
+export function saveRoute(context: Context, actor: Actor, fields: RouteFields): Promise<void> {
+    const { schoolId } = actor;
     return runTransaction(context, async (transaction) => {
         const previous = await lockRoute(transaction, schoolId, fields.routeId);
+        await assertRidersUnrestricted(transaction, actor, fields.routeId);
         await requireSchoolUsers(transaction, schoolId, ['driver'], [fields.driverId]);
         if (!(await upsertRoute(transaction, schoolId, fields))) {
             throw new ApiError('not_found', 'This route was not found.');
@@ -127,9 +142,11 @@ export async function deleteRoute(
 
 export async function assignRiders(
     transaction: Context,
+    actor: Actor,
     route: BusRoute,
     assignment: Assignment,
 ): Promise<void> {
+    assertUnrestricted(actor, assignment.studentIds);
     const stop = requireFound(
         route.stops.find(({ id }) => id === assignment.stopId),
         'stop',

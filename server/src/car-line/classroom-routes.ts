@@ -1,20 +1,25 @@
 import { classroomEndpoints } from '../../../contract/classroom';
 import { ApiError } from '../../../contract/errors';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { listPickups, type NamedPickup } from '../pickups/queries';
 import { rooms } from '../realtime/commands';
+import type { Actor } from '../session/authenticate';
 import { findClass, listBoardEntries, saveSeenPlanChange, saveSentTo } from './classroom-queries';
 
 async function requirePickup(
     context: Context,
-    schoolId: string,
+    actor: Actor,
     pickupId: string,
 ): Promise<NamedPickup> {
-    const [pickup] = await listPickups(context, sql`id = ${pickupId} AND school_id = ${schoolId}`);
-    return requireFound(pickup, 'pickup');
+    const filter = sql`id = ${pickupId} AND school_id = ${actor.schoolId}`;
+    const [schoolPickup] = await listPickups(context, filter);
+    const pickup = requireFound(schoolPickup, 'pickup');
+    assertUnrestricted(actor, [pickup.studentId]);
+    return pickup;
 }
 
 export const classroomRoutes = [
@@ -27,7 +32,7 @@ export const classroomRoutes = [
     }),
 
     defineRoute(classroomEndpoints.markSent, async ({ context, actor, input }) => {
-        const { id, studentId } = await requirePickup(context, actor.schoolId, input.pickupId);
+        const { id, studentId } = await requirePickup(context, actor, input.pickupId);
         await saveSentTo(context, id, input.sentTo);
         context.realtime.invalidate([rooms.forStaff(actor.schoolId)], ['car_line'], [studentId]);
     }),
@@ -35,7 +40,7 @@ export const classroomRoutes = [
     defineRoute(classroomEndpoints.markPlanSeen, async ({ context, actor, input }) => {
         const { id, studentId, planChangedAt } = await requirePickup(
             context,
-            actor.schoolId,
+            actor,
             input.pickupId,
         );
         if (!planChangedAt || Date.parse(planChangedAt) !== Date.parse(input.planChangedAt)) {

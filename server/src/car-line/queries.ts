@@ -86,7 +86,7 @@ export async function findLinePosition(
 
 export function listEntries(
     { database }: Context,
-    { schoolId, today }: Actor,
+    { schoolId, today, restrictedStudentIds }: Actor,
 ): Promise<CarLineEntry[]> {
     return database.query(sql`
         SELECT entries.id, entries.gate, entries.joined_at, live.calls, holder.name AS holder_name
@@ -100,7 +100,9 @@ export function listEntries(
             SELECT json_agg(json_build_object('pickupId', pickup_id, 'sentTo', sent_to) ORDER BY pickup_id) AS calls
             FROM live_car_line_calls
             LEFT JOIN classroom_marks USING (pickup_id)
-            WHERE entry_id = entries.id
+            WHERE entry_id = entries.id AND pickup_id <> ALL (ARRAY(
+                SELECT id FROM pickups WHERE student_id = ANY (${restrictedStudentIds}) AND date = ${today}
+            ))
         ) live
         WHERE entries.school_id = ${schoolId} AND entries.date = ${today} AND live.calls IS NOT NULL
         ORDER BY entries.sequence

@@ -1,5 +1,6 @@
 import { selectDefaultCalls, type LinePosition } from '../../../contract/car-line';
 import { ApiError } from '../../../contract/errors';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Sweep } from '../background/sweeps';
 import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
@@ -66,6 +67,8 @@ export function joinCarLine(
         }
         const callable = await listCallablePickups(transaction, actor, holderId);
         const calls = selectCalls(callable, arrival, transaction.clock.now());
+        const studentIds = calls.map(({ studentId }) => studentId);
+        assertUnrestricted(actor, studentIds);
         // A change of gate, or a second trip, starts at the back of the line.
         await removeEntries(
             transaction,
@@ -76,7 +79,6 @@ export function joinCarLine(
 
         const position = await findLinePosition(transaction, holderId, actor.today);
         if (!position) throw new ApiError('conflict', NOBODY_TO_CALL_MESSAGE);
-        const studentIds = calls.map(({ studentId }) => studentId);
         invalidateLine(transaction, actor.schoolId, studentIds, [holderId]);
         return position;
     });

@@ -60,6 +60,13 @@ export function listAffectedPeople(
             FROM fetcher_access access
             JOIN fetchers ON fetchers.id = access.fetcher_id
             WHERE access.student_id = ANY (${studentIds})
+            UNION ALL
+            SELECT DISTINCT students.id, employee.id, employee.name, 'employee'
+            FROM students
+            JOIN users person ON person.school_id = students.school_id
+            JOIN users employee ON employee.auth_id = person.auth_id AND employee.school_id = person.school_id
+            WHERE students.id = ANY (${studentIds}) AND employee.role <> 'guardian' AND employee.active
+                AND (person.id = ${guardianId} OR is_name_match(split_name_words(${personName}), person.name_words))
         )
         SELECT candidates.id AS person_id, candidates.name, candidates.cause,
             array_agg(students.name ORDER BY students.name) AS student_names
@@ -67,7 +74,7 @@ export function listAffectedPeople(
         JOIN students ON students.id = candidates.student_id
         WHERE candidates.cause IS NOT NULL
         GROUP BY candidates.id, candidates.name, candidates.cause
-        ORDER BY array_position('{guardian,fetcher,issued_fetcher}', candidates.cause), candidates.name
+        ORDER BY array_position('{guardian,fetcher,issued_fetcher,employee}', candidates.cause), candidates.name
     `);
 }
 

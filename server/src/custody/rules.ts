@@ -1,4 +1,5 @@
 import type { AffectedPerson, CustodyTarget, NewRestriction } from '../../../contract/custody';
+import { assertUnrestricted } from '../access/restricted-employees';
 import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
 import { listTodayEmergencies, type EmergencyRow } from '../emergencies/queries';
@@ -18,12 +19,13 @@ import {
 /** A deactivated guardian can be restricted too, since they may be reactivated. */
 async function requireTarget(
     context: Context,
-    schoolId: string,
+    actor: Actor,
     { studentIds, guardianId }: CustodyTarget,
 ): Promise<void> {
-    await requireSchoolRecords(context, schoolId, 'students', studentIds);
+    assertUnrestricted(actor, studentIds);
+    await requireSchoolRecords(context, actor.schoolId, 'students', studentIds);
     if (!guardianId) return;
-    const person = await findPerson(context, schoolId, guardianId);
+    const person = await findPerson(context, actor.schoolId, guardianId);
     requireFound(person?.role === 'guardian' ? person : null, 'guardian');
 }
 
@@ -32,7 +34,7 @@ export async function previewRestriction(
     actor: Actor,
     target: CustodyTarget,
 ): Promise<AffectedPerson[]> {
-    await requireTarget(context, actor.schoolId, target);
+    await requireTarget(context, actor, target);
     return listAffectedPeople(context, target);
 }
 
@@ -46,7 +48,7 @@ export async function addRestriction(
     actor: Actor,
     restriction: NewRestriction,
 ): Promise<void> {
-    await requireTarget(transaction, actor.schoolId, restriction);
+    await requireTarget(transaction, actor, restriction);
     await lockStudents(transaction, restriction.studentIds);
     const blockedIds = (await listBlockedEmergencies(transaction, actor)).map(({ id }) => id);
     await insertRestrictions(transaction, actor, restriction);
@@ -70,6 +72,7 @@ export async function liftRestriction(
 ): Promise<void> {
     const restriction = await findRestriction(transaction, actor.schoolId, restrictionId);
     const studentIds = [requireFound(restriction, 'restriction').studentId];
+    assertUnrestricted(actor, studentIds);
     // Passes are revoked only now, so that a scan during the restriction is refused for custody.
     await revokeLapsedGrants(transaction, actor.schoolId, studentIds);
     await markRestrictionLifted(transaction, actor, restrictionId);

@@ -1,4 +1,5 @@
 import { dayClosingEndpoints } from '../../../contract/day-closing';
+import { redactRestricted } from '../access/restricted-employees';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
 import { listUnresolvedDays } from './queries';
@@ -8,9 +9,13 @@ export const dayClosingRoutes = [
     defineRoute(dayClosingEndpoints.listUnresolvedDays, ({ context, actor }) =>
         listUnresolvedDays(context, actor.schoolId),
     ),
-    defineRoute(dayClosingEndpoints.getDayClosing, ({ context, actor, input }) =>
-        getDayClosing(context, actor.schoolId, input.date),
-    ),
+    defineRoute(dayClosingEndpoints.getDayClosing, async ({ context, actor, input }) => {
+        const closing = await getDayClosing(context, actor.schoolId, input.date);
+        return {
+            ...closing,
+            unresolvedPickups: redactRestricted(actor, closing.unresolvedPickups),
+        };
+    }),
     defineRoute(dayClosingEndpoints.resolvePickups, ({ context, actor, input }) =>
         runTransaction(context, (transaction) => resolvePickups(transaction, actor, input)),
     ),

@@ -2,10 +2,12 @@ import type { DayClosing, dayClosingEndpoints, Resolution } from '../../../contr
 import type { EndpointInput } from '../../../contract/endpoint';
 import { ApiError } from '../../../contract/errors';
 import { formatCount } from '../../../contract/text';
+import { assertUnrestricted } from '../access/restricted-employees';
 import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
 import { movePickups, type MoveRequest } from '../pickups/move';
 import { buildLateEntryPostscript } from '../pickups/move-notification';
+import { lockPickups } from '../pickups/queries';
 import { syncPickups } from '../pickups/sync';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
@@ -43,6 +45,11 @@ export async function resolvePickups(
     }: EndpointInput<typeof dayClosingEndpoints.resolvePickups>,
 ): Promise<{ resolvedCount: number }> {
     await requireSchoolRecords(transaction, actor.schoolId, 'pickups', pickupIds);
+    const pickups = await lockPickups(transaction, actor.schoolId, pickupIds);
+    assertUnrestricted(
+        actor,
+        pickups.map(({ studentId }) => studentId),
+    );
     const moved = await movePickups(transaction, {
         ...MOVE_BY_RESOLUTION[resolution],
         schoolId: actor.schoolId,

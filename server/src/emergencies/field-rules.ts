@@ -21,30 +21,17 @@ export async function requireExcludedGuardians(
     }
 }
 
-/** A restricted or excluded parent who works at the school must not decide who takes their child. */
-export async function assertActorUnrestricted(
+/** A parent who works at the school must not overrule the emergency that excludes them. */
+export async function assertActorNotExcluded(
     { database }: Context,
-    { authId, today }: Actor,
-    studentId: string,
+    { authId }: Actor,
+    emergencyId: string,
 ): Promise<void> {
-    const restrictedUsers = await database.query(sql`
-        SELECT FROM users
-        WHERE auth_id = ${authId} AND (
-            EXISTS (
-                SELECT FROM custody_restrictions custody
-                WHERE student_id = ${studentId} AND lifted_at IS NULL
-                    AND is_custody_match(custody, users.id, users.name_words)
-            )
-            OR id IN (
-                SELECT exclusions.guardian_id
-                FROM pickups
-                JOIN emergencies ON emergencies.pickup_id = pickups.id AND emergencies.withdrawn_at IS NULL
-                JOIN emergency_exclusions exclusions ON exclusions.emergency_id = emergencies.id
-                WHERE pickups.student_id = ${studentId} AND pickups.date = ${today}
-            )
-        )
+    const exclusions = await database.query(sql`
+        SELECT FROM emergency_exclusions JOIN users ON users.id = guardian_id
+        WHERE emergency_id = ${emergencyId} AND auth_id = ${authId}
     `);
-    if (restrictedUsers.length > 0) {
+    if (exclusions.length > 0) {
         throw new ApiError(
             'forbidden',
             'You may not collect this child, so a colleague must handle their emergency pickup.',

@@ -40,7 +40,7 @@ export async function respondToEmergency(
     emergencyId: string,
     isObjection: boolean,
 ): Promise<void> {
-    const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
+    const emergency = await lockEmergency(transaction, actor, emergencyId);
     const wardEmergency = toWardEmergency(emergency, actor.userId);
     const { objectedAt, state } = requireFound(wardEmergency, 'emergency pickup');
     if (isObjection && state === 'withdrawn') {

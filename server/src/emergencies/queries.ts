@@ -1,5 +1,6 @@
 import { EMERGENCY_FOLLOW_UP_MINUTES, type Emergency } from '../../../contract/emergencies';
 import { addMinutes, toInstant } from '../../../contract/school-time';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { sql, type Sql } from '../database/database';
 import { requireFound } from '../http/errors';
@@ -75,21 +76,23 @@ export function listTodayEmergencies(context: Context, actor: Actor): Promise<Em
 
 export async function requireEmergency(
     context: Context,
-    schoolId: string,
+    actor: Actor,
     emergencyId: string,
 ): Promise<EmergencyRow> {
-    const filter = sql`emergencies.id = ${emergencyId} AND pickups.school_id = ${schoolId}`;
-    const [emergency] = await listEmergencies(context, filter);
-    return requireFound(emergency, 'emergency pickup');
+    const filter = sql`emergencies.id = ${emergencyId} AND pickups.school_id = ${actor.schoolId}`;
+    const [schoolEmergency] = await listEmergencies(context, filter);
+    const emergency = requireFound(schoolEmergency, 'emergency pickup');
+    assertUnrestricted(actor, [emergency.studentId]);
+    return emergency;
 }
 
 /** Every change to an emergency holds its pickup's lock, so the result stays true until commit. */
 export async function lockEmergency(
     transaction: Context,
-    schoolId: string,
+    actor: Actor,
     emergencyId: string,
 ): Promise<EmergencyRow> {
-    const { pickupId } = await requireEmergency(transaction, schoolId, emergencyId);
-    await lockPickups(transaction, schoolId, [pickupId]);
-    return requireEmergency(transaction, schoolId, emergencyId);
+    const { pickupId } = await requireEmergency(transaction, actor, emergencyId);
+    await lockPickups(transaction, actor.schoolId, [pickupId]);
+    return requireEmergency(transaction, actor, emergencyId);
 }

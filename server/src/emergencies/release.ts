@@ -11,7 +11,7 @@ import {
     recordHandOver,
     signOutEarly,
 } from '../verification/hand-over';
-import { assertActorUnrestricted } from './field-rules';
+import { assertActorNotExcluded } from './field-rules';
 import { lockEmergency, type EmergencyRow } from './queries';
 import { assertNotEnded } from './rules';
 
@@ -33,7 +33,7 @@ async function releaseUnderLock(
     actor: Actor,
     { emergencyId, fetcherId, teamId }: ReleaseRequest,
 ): Promise<Attempt[]> {
-    const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
+    const emergency = await lockEmergency(transaction, actor, emergencyId);
     const { pickupId, studentName, fetcherName, fetcherRelation, raisedBy } = emergency;
     const gate = await findReleaseGate(transaction, actor.userId, teamId);
     if (gate === undefined) return [{ pickupId, refusal: { reason: 'not_on_team' } }];
@@ -48,7 +48,7 @@ async function releaseUnderLock(
             { pickupId, refusal: { reason: 'not_allowed', holderName: fetcherName, studentName } },
         ];
     }
-    await assertActorUnrestricted(transaction, actor, emergency.studentId);
+    await assertActorNotExcluded(transaction, actor, emergencyId);
 
     const pickups = [{ id: pickupId, holderRelation: fetcherRelation, authorisedBy: raisedBy }];
     const reason = 'Emergency pickup';

@@ -1,4 +1,5 @@
 import { emergenciesEndpoints as endpoints } from '../../../contract/emergencies';
+import { omitRestricted } from '../access/restricted-employees';
 import { listCustodyWarnings } from '../custody/queries';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
@@ -26,12 +27,12 @@ export const emergenciesRoutes = [
         releaseEmergency(context, actor, input),
     ),
 
-    defineRoute(endpoints.listEmergencies, ({ context, actor }) =>
-        listTodayEmergencies(context, actor),
+    defineRoute(endpoints.listEmergencies, async ({ context, actor }) =>
+        omitRestricted(actor, await listTodayEmergencies(context, actor)),
     ),
 
     defineRoute(endpoints.getEmergency, async ({ context, actor, input }) => {
-        const emergency = await requireEmergency(context, actor.schoolId, input.emergencyId);
+        const emergency = await requireEmergency(context, actor, input.emergencyId);
         const custodyWarnings = await listCustodyWarnings(context, [emergency.studentId]);
         return { ...emergency, custodyWarnings };
     }),

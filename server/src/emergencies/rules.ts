@@ -8,7 +8,7 @@ import { toRefusalError } from '../verification/attempts';
 import { lockStudentPickup } from '../verification/queries';
 import { announceEmergency, type EmergencyChange } from './alerts';
 import {
-    assertActorUnrestricted,
+    assertActorNotExcluded,
     assertFetcherAllowed,
     requireExcludedGuardians,
 } from './field-rules';
@@ -55,7 +55,7 @@ async function applyEmergency(
     change: EmergencyChange,
 ): Promise<EmergencyRow> {
     const { studentId } = request;
-    await assertActorUnrestricted(transaction, actor, studentId);
+    await assertActorNotExcluded(transaction, actor, request.emergencyId);
     await requireExcludedGuardians(transaction, studentId, request.excludedGuardianIds);
     const fetcherId = await insertEmergencyFetcher(transaction, actor, studentId, request);
     await assertFetcherAllowed(transaction, fetcherId, request);
@@ -66,7 +66,7 @@ async function applyEmergency(
         );
     }
     await syncPickups(transaction, actor.schoolId, [studentId]);
-    const emergency = await requireEmergency(transaction, actor.schoolId, request.emergencyId);
+    const emergency = await requireEmergency(transaction, actor, request.emergencyId);
     await announceEmergency(transaction, emergency, change);
     return emergency;
 }
@@ -99,7 +99,7 @@ export async function changeEmergency(
     actor: Actor,
     request: EmergencyRequest,
 ): Promise<EmergencyRow> {
-    const current = await lockEmergency(transaction, actor.schoolId, request.emergencyId);
+    const current = await lockEmergency(transaction, actor, request.emergencyId);
     assertNotEnded(actor, current);
     if (hasSameFields(current, request)) return current;
     await archiveEmergencyVersion(transaction, actor, current.id);
@@ -112,10 +112,10 @@ export async function withdrawEmergency(
     actor: Actor,
     emergencyId: string,
 ): Promise<void> {
-    const emergency = await lockEmergency(transaction, actor.schoolId, emergencyId);
+    const emergency = await lockEmergency(transaction, actor, emergencyId);
     if (emergency.state === 'withdrawn') return;
     assertNotEnded(actor, emergency);
-    await assertActorUnrestricted(transaction, actor, emergency.studentId);
+    await assertActorNotExcluded(transaction, actor, emergencyId);
     await markEmergencyWithdrawn(transaction, actor, emergencyId);
     await syncPickups(transaction, actor.schoolId, [emergency.studentId]);
     await announceEmergency(transaction, emergency, 'withdrawn');

@@ -2,6 +2,7 @@ import { ApiError } from '../../../contract/errors';
 import { MAX_FETCHER_COUNT } from '../../../contract/fetchers';
 import type { PhotoChange } from '../../../contract/photos';
 import { invalidateStudents } from '../access/guardians';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { requireFound } from '../http/errors';
 import { attachPhoto } from '../photos/attach';
@@ -51,6 +52,7 @@ async function revokeApprovals(
     const approvedIds = await listApprovedStudentIds(transaction, fetcherId);
     const studentIds = approvedIds.filter((id) => !keptStudentIds.includes(id));
     if (studentIds.length === 0) return;
+    assertUnrestricted(authority.actor, studentIds);
     await lockWards(transaction, schoolId, studentIds);
     // Approvals that had already lapsed with the guardian's rights are deleted without a notification.
     const scope = {

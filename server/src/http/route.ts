@@ -7,6 +7,7 @@ import {
     type Access,
     type Endpoint,
 } from '../../../contract/endpoint';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import {
     assertAccessDeclared,
@@ -51,6 +52,11 @@ async function identifyCaller(
     return { actor: await authenticateActor(context, credentials, access) };
 }
 
+/** Covers every endpoint whose input has a `studentId`. Handlers check the other ways to name a child. */
+function assertStudentAllowed(caller: Caller<Access>, { studentId }: { studentId?: string }): void {
+    if ('actor' in caller && studentId) assertUnrestricted(caller.actor, [studentId]);
+}
+
 /** Binds `handler` to a contract endpoint: checks access, then input, then strips the output. */
 export function defineRoute<Target extends Endpoint>(
     endpoint: Target,
@@ -70,6 +76,7 @@ export function defineRoute<Target extends Endpoint>(
             await readBody(request, response);
             const fields: object = usesQueryString(endpoint) ? request.query : request.body;
             const input = parseInput(endpoint.input, { ...fields, ...request.params });
+            assertStudentAllowed(caller, input as object);
             const upload = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
             const routeRequest: object = { ...caller, context, input, upload };
             return endpoint.output.parse(await handler(routeRequest as RouteRequest<Target>));

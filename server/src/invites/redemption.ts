@@ -6,7 +6,9 @@ import { recordJoinedIdentifiers } from '../erasure/identifiers';
 import { requireFound } from '../http/errors';
 import { enqueueMail } from '../mail/queue';
 import { notifyOffice } from '../notifications/send';
+import { assertWardsUnrestricted } from '../people/rules';
 import { rooms } from '../realtime/commands';
+import type { Actor } from '../session/authenticate';
 import { hashInviteCode } from './issue';
 import { buildConfirmationMail } from './mails';
 import {
@@ -116,9 +118,10 @@ export async function redeemInvite(
 
 export async function decideJoinRequest(
     transaction: Context,
-    schoolId: string,
+    actor: Actor,
     { inviteId, decision }: { inviteId: string; decision: 'accepted' | 'declined' },
 ): Promise<void> {
+    const { schoolId } = actor;
     const filter = sql`id = ${inviteId} AND school_id = ${schoolId}`;
     const invite = requireFound(await lockInvite(transaction, filter), 'request');
     const authId = requireFound(invite.redeemedBy, 'request');
@@ -126,6 +129,7 @@ export async function decideJoinRequest(
     const person = invite.userId && (await lockUnjoinedPerson(transaction, invite.userId));
     if (!invite.isPending || !person)
         throw new ApiError('conflict', 'This request is no longer waiting.');
+    await assertWardsUnrestricted(transaction, actor, person.id);
 
     if (decision === 'declined') {
         await setInviteState(transaction, invite.id, 'declined', authId);

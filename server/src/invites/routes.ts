@@ -71,9 +71,7 @@ export const inviteRoutes = [
     ),
 
     defineRoute(inviteEndpoints.decideJoinRequest, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) =>
-            decideJoinRequest(transaction, actor.schoolId, input),
-        ),
+        runTransaction(context, (transaction) => decideJoinRequest(transaction, actor, input)),
     ),
 
     defineRoute(inviteEndpoints.redeemInvite, async ({ context, session, input }) => {

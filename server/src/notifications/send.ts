@@ -81,7 +81,9 @@ export async function notifyOffice(
     content: NotificationContent,
 ): Promise<UserNotification[]> {
     const admins = await context.database.query<{ id: string }>(sql`
-        SELECT id FROM users WHERE school_id = ${schoolId} AND role = 'admin' AND active
+        SELECT id FROM users WHERE school_id = ${schoolId} AND role = 'admin' AND active AND NOT EXISTS (
+            SELECT FROM restricted_employees WHERE user_id = users.id AND student_id = ${content.studentId}
+        )
     `);
     const adminIds = admins.map(({ id }) => id);
     return notifyUsers(context, adminIds, content);

@@ -1,4 +1,5 @@
 import { paperEndpoints } from '../../../contract/paper';
+import { assertUnrestricted, assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { runTransaction } from '../database/transaction';
 import type { Feature } from '../feature';
 import { requireFound } from '../http/errors';
@@ -8,15 +9,16 @@ import { recordPaperRelease } from './rules';
 
 export const paperFeature: Feature = {
     routes: [
-        defineRoute(paperEndpoints.getPaperSheet, async ({ context, actor, input }) => ({
-            rows: await listPaperRows(context, actor.schoolId, input),
-        })),
+        defineRoute(paperEndpoints.getPaperSheet, async ({ context, actor, input }) => {
+            // A sheet without one child would also lack that child's custody warning.
+            assertUnrestrictedInSchool(actor);
+            return { rows: await listPaperRows(context, actor.schoolId, input) };
+        }),
         defineRoute(paperEndpoints.getPaperEntry, async ({ context, actor, input }) => {
-            const [row] = await listPaperRows(context, actor.schoolId, input);
-            return {
-                row: requireFound(row, 'pickup'),
-                teamMembers: await listTeamMembers(context, actor.schoolId),
-            };
+            const [schoolRow] = await listPaperRows(context, actor.schoolId, input);
+            const row = requireFound(schoolRow, 'pickup');
+            assertUnrestricted(actor, [row.studentId]);
+            return { row, teamMembers: await listTeamMembers(context, actor.schoolId) };
         }),
         defineRoute(paperEndpoints.recordPaperRelease, ({ context, actor, input }) =>
             runTransaction(context, (transaction) => recordPaperRelease(transaction, actor, input)),

@@ -4,6 +4,7 @@ import { OPEN_STATUSES } from '../../../contract/pickup-status';
 import { PAPER_RELEASE_REASON } from '../../../contract/pickups';
 import { toInstant } from '../../../contract/school-time';
 import { invalidateStudents } from '../access/guardians';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { insertEmergencyFetcher } from '../emergencies/writes';
 import { createFieldError, requireFound } from '../http/errors';
@@ -76,6 +77,7 @@ export async function recordPaperRelease(
 ): Promise<void> {
     const [lockedPickup] = await lockPickups(transaction, actor.schoolId, [release.pickupId]);
     const pickup = requireFound(lockedPickup, 'pickup');
+    assertUnrestricted(actor, [pickup.studentId]);
     const teamMembers = await listTeamMembers(transaction, actor.schoolId);
     const teamMember = requireFound(
         teamMembers.find(({ id }) => id === release.staffId),

@@ -64,10 +64,11 @@ export function listCollectableWards(
 function selectManagedStudentIds(actor: Actor, fetcherId: string): Sql {
     return sql`
         SELECT student_id FROM fetcher_approvals approvals
-        WHERE fetcher_id = ${fetcherId} AND (${actor.role === 'admin'} OR (
-            SELECT may_collect FROM guardian_access
-            WHERE student_id = approvals.student_id AND guardian_id = ${actor.userId}
-        ))`;
+        WHERE fetcher_id = ${fetcherId} AND student_id <> ALL (${actor.restrictedStudentIds})
+            AND (${actor.role === 'admin'} OR (
+                SELECT may_collect FROM guardian_access
+                WHERE student_id = approvals.student_id AND guardian_id = ${actor.userId}
+            ))`;
 }
 
 /** A person named in an emergency has no guardian, and no pass. */

@@ -3,7 +3,13 @@ import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
 import { addPerson, updatePerson } from './details';
 import { listPeople, listStaff } from './queries';
-import { changeRole, deactivateUser, reactivateUser, requirePerson } from './rules';
+import {
+    assertWardsUnrestricted,
+    changeRole,
+    deactivateUser,
+    reactivateUser,
+    requirePerson,
+} from './rules';
 
 export const peopleRoutes = [
     defineRoute(peopleEndpoints.listPeople, ({ context, actor, input }) =>
@@ -27,18 +33,23 @@ export const peopleRoutes = [
     ),
 
     defineRoute(peopleEndpoints.changeRole, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) => changeRole(transaction, actor.schoolId, input)),
+        runTransaction(context, async (transaction) => {
+            await assertWardsUnrestricted(transaction, actor, input.userId);
+            return changeRole(transaction, actor.schoolId, input);
+        }),
     ),
 
     defineRoute(peopleEndpoints.deactivatePerson, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) =>
-            deactivateUser(transaction, actor.schoolId, input.userId),
-        ),
+        runTransaction(context, async (transaction) => {
+            await assertWardsUnrestricted(transaction, actor, input.userId);
+            await deactivateUser(transaction, actor.schoolId, input.userId);
+        }),
     ),
 
     defineRoute(peopleEndpoints.reactivatePerson, ({ context, actor, input }) =>
-        runTransaction(context, (transaction) =>
-            reactivateUser(transaction, actor.schoolId, input.userId),
-        ),
+        runTransaction(context, async (transaction) => {
+            await assertWardsUnrestricted(transaction, actor, input.userId);
+            await reactivateUser(transaction, actor.schoolId, input.userId);
+        }),
     ),
 ];

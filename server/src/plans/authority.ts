@@ -1,5 +1,6 @@
 import { ApiError } from '../../../contract/errors';
 import type { PlannableWard } from '../../../contract/plans';
+import { assertUnrestricted, isRestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
@@ -47,12 +48,10 @@ export async function requireAuthority(
     const guardian = mayActForGuardian
         ? await findGuardian(context, actor.schoolId, guardianId)
         : null;
-    return {
-        actor,
-        guardianId,
-        guardianName: requireFound(guardian, 'guardian').name,
-        linkedWards: await listGuardianWards(context, guardianId),
-    };
+    const guardianName = requireFound(guardian, 'guardian').name;
+    const wards = await listGuardianWards(context, guardianId);
+    const linkedWards = wards.filter(({ id }) => !isRestricted(actor, id));
+    return { actor, guardianId, guardianName, linkedWards };
 }
 
 export function listPlannableWards({ linkedWards }: Authority): PlannableWard[] {
@@ -88,6 +87,7 @@ export async function runFamilyTransaction<Result>(
 ): Promise<Result> {
     const { context, actor, input } = request;
     const studentIds = 'studentId' in input ? [input.studentId] : [...new Set(input.studentIds)];
+    assertUnrestricted(actor, studentIds);
     await consumeRateLimit(context, CHANGE_LIMIT, actor.userId);
     return runTransaction(context, async (transaction) => {
         // Rights are read after the locks, so a custody bar that committed meanwhile is seen.

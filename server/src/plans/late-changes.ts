@@ -1,4 +1,5 @@
 import { ApiError } from '../../../contract/errors';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
@@ -53,6 +54,7 @@ export function decideLateChange(
     return runTransaction(context, async (transaction) => {
         const change = await lockLateChange(transaction, actor.schoolId, lateChangeId);
         const { studentId, date, mode, fetcherId, state } = change;
+        assertUnrestricted(actor, [studentId]);
         const isRepeatedDecision = state === (isApproved ? 'active' : 'declined');
         if (isRepeatedDecision) return;
         const isWaiting =

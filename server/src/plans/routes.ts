@@ -1,5 +1,6 @@
 import { lateChangesEndpoints } from '../../../contract/late-changes';
 import { plansEndpoints } from '../../../contract/plans';
+import { omitRestricted } from '../access/restricted-employees';
 import { defineRoute } from '../http/route';
 import { reportAbsence, withdrawAbsence } from './absences';
 import { arrangeOneTimePicker, arrangePickup, withdrawArrangement } from './arrangements';
@@ -56,8 +57,8 @@ export const planRoutes = [
             withdrawAbsence(transaction, scope, request.input.date),
         ),
     ),
-    defineRoute(lateChangesEndpoints.listLateChanges, ({ context, actor }) =>
-        listLateChanges(context, actor.schoolId, actor.today),
+    defineRoute(lateChangesEndpoints.listLateChanges, async ({ context, actor }) =>
+        omitRestricted(actor, await listLateChanges(context, actor.schoolId, actor.today)),
     ),
     defineRoute(lateChangesEndpoints.decideLateChange, ({ context, actor, input }) =>
         decideLateChange(context, actor, input),

@@ -5,6 +5,7 @@ import {
     type DateRange,
 } from '../../../contract/record';
 import { addDays } from '../../../contract/school-time';
+import { assertUnrestrictedInSchool, omitRestricted } from '../access/restricted-employees';
 import { requireSchoolRecords } from '../access/school-records';
 import { createFieldError, requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
@@ -30,10 +31,16 @@ function assertValidRange({ fromDate, toDate }: DateRange, maxDayCount: number):
 }
 
 export const recordRoutes = [
-    defineRoute(recordEndpoints.getDayRecord, async ({ context, actor, input: { date } }) => ({
-        rows: await listRecordRows(context, actor.schoolId, { fromDate: date, toDate: date }),
-        unattributedAttempts: await listUnattributedAttempts(context, actor, date),
-    })),
+    defineRoute(recordEndpoints.getDayRecord, async ({ context, actor, input: { date } }) => {
+        const rows = await listRecordRows(context, actor.schoolId, {
+            fromDate: date,
+            toDate: date,
+        });
+        return {
+            rows: omitRestricted(actor, rows),
+            unattributedAttempts: await listUnattributedAttempts(context, actor, date),
+        };
+    }),
 
     defineRoute(
         recordEndpoints.getPickupRecord,
@@ -60,8 +67,11 @@ export const recordRoutes = [
     ),
 
     defineRoute(recordEndpoints.exportRecord, async ({ context, actor, input }) => {
-        if (input.studentId)
+        if (input.studentId) {
             await requireSchoolRecords(context, actor.schoolId, 'students', [input.studentId]);
+        } else {
+            assertUnrestrictedInSchool(actor);
+        }
         assertValidRange(input, input.studentId ? MAX_STUDENT_RANGE_DAYS : MAX_SCHOOL_RANGE_DAYS);
         const bytes = Buffer.from(await buildRecordCsv(context, actor, input));
         return { contentType: 'text/csv; charset=utf-8', fileName: 'pickup-record.csv', bytes };

@@ -1,5 +1,6 @@
 import { ApiError } from '../../../contract/errors';
 import { rosterImportEndpoints } from '../../../contract/roster-import';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { defineRoute } from '../http/route';
 import { applyRosterImport } from './apply';
 import { publishImportChange } from './jobs';
@@ -43,9 +44,10 @@ export const rosterImportRoutes = [
         return row.entries;
     }),
 
-    defineRoute(rosterImportEndpoints.applyRosterImport, ({ context, actor, input }) =>
-        applyRosterImport(context, actor.schoolId, input),
-    ),
+    defineRoute(rosterImportEndpoints.applyRosterImport, ({ context, actor, input }) => {
+        assertUnrestrictedInSchool(actor);
+        return applyRosterImport(context, actor.schoolId, input);
+    }),
 
     defineRoute(rosterImportEndpoints.discardRosterImport, async ({ context, actor }) => {
         await deleteRosterImports(context, actor.schoolId);

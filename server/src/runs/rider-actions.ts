@@ -1,6 +1,7 @@
 import { ApiError } from '../../../contract/errors';
 import type { PickupStatus } from '../../../contract/pickup-status';
 import type { RiderAction } from '../../../contract/runs';
+import { isRestricted } from '../access/restricted-employees';
 import { findDeviceTimeProblem } from '../attendance/device-time';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
@@ -63,6 +64,12 @@ async function findPlanRefusal(
     }
     if (run.driverId !== actor.userId) {
         return new ApiError('conflict', `Another driver has ${run.routeName} today.`);
+    }
+    if (isRestricted(actor, pickup.studentId)) {
+        return new ApiError(
+            'conflict',
+            `A custody restriction on ${pickup.studentName} names this driver.`,
+        );
     }
     if (run.date !== actor.today) return new ApiError('conflict', 'This run is for another day.');
     const timeProblem = findDeviceTimeProblem(transaction, actor, input.deviceTime);

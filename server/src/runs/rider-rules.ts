@@ -1,4 +1,5 @@
 import { ApiError } from '../../../contract/errors';
+import { assertUnrestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
@@ -106,6 +107,7 @@ export function takeBackRider(
         const pickups = await lockPickups(transaction, actor.schoolId, [input.pickupId]);
         const run = requireFound(await lockRun(transaction, actor.schoolId, input.runId), 'run');
         const pickup = requireFound(pickups[0], 'rider');
+        assertUnrestricted(actor, [pickup.studentId]);
         const rider = requireFound(await findRider(transaction, { run, pickup }), 'rider');
         if (rider.state === 'returned') return;
 

@@ -20,6 +20,8 @@ export type Actor = Session & {
     timezone: string;
     /** The current date in the school's time zone. */
     today: string;
+    /** Students whose custody restriction names this employee. Always empty for a guardian. */
+    restrictedStudentIds: string[];
 };
 
 /** Runs while routes are defined, so a server with an undeclared one does not start. */

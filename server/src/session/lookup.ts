@@ -7,7 +7,14 @@ import { sql } from '../database/database';
 export type SessionRow = {
     sessionId: string;
     authId: string;
-    user: { userId: string; schoolId: string; role: Role; name: string; timezone: string } | null;
+    user: {
+        userId: string;
+        schoolId: string;
+        role: Role;
+        name: string;
+        timezone: string;
+        restrictedStudentIds: string[];
+    } | null;
 };
 
 type SessionKey = { token: string; userId: string | null };
@@ -25,7 +32,8 @@ async function listSessions(
             SELECT json_build_object('sessionId', sessions.id, 'authId', sessions.auth_id, 'user', (
                 SELECT json_build_object(
                     'userId', users.id, 'schoolId', users.school_id, 'role', users.role,
-                    'name', users.name, 'timezone', schools.timezone
+                    'name', users.name, 'timezone', schools.timezone,
+                    'restrictedStudentIds', ARRAY(SELECT student_id FROM restricted_employees WHERE user_id = users.id)
                 )
                 FROM users
                 JOIN schools ON schools.id = users.school_id

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CodeMethod, VerificationResult } from '../../../contract/verification';
+import { isRestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { listCustodyWarnings } from '../custody/queries';
 import { sql } from '../database/database';
@@ -75,6 +76,11 @@ async function openMatchCard(
         );
     }
     const studentIds = pickups.map(({ studentId }) => studentId);
+    if (studentIds.some((studentId) => isRestricted(actor, studentId))) {
+        const pickupIds = pickups.map(({ id }) => id);
+        const refused = buildRefusedAttempts({ reason: 'staff_restricted' }, pickupIds);
+        return refuseCode(transaction, actor, method, refused);
+    }
     const custodyWarnings = await listCustodyWarnings(transaction, studentIds);
     const wards = pickups.map((pickup) => ({
         ...pickup,

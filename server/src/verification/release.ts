@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { ApiError } from '../../../contract/errors';
 import type { Refusal } from '../../../contract/refusals';
 import { isEarlySignOut, type verificationEndpoints } from '../../../contract/verification';
+import { isRestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { createFieldError } from '../http/errors';
@@ -21,6 +22,7 @@ function findReleaseRefusal(
     verification: Verification,
     pickup: PassPickup,
 ): Refusal | null {
+    if (isRestricted(actor, pickup.studentId)) return { reason: 'staff_restricted' };
     const isCardOpen =
         pickup.date === actor.today &&
         pickup.openVerificationIds.includes(verification.id) &&

@@ -1,0 +1,38 @@
+import { ApiError } from '../../../contract/errors';
+import type { Pickup } from '../../../contract/pickups';
+import type { Actor } from '../session/authenticate';
+
+/** True when the actor is at work, and a custody restriction on this student names them. */
+export function isRestricted({ restrictedStudentIds }: Actor, studentId: string): boolean {
+    return restrictedStudentIds.includes(studentId);
+}
+
+export function assertUnrestricted(actor: Actor, studentIds: readonly string[]): void {
+    if (studentIds.some((studentId) => isRestricted(actor, studentId))) {
+        throw new ApiError(
+            'forbidden',
+            'This involves a child whose custody restriction names you, so a colleague must do it.',
+        );
+    }
+}
+
+/** For a request that covers every student of the school, such as an import or an export. */
+export function assertUnrestrictedInSchool(actor: Actor): void {
+    assertUnrestricted(actor, actor.restrictedStudentIds);
+}
+
+export function omitRestricted<Row extends { studentId: string }>(
+    actor: Actor,
+    rows: Row[],
+): Row[] {
+    return rows.filter(({ studentId }) => !isRestricted(actor, studentId));
+}
+
+/** For a list that must count every child: the pickup stays, without who collects. */
+export function redactRestricted<Row extends Pickup>(actor: Actor, pickups: Row[]): Row[] {
+    return pickups.map((pickup) =>
+        isRestricted(actor, pickup.studentId)
+            ? { ...pickup, collectorName: null, fetcherId: null, emergencyReason: null }
+            : pickup,
+    );
+}
