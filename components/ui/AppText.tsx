@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typography } from '../../src/theme';
+import { markLeftToRight } from '../../src/utils/textDirection';
 
 type Props = TextProps & {
     variant?: keyof typeof typography;
@@ -13,8 +14,11 @@ export default function AppText({
     color,
     isCentered,
     style,
+    children,
     ...textProps
 }: Props): ReactNode {
+    // Selectable text is a user's own. It keeps its direction, and is copied without a mark.
+    const isAppText = typeof children === 'string' && !textProps.selectable;
     return (
         <Text
             style={[
@@ -25,7 +29,9 @@ export default function AppText({
                 style,
             ]}
             {...textProps}
-        />
+        >
+            {isAppText ? markLeftToRight(children) : children}
+        </Text>
     );
 }
 
