@@ -1,10 +1,10 @@
-import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { addDays } from '../../contract/school-time';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useToday } from '../../hooks/use-server-time';
+import { getFirstWeekday } from '../../src/device/first-weekday';
 import { colors, radii, spacing, tones, type Tone } from '../../src/theme';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
@@ -27,11 +27,6 @@ type HeaderProps = {
     month: { toString: (format: string) => string };
     addMonth: (count: number) => void;
 };
-
-/** 0 is Sunday for the calendar, where expo-localization counts from 1. */
-function getFirstWeekday(): number {
-    return (getCalendars()[0].firstWeekday ?? 1) - 1;
-}
 
 // The library's own header and days are English-only and smaller than a thumb.
 function MonthHeader({ month, addMonth }: HeaderProps): ReactNode {

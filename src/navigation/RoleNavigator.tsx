@@ -10,7 +10,13 @@ import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import { buildLinking } from './linking';
 import { navigationRef, TABS_ROUTE } from './navigate';
 import RoleTabs from './RoleTabs';
-import { listScreens, listStackScreens, listTabScreens, routeGroups } from './routes';
+import {
+    findRailScreen,
+    listScreens,
+    listStackScreens,
+    listTabScreens,
+    routeGroups,
+} from './routes';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,7 +34,9 @@ export default function RoleNavigator(): ReactNode {
     return (
         <ScreenListContext value={listScreens(role)}>
             <View style={styles.frame}>
-                {isDeskWidth && <SideRail role={role} activeScreen={activeScreen} />}
+                {isDeskWidth && (
+                    <SideRail role={role} activeScreen={findRailScreen(role, activeScreen)} />
+                )}
                 <View style={styles.content} role="main">
                     <OfflineBanner />
                     <NavigationContainer

@@ -38,3 +38,10 @@ export function listStackScreens(role: Role): ScreenDefinition[] {
     const tabScreens = listTabScreens(role);
     return listScreens(role).filter((screen) => !tabScreens.includes(screen));
 }
+
+/** The side rail's entry for a screen: `Students` for `students/:studentId`, as for itself. */
+export function findRailScreen(role: Role, screenName: string | undefined): string | undefined {
+    const screens = listScreens(role);
+    const rootPath = screens.find(({ name }) => name === screenName)?.path.split('/')[0];
+    return screens.find(({ path }) => path === rootPath)?.name ?? screenName;
+}

@@ -1,0 +1,4 @@
+/** A phone closes an app without asking it, so there is nothing to guard. */
+export function guardUnload(): () => void {
+    return () => {};
+}
