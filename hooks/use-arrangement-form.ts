@@ -17,6 +17,7 @@ const formSchema = z.discriminatedUnion(
 const BLANK_PICKER = { name: '', relation: '' };
 
 type ParsedValues = z.output<typeof formSchema>;
+export type ArrangementApiForm = ApiForm<z.input<typeof formSchema>, ParsedValues>;
 type SavedArrangement = PlanResult & {
     studentIds: string[];
     date: string;
@@ -36,7 +37,7 @@ export function useArrangementForm({
     studentId,
     guardianId,
     date,
-}: ScreenParams['ArrangePickup']): ApiForm<z.input<typeof formSchema>, ParsedValues> {
+}: ScreenParams['ArrangePickup']): ArrangementApiForm {
     const [pickerId] = useState(() => randomUUID());
 
     async function saveArrangement(values: ParsedValues): Promise<SavedArrangement> {
