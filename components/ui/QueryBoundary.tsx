@@ -3,6 +3,7 @@ import { ApiError } from '../../contract/errors';
 import { getErrorMessage } from '../../src/services/toasts';
 import AppButton from './AppButton';
 import EmptyState from './EmptyState';
+import LoadFailureState from './LoadFailureState';
 import LoadingState from './LoadingState';
 
 type Props<Data> = {
@@ -14,6 +15,8 @@ type Props<Data> = {
     };
     /** Completes "Loading …" and "Could not load …", as in "the roster". */
     subject: string;
+    /** Offered under Retry, as another way to get the task done. */
+    errorAction?: ReactNode;
     /** Wraps the spinner and the error. */
     wrapFallback?: (fallback: ReactNode) => ReactNode;
     children: (data: Data) => ReactNode;
@@ -26,14 +29,20 @@ function isAccessError(error: Error | null): boolean {
 function renderFallback(
     { error, isFetching, refetch }: Props<unknown>['query'],
     subject: string,
+    errorAction: ReactNode,
 ): ReactNode {
     if (!error) return <LoadingState caption={`Loading ${subject}…`} />;
-    const textProps = { title: `Could not load ${subject}`, message: getErrorMessage(error) };
-    if (isAccessError(error)) return <EmptyState icon="link-variant-off" {...textProps} />;
+    const title = `Could not load ${subject}`;
+    if (isAccessError(error)) {
+        return (
+            <EmptyState icon="link-variant-off" title={title} message={getErrorMessage(error)} />
+        );
+    }
     return (
-        <EmptyState icon="cloud-alert" tone="danger" {...textProps}>
+        <LoadFailureState title={title} error={error}>
             <AppButton label="Retry" icon="refresh" isBusy={isFetching} onPress={refetch} />
-        </EmptyState>
+            {errorAction}
+        </LoadFailureState>
     );
 }
 
@@ -41,10 +50,11 @@ function renderFallback(
 export default function QueryBoundary<Data>({
     query,
     subject,
+    errorAction,
     wrapFallback,
     children,
 }: Props<Data>): ReactNode {
     if (query.data !== undefined && !isAccessError(query.error)) return children(query.data);
-    const fallback = renderFallback(query, subject);
+    const fallback = renderFallback(query, subject, errorAction);
     return wrapFallback ? wrapFallback(fallback) : fallback;
 }
