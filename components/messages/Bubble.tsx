@@ -32,7 +32,7 @@ export default function Bubble({
                     {senderName}
                 </AppText>
             ) : null}
-            <AppText selectable color={isOwn ? colors.white : colors.text}>
+            <AppText selectable color={isOwn ? colors.white : colors.text} style={styles.body}>
                 {body}
             </AppText>
             <View style={styles.footnote}>
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
     },
     sender: { fontWeight: '800' },
+    body: { textAlign: 'auto' },
     footnote: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -22,6 +22,7 @@ export default function ThreadRow({ thread }: Props): ReactNode {
             ({ id, threadId }) => threadId === thread.id && !sendingIds.includes(id),
         ),
     );
+    const previewVariant = unreadCount > 0 ? 'strong' : 'body';
     return (
         <View style={styles.row}>
             <Avatar name={title} />
@@ -38,15 +39,15 @@ export default function ThreadRow({ thread }: Props): ReactNode {
                     {describeThread(thread, role)}
                 </AppText>
                 <View style={styles.line}>
-                    <AppText
-                        variant={unreadCount > 0 ? 'strong' : 'body'}
-                        numberOfLines={1}
-                        style={styles.fill}
-                    >
-                        {lastMessage?.senderId === viewerId
-                            ? `You: ${lastMessage.body}`
-                            : lastMessage?.body}
-                    </AppText>
+                    <View style={styles.preview}>
+                        {/* Apart from the body, which would lose its start if it reads right to left. */}
+                        {lastMessage?.senderId === viewerId && (
+                            <AppText variant={previewVariant}>You:</AppText>
+                        )}
+                        <AppText variant={previewVariant} numberOfLines={1} style={styles.fill}>
+                            {lastMessage?.body}
+                        </AppText>
+                    </View>
                     {hasFailedSend && (
                         <TonePill label="Not sent" icon="alert-circle" tone="danger" />
                     )}
@@ -64,5 +65,6 @@ export default function ThreadRow({ thread }: Props): ReactNode {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    preview: { flex: 1, flexDirection: 'row', gap: spacing.xs },
     fill: { flex: 1 },
 });

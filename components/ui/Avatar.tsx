@@ -5,14 +5,14 @@ import { useIdentity } from '../../hooks/use-identity';
 import { buildApiUrl } from '../../src/services/httpClient';
 import { colors, radii } from '../../src/theme';
 
-/** Kana, Han and Hangul: such a character leaves no room for a second initial. */
-const FULL_WIDTH_CHARACTER = /[\u3040-\u9fff\uac00-\ud7af]/;
+/** Two Arabic initials would join into a word. Kana, Han and Hangul leave no room for a second. */
+const SINGLE_INITIAL_SCRIPT = /[\u0600-\u06ff\u3040-\u9fff\uac00-\ud7af]/;
 
 type Props = { name: string; photoUrl?: string | null; size?: number };
 
 function getInitials(name: string): string {
     const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
-    const lastWord = FULL_WIDTH_CHARACTER.test(name) ? undefined : otherWords.at(-1);
+    const lastWord = SINGLE_INITIAL_SCRIPT.test(name) ? undefined : otherWords.at(-1);
     return [firstWord, lastWord ?? '']
         .map((word) => [...word][0] ?? '')
         .join('')
