@@ -2,12 +2,14 @@ import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Message, Thread } from '../../contract/messages';
 import { useMessageHistory, useReadMark, useUnsentMessages } from '../../hooks/use-message-history';
+import { useIsOffline } from '../../hooks/use-is-offline';
 import { loadOlderPage } from '../../src/services/pagedQuery';
 import { sizes, spacing } from '../../src/theme';
 import OlderPageButton from '../notifications/OlderPageButton';
 import EmptyState from '../ui/EmptyState';
 import QueryBoundary from '../ui/QueryBoundary';
 import MessageRow from './MessageRow';
+import OfflineHistory from './OfflineHistory';
 import UnsentMessageRow from './UnsentMessageRow';
 
 /** A reader of older messages keeps their position; one at the newest follows new arrivals. */
@@ -21,7 +23,19 @@ export default function MessageList({ thread, ref }: Props): ReactNode {
     const messages = history.data?.pages.flatMap((page) => page.messages) ?? [];
     const unsentMessages = useUnsentMessages(thread, messages);
     const isEmpty = messages.length + unsentMessages.length === 0;
+    const isOffline = useIsOffline();
     useReadMark(thread, messages);
+
+    function renderHistoryStart(): ReactNode {
+        if (!isEmpty) return <OlderPageButton label="Earlier messages" query={history} />;
+        return (
+            <EmptyState
+                icon="message-text-outline"
+                title="No messages yet"
+                message={`Write to ${thread.title}, or tap a quick reply.`}
+            />
+        );
+    }
 
     return (
         <FlatList
@@ -45,19 +59,13 @@ export default function MessageList({ thread, ref }: Props): ReactNode {
                 </View>
             }
             ListFooterComponent={
-                <QueryBoundary query={history} subject="the messages">
-                    {() =>
-                        isEmpty ? (
-                            <EmptyState
-                                icon="message-text-outline"
-                                title="No messages yet"
-                                message={`Write to ${thread.title}, or tap a quick reply.`}
-                            />
-                        ) : (
-                            <OlderPageButton label="Earlier messages" query={history} />
-                        )
-                    }
-                </QueryBoundary>
+                isOffline && !history.data ? (
+                    <OfflineHistory thread={thread} />
+                ) : (
+                    <QueryBoundary query={history} subject="the messages">
+                        {renderHistoryStart}
+                    </QueryBoundary>
+                )
             }
         />
     );

@@ -149,6 +149,40 @@ describe('a conversation', () => {
     });
 });
 
+describe('after a restart with no signal', () => {
+    async function restartOffline() {
+        const { phone } = await launchConversation();
+        await pressButton('Send: On my way');
+        await phone.launch();
+        await advanceTime();
+        await phone.setOnline(false);
+        await phone.launch();
+        return phone;
+    }
+
+    test('a conversation opens from the list, with its last message', async () => {
+        await restartOffline();
+
+        await pressButton(/Messages/, 'tab');
+        await pressButton(/About Maya Okafor/);
+
+        expect(screen.getByTestId('message')).toHaveTextContent(/On my way/);
+        expect(screen.getByText(/Earlier messages load when/)).toBeOnTheScreen();
+    });
+
+    test('a message to the teacher is kept, and can be sent once the signal returns', async () => {
+        const phone = await restartOffline();
+        await pressButton(/^Maya Okafor/);
+        await pressButton('Message teacher');
+        await pressButton('Send: Thank you');
+
+        await phone.setOnline(true);
+        await pressButton('Send again');
+
+        expect(screen.getAllByTestId('message')[0]).toHaveTextContent(/Thank you.*· Sent/);
+    });
+});
+
 describe('a dial URL', () => {
     test.each([
         ['(202) 555-0142', 'tel:2025550142'],
