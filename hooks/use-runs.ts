@@ -13,14 +13,16 @@ export function useSchoolRuns(): UseQueryResult<RunDetail[]> {
     return useApiQuery(listRuns, {}, { topics: ['runs', 'pickups', 'pickup_status'] });
 }
 
-/** Null unless the ward is aboard and this guardian may see the vehicle. */
-export function useWardRide(studentId: string, userId?: string): WardRide | null {
-    const { data } = useApiQuery(
+/** `ride` is null unless the ward is aboard and this guardian may see the vehicle. */
+export function useWardRide(
+    studentId: string,
+    userId?: string,
+): UseQueryResult<{ ride: WardRide | null }> {
+    return useApiQuery(
         getWardRide,
         { studentId },
         { userId, topics: ['runs', 'pickups', 'pickup_status'] },
     );
-    return data?.ride ?? null;
 }
 
 /** The newest of the run's fetched position and its `run:location` events. */

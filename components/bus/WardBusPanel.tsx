@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import type { WardRide } from '../../contract/runs';
 import { useRunLocation, useWardRide } from '../../hooks/use-runs';
 import { describeRide } from '../../src/utils/runLabels';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
+import QueryBoundary from '../ui/QueryBoundary';
 import DelayPill from './DelayPill';
 import RunMap from './RunMap';
 import StopTimeline from './StopTimeline';
@@ -10,13 +12,9 @@ import TrackingCallout from './TrackingCallout';
 
 type Props = { studentId: string };
 
-/** The map and the stops on Ward Detail. Draws nothing unless the ward is aboard. */
-export default function WardBusPanel({ studentId }: Props): ReactNode {
-    const ride = useWardRide(studentId);
-    const location = useRunLocation(ride?.run);
-    if (!ride) return null;
-
+function RidePanel({ ride }: { ride: WardRide }): ReactNode {
     const { run, stopId } = ride;
+    const location = useRunLocation(run);
     const ownStop = run.stops.find(({ id }) => id === stopId);
     return (
         <Panel title={run.routeName} accessory={<DelayPill run={run} />} testID="ward-bus">
@@ -32,5 +30,14 @@ export default function WardBusPanel({ studentId }: Props): ReactNode {
                 getDetail={(stop) => (stop === ownStop ? 'Your stop' : null)}
             />
         </Panel>
+    );
+}
+
+/** The map and the stops on Ward Detail, for a ward who is aboard. */
+export default function WardBusPanel({ studentId }: Props): ReactNode {
+    return (
+        <QueryBoundary query={useWardRide(studentId)} subject="the map">
+            {({ ride }) => ride && <RidePanel ride={ride} />}
+        </QueryBoundary>
     );
 }

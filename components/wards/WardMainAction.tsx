@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { OPEN_STATUSES } from '../../contract/pickup-status';
 import type { CollectableWard } from '../../contract/wards';
 import { openScreen } from '../../src/navigation/navigate';
+import MessageDriverButton from '../messages/MessageDriverButton';
 import AppButton from '../ui/AppButton';
 import ArrivedHomeButton from './ArrivedHomeButton';
 
@@ -8,11 +10,15 @@ type Props = { ward: CollectableWard };
 
 export default function WardMainAction({ ward }: Props): ReactNode {
     const studentId = ward.id;
-    if (ward.pickup?.status === 'released')
+    const status = ward.pickup?.status;
+    if (status === 'on_bus') return <MessageDriverButton studentId={studentId} />;
+    if (status === 'released')
         return <ArrivedHomeButton studentId={studentId} userId={ward.guardianId} />;
     return (
         <AppButton
-            label="Arrange pickup"
+            label={
+                status && OPEN_STATUSES.includes(status) ? 'Arrange pickup' : 'Arrange another day'
+            }
             icon="account-switch"
             onPress={() => openScreen('ArrangePickup', { studentId })}
         />

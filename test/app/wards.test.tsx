@@ -118,6 +118,20 @@ test('Ward Detail names a change that waits for the office', async () => {
     expect(screen.getByText(/Asked for: Walks home/)).toBeOnTheScreen();
 });
 
+test.each([
+    ['on_bus', 'Message driver'],
+    ['arrived_home', 'Arrange another day'],
+] as const)('when the status is %s, Ward Detail offers %s', async (status, expectedLabel) => {
+    const phone = createPhone();
+    phone.state.students[0].pickup.status = status;
+    await phone.launch('guardian');
+
+    await pressButton(/^Maya Okafor/);
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Arrange pickup' })).toBeNull();
+});
+
 test('a guardian confirms the arrival after a release', async () => {
     const phone = createPhone();
     const { pickup } = phone.state.students[0];
