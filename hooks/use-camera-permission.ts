@@ -4,14 +4,15 @@ import { AppState } from 'react-native';
 
 type CameraPermission = { permission: PermissionResponse | null; requestPermission: () => unknown };
 
-/** Asks the first time, and reads the answer again when the user comes back from Settings. */
+/** Asks once for each mount, and reads the answer again when the user comes back from Settings. */
 export function useCameraPermission(): CameraPermission {
     const [permission, requestPermission, refreshPermission] = useCameraPermissions();
-    const isUndetermined = permission?.status === 'undetermined';
+    // Once an "Only this time" grant has lapsed, Android reports `denied` and will prompt again.
+    const canAsk = permission !== null && !permission.granted && permission.canAskAgain;
 
     useEffect(() => {
-        if (isUndetermined) void requestPermission();
-    }, [isUndetermined, requestPermission]);
+        if (canAsk) void requestPermission();
+    }, [canAsk, requestPermission]);
 
     useEffect(() => {
         const subscription = AppState.addEventListener('change', (appState) => {

@@ -1,10 +1,14 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
+import { useCameraPermissions, type PermissionResponse } from 'expo-camera';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { runEndpoints } from '../../contract/runs';
+import { useCameraPermission } from '../../hooks/use-camera-permission';
 import { showToast } from '../../src/services/toasts';
 import { addRouteWithRider } from '../support/route-setup';
 import { advanceTime, createPhone, pressButton, setAppState } from './support/phone';
+
+jest.mock('expo-camera', () => ({ useCameraPermissions: jest.fn() }));
 
 async function setNetworkType(type: 'wifi' | 'cellular') {
     const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
@@ -64,6 +68,19 @@ test('location sharing starts when a driver returns from allowing it in Settings
     await setAppState('active');
 
     expect(startUpdates).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+    ['is requested again after a one-time grant has lapsed', true, 1],
+    ['is not requested once it is blocked', false, 0],
+])('the camera permission %s', (_title, canAskAgain, expectedRequestCount) => {
+    const permission = { status: 'denied', granted: false, canAskAgain } as PermissionResponse;
+    const requestPermission = jest.fn();
+    jest.mocked(useCameraPermissions).mockReturnValue([permission, requestPermission, jest.fn()]);
+
+    renderHook(useCameraPermission);
+
+    expect(requestPermission).toHaveBeenCalledTimes(expectedRequestCount);
 });
 
 test('the tab bar is hidden while the keyboard is open', async () => {
