@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 import { passesEndpoints } from '../../contract/passes';
 import { openScreen } from '../../src/navigation/navigate';
 import { readPin } from '../../src/services/pinStorage';
@@ -15,7 +16,9 @@ import { buildSharedPassDay } from './support/sample-records';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/pass.png' }));
+jest.mock('react-native-view-shot', () => ({
+    captureRef: jest.fn(async () => 'file:///cache/pass.png'),
+}));
 
 /** The stand-in takes the first candidate. */
 function getIssuedPass(phone: Phone) {
@@ -109,6 +112,16 @@ describe('a shared pass', () => {
             'file:///cache/pass.png',
             expect.objectContaining({ mimeType: 'image/png' }),
         );
+    });
+
+    test('Share takes no picture in the frame that reveals the PIN', async () => {
+        await launchSharedPass();
+        jest.mocked(captureRef).mockClear();
+
+        await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Share' })));
+
+        expect(screen.getByRole('button', { name: 'Share' })).toBeBusy();
+        expect(captureRef).not.toHaveBeenCalled();
     });
 
     test('Print sends the QR, with names as text', async () => {
