@@ -3,6 +3,7 @@ import type { PickupStatus } from '../../../contract/pickup-status';
 import type { RiderAction } from '../../../contract/runs';
 import { isRestricted } from '../access/restricted-employees';
 import { findDeviceTimeProblem } from '../attendance/device-time';
+import { listReplayedPickupIds } from '../attendance/queries';
 import type { Context } from '../context';
 import { runTransaction } from '../database/transaction';
 import { requireFound } from '../http/errors';
@@ -10,7 +11,7 @@ import { notifyOffice } from '../notifications/send';
 import { lockPickups, type NamedPickup } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
 import { moveRunToDevice } from './lifecycle';
-import { insertRefusal, isActionRecorded, isAssignedToRoute } from './rider-queries';
+import { insertRefusal, isAssignedToRoute } from './rider-queries';
 import { lockRun, type RunRow } from './run-queries';
 
 /** The run and the pickup are locked. */
@@ -39,18 +40,11 @@ const PREDICATE_BY_STATUS: Record<PickupStatus, string> = {
     cancelled: 'is recorded as absent or signed out',
 };
 
-async function lockRiderRequest(
-    transaction: Context,
-    actor: Actor,
-    input: RiderAction,
-): Promise<RiderRequest> {
-    const [pickup] = await lockPickups(transaction, actor.schoolId, [input.pickupId]);
-    const schoolRun = await lockRun(transaction, actor.schoolId, input.runId);
+async function lockDrivenRun(transaction: Context, actor: Actor, runId: string): Promise<RunRow> {
+    const run = await lockRun(transaction, actor.schoolId, runId);
     // A driver who was replaced while offline may have children aboard, so the office must hear of it.
-    const driverIds = [schoolRun?.driverId, schoolRun?.usualDriverId, schoolRun?.startedBy];
-    const run = requireFound(driverIds.includes(actor.userId) ? schoolRun : null, 'run');
-    if (!pickup) throw new ApiError('not_found', NOT_A_RIDER);
-    return { actor, input, run, pickup };
+    const driverIds = [run?.driverId, run?.usualDriverId, run?.startedBy];
+    return requireFound(driverIds.includes(actor.userId) ? run : null, 'run');
 }
 
 async function findPlanRefusal(
@@ -83,7 +77,8 @@ async function attemptAction(
     request: RiderRequest,
 ): Promise<ApiError | null> {
     const { pickup, input } = request;
-    if (await isActionRecorded(transaction, pickup.id, input.actionId)) return null;
+    const replayedIds = await listReplayedPickupIds(transaction, [pickup.id], input.actionId);
+    if (replayedIds.length > 0) return null;
     const planRefusal = await findPlanRefusal(transaction, request);
     if (planRefusal) return planRefusal;
     if (await rule.isRedundant(transaction, request)) return null;
@@ -101,17 +96,18 @@ async function attemptAction(
 async function alertOfficeOnce(
     transaction: Context,
     { label }: RiderActionRule,
-    { actor, input, run, pickup }: RiderRequest,
+    { actor, input, run, pickup }: Omit<RiderRequest, 'pickup'> & { pickup?: NamedPickup },
     refusal: ApiError,
 ): Promise<void> {
     if (!(await insertRefusal(transaction, run.id, input.actionId))) return;
+    const studentName = pickup?.studentName ?? 'a child who has left the roster';
     await notifyOffice(transaction, actor.schoolId, {
         kind: 'bus_problem',
         body:
-            `${actor.name} tapped ${label} for ${pickup.studentName} on ${run.routeName}, and it was not saved. ` +
+            `${actor.name} tapped ${label} for ${studentName} on ${run.routeName}, and it was not saved. ` +
             `${refusal.message} Call the driver to check where the child is.`,
-        pickupId: pickup.id,
-        studentId: pickup.studentId,
+        pickupId: pickup?.id,
+        studentId: pickup?.studentId,
         subjectId: run.id,
     });
 }
@@ -122,9 +118,14 @@ export async function performRiderAction(
     rule: RiderActionRule,
 ): Promise<void> {
     const error = await runTransaction(context, async (transaction) => {
-        const request = await lockRiderRequest(transaction, actor, input);
-        const refusal = await attemptAction(transaction, rule, request);
-        if (refusal) await alertOfficeOnce(transaction, rule, request, refusal);
+        const [pickup] = await lockPickups(transaction, actor.schoolId, [input.pickupId]);
+        const run = await lockDrivenRun(transaction, actor, input.runId);
+        // Withdrawing a student deletes their untouched pickup, which an offline driver still lists.
+        const refusal = pickup
+            ? await attemptAction(transaction, rule, { actor, input, run, pickup })
+            : new ApiError('not_found', NOT_A_RIDER);
+        if (refusal)
+            await alertOfficeOnce(transaction, rule, { actor, input, run, pickup }, refusal);
         return refusal;
     });
     if (error) throw error;

@@ -118,17 +118,6 @@ export async function markNearAlertsSent(
     `);
 }
 
-export async function isActionRecorded(
-    { database }: Context,
-    pickupId: string,
-    actionId: string,
-): Promise<boolean> {
-    const rows = await database.query(sql`
-        SELECT FROM pickup_events WHERE pickup_id = ${pickupId} AND action_id = ${actionId}
-    `);
-    return rows.length > 0;
-}
-
 export async function isAssignedToRoute(
     { database }: Context,
     studentId: string,

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { plansEndpoints } from '../../../contract/plans';
 import { runEndpoints } from '../../../contract/runs';
+import { studentEndpoints } from '../../../contract/students';
 import { listPickupEvents } from '../../../server/src/pickups/queries';
 import { markAbsent } from '../../support/attendance-scenarios';
 import { addBus, addBusWithRiderAboard, type BusRider } from '../../support/bus-scenarios';
@@ -128,6 +129,18 @@ describe('Board and Drop', () => {
 
         expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual([
             expect.stringMatching(/tapped Board for Maya Okafor.*going home another way/),
+        ]);
+    });
+
+    test('Board of a child who was withdrawn meanwhile alerts the office', async ({ school }) => {
+        const bus = await addBus(school);
+        const rider = await bus.addRider();
+        await bus.admin.call(studentEndpoints.withdrawStudent, { studentId: rider.id });
+
+        await expect(bus.boardRider(rider)).rejects.toMatchObject({ code: 'not_found' });
+
+        expect(await listNotificationBodies(school, bus.admin, 'bus_problem')).toEqual([
+            expect.stringContaining('a child who has left the roster'),
         ]);
     });
 
