@@ -62,6 +62,16 @@ describe('presentation', () => {
         expect(push.banners).toMatchObject([{ body: notification.body }]);
     });
 
+    test('an event that arrives in the background shows a banner', async () => {
+        const { phone, push, emitNotification } = createScenario();
+        await phone.launch('guardian');
+        AppState.currentState = 'background';
+
+        const { body } = await emitNotification();
+
+        expect(push.banners).toMatchObject([{ body }]);
+    });
+
     test('a restart after a lost acknowledgement acknowledges again without a banner', async () => {
         const { phone, push, emitNotification } = createScenario();
         await phone.launch('guardian');

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { attendanceEndpoints } from '../../contract/attendance';
 import { ApiError } from '../../contract/errors';
-import { discardSession } from '../../src/services/sessionLifecycle';
+import { discardSession, signOut } from '../../src/services/sessionLifecycle';
 import { advanceTime, createPhone, pressButton, type Phone } from './support/phone';
 
 const { clockIn } = attendanceEndpoints;
@@ -159,4 +159,17 @@ test('an unreadable stored action does not block the others', async () => {
     await pressButton('Clock in Maya Okafor');
 
     expect(listStatuses(phone)).toEqual(['clocked_in', 'scheduled']);
+});
+
+test('signing out wipes the stored roster', async () => {
+    const readStorage = async () =>
+        JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    await openRoster();
+    await advanceTime(2000);
+    expect(await readStorage()).toContain('Maya Okafor');
+
+    await act(signOut);
+    await advanceTime(10_000);
+
+    expect(await readStorage()).not.toContain('Maya Okafor');
 });
