@@ -11,7 +11,7 @@ export const PAPER_RELEASE_REASON = 'Recorded from paper';
 export const pickupModeSchema = z.enum(['guardian', 'fetcher', 'bus', 'cab', 'one_time', 'walk']);
 export type PickupMode = z.infer<typeof pickupModeSchema>;
 
-export const planSourceSchema = z.enum(['emergency', 'arrangement', 'weekly', 'default']);
+const planSourceSchema = z.enum(['emergency', 'arrangement', 'weekly', 'default']);
 
 export const pickupSchema = z.object({
     id: idSchema,

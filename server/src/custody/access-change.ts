@@ -31,7 +31,7 @@ export async function applyAccessChange(
     studentIds: readonly string[],
 ): Promise<void> {
     if (studentIds.length === 0) return;
-    await lockStudents(transaction, studentIds);
+    await lockStudents(transaction, schoolId, studentIds);
     for (const student of await withdrawLapsedPlans(transaction, schoolId, studentIds)) {
         await notifyGuardians(transaction, {
             kind: 'plan_change',

@@ -49,7 +49,7 @@ export async function addRestriction(
     restriction: NewRestriction,
 ): Promise<void> {
     await requireTarget(transaction, actor, restriction);
-    await lockStudents(transaction, restriction.studentIds);
+    await lockStudents(transaction, actor.schoolId, restriction.studentIds);
     const blockedIds = (await listBlockedEmergencies(transaction, actor)).map(({ id }) => id);
     await insertRestrictions(transaction, actor, restriction);
     await applyAccessChange(transaction, actor.schoolId, restriction.studentIds);

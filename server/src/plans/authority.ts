@@ -7,7 +7,8 @@ import { requireFound } from '../http/errors';
 import { syncPickups } from '../pickups/sync';
 import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
 import type { Actor } from '../session/authenticate';
-import { findGuardian, listGuardianWards, lockStudents, type GuardianWard } from './family-queries';
+import { lockStudents } from '../students/queries';
+import { findGuardian, listGuardianWards, type GuardianWard } from './family-queries';
 
 /** Each change is stored for good, notifies the other guardians, and makes staff screens refetch. */
 const CHANGE_LIMIT: RateLimit = {

@@ -45,14 +45,3 @@ export function listGuardianWards(
         ORDER BY students.name, students.id
     `);
 }
-
-export async function lockStudents(
-    { database }: Context,
-    schoolId: string,
-    studentIds: string[],
-): Promise<void> {
-    await database.query(sql`
-        SELECT FROM students WHERE id = ANY (${studentIds}) AND school_id = ${schoolId}
-        ORDER BY id FOR NO KEY UPDATE
-    `);
-}

@@ -17,7 +17,7 @@ export async function linkGuardian(
     const studentIds = [link.studentId];
     await requireSchoolRecords(transaction, schoolId, 'students', studentIds);
     await requireSchoolUsers(transaction, schoolId, ['guardian'], [link.guardianId]);
-    await lockStudents(transaction, studentIds);
+    await lockStudents(transaction, schoolId, studentIds);
     if (link.primary) await clearPrimaryGuardian(transaction, link.studentId);
     await upsertLink(transaction, link);
     await applyAccessChange(transaction, schoolId, studentIds);
@@ -44,7 +44,7 @@ export async function unlinkGuardian(
 ): Promise<void> {
     const studentIds = [link.studentId];
     await requireSchoolRecords(transaction, schoolId, 'students', studentIds);
-    await lockStudents(transaction, studentIds);
+    await lockStudents(transaction, schoolId, studentIds);
     requireFound(await markUnlinked(transaction, link), 'guardian');
     await revokeLapsedGrants(transaction, schoolId, studentIds);
     transaction.realtime.invalidate([rooms.forUser(link.guardianId)], ACCESS_TOPICS);

@@ -73,11 +73,13 @@ export function listSiblings(
 /** Serialises changes to these students' links, custody and plans. */
 export async function lockStudents(
     { database }: Context,
+    schoolId: string,
     studentIds: readonly string[],
 ): Promise<void> {
-    await database.query(
-        sql`SELECT FROM students WHERE id = ANY (${studentIds}) ORDER BY id FOR NO KEY UPDATE`,
-    );
+    await database.query(sql`
+        SELECT FROM students WHERE id = ANY (${studentIds}) AND school_id = ${schoolId}
+        ORDER BY id FOR NO KEY UPDATE
+    `);
 }
 
 /** Returns nothing if `studentId` belongs to another school. */

@@ -4,6 +4,7 @@ import type {
     PlatformConnectionInput,
 } from '../../../../contract/school-platform';
 import type { Context } from '../../context';
+import { createFieldError } from '../../http/errors';
 import { decryptText, encryptText } from '../../security/secrets';
 import { OneRosterClient, type PlatformCredentials } from './client';
 import { describeForbiddenOrigin, isProtocolAllowed } from './http';
@@ -12,10 +13,6 @@ import { findConnection, upsertConnection } from './queries';
 const SECRET_PURPOSE = 'platform-secret';
 /** Shorter than the app's own timeout, so that the admin learns which side did not answer. */
 const TEST_TIMEOUT_MS = 8000;
-
-function createFieldError(field: keyof PlatformConnectionInput, message: string): ApiError {
-    return new ApiError('invalid_input', message, { [field]: message });
-}
 
 function getSecretRecipient({ authMethod, baseUrl, tokenUrl }: PlatformConnection): string | null {
     return authMethod === 'bearer_token' ? baseUrl : tokenUrl;
