@@ -16,9 +16,17 @@ export function assertUnrestricted(actor: Actor, studentIds: readonly string[]):
     }
 }
 
-/** For a request that covers every student of the school, such as an import or an export. */
+/**
+ * For a request that covers every student, such as an export, or that could evade a restriction
+ * through a second sign-in or a second record of the child.
+ */
 export function assertUnrestrictedInSchool(actor: Actor): void {
-    assertUnrestricted(actor, actor.restrictedStudentIds);
+    if (actor.restrictedStudentIds.length > 0) {
+        throw new ApiError(
+            'forbidden',
+            'A custody restriction names you, so another admin must do this.',
+        );
+    }
 }
 
 export function omitRestricted<Row extends { studentId: string }>(

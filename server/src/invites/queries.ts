@@ -23,6 +23,7 @@ export function buildUsableFilter(now: Date): Sql {
         WHEN invites.user_id IS NOT NULL THEN ${HAS_UNJOINED_PERSON}
         ELSE invites.created_by IS NULL OR EXISTS (
             SELECT FROM users creator WHERE creator.id = invites.created_by AND creator.active AND creator.role = 'admin'
+                AND NOT EXISTS (SELECT FROM restricted_employees WHERE user_id = creator.id)
         )
     END`;
 }

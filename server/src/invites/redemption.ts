@@ -1,12 +1,12 @@
 import pg from 'pg';
 import { ApiError } from '../../../contract/errors';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { recordJoinedIdentifiers } from '../erasure/identifiers';
 import { requireFound } from '../http/errors';
 import { enqueueMail } from '../mail/queue';
 import { notifyOffice } from '../notifications/send';
-import { assertWardsUnrestricted } from '../people/rules';
 import { rooms } from '../realtime/commands';
 import type { Actor } from '../session/authenticate';
 import { hashInviteCode } from './issue';
@@ -121,6 +121,7 @@ export async function decideJoinRequest(
     actor: Actor,
     { inviteId, decision }: { inviteId: string; decision: 'accepted' | 'declined' },
 ): Promise<void> {
+    assertUnrestrictedInSchool(actor);
     const { schoolId } = actor;
     const filter = sql`id = ${inviteId} AND school_id = ${schoolId}`;
     const invite = requireFound(await lockInvite(transaction, filter), 'request');
@@ -129,7 +130,6 @@ export async function decideJoinRequest(
     const person = invite.userId && (await lockUnjoinedPerson(transaction, invite.userId));
     if (!invite.isPending || !person)
         throw new ApiError('conflict', 'This request is no longer waiting.');
-    await assertWardsUnrestricted(transaction, actor, person.id);
 
     if (decision === 'declined') {
         await setInviteState(transaction, invite.id, 'declined', authId);

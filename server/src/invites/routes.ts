@@ -1,5 +1,6 @@
 import { inviteEndpoints } from '../../../contract/invites';
 import { ALL_ROLES } from '../../../contract/roles';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { sql } from '../database/database';
@@ -8,6 +9,7 @@ import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { rooms } from '../realtime/commands';
 import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
+import type { Actor } from '../session/authenticate';
 import { issuePersonalInvites, issueRoleInvite } from './distribution';
 import { deleteOpenInvites, getInviteOverview, getMembership, listJoinRequests } from './queries';
 import { decideJoinRequest, redeemInvite } from './redemption';
@@ -22,11 +24,12 @@ const REDEMPTION_LIMIT: RateLimit = {
 /** Runs `work` in a transaction, after which every admin's Invites screen refetches. */
 function changeInvites<Result>(
     context: Context,
-    schoolId: string,
+    actor: Actor,
     work: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
+    assertUnrestrictedInSchool(actor);
     return runTransaction(context, (transaction) => {
-        transaction.realtime.invalidate([rooms.forAdmins(schoolId)], ['invites']);
+        transaction.realtime.invalidate([rooms.forAdmins(actor.schoolId)], ['invites']);
         return work(transaction);
     });
 }
@@ -37,19 +40,17 @@ export const inviteRoutes = [
     ),
 
     defineRoute(inviteEndpoints.createRoleInvite, ({ context, actor, input }) =>
-        changeInvites(context, actor.schoolId, (transaction) =>
-            issueRoleInvite(transaction, actor, input),
-        ),
+        changeInvites(context, actor, (transaction) => issueRoleInvite(transaction, actor, input)),
     ),
 
     defineRoute(inviteEndpoints.invitePeople, ({ context, actor, input }) =>
-        changeInvites(context, actor.schoolId, (transaction) =>
+        changeInvites(context, actor, (transaction) =>
             issuePersonalInvites(transaction, actor, input),
         ),
     ),
 
     defineRoute(inviteEndpoints.revokeInvite, ({ context, actor, input }) =>
-        changeInvites(context, actor.schoolId, async (transaction) => {
+        changeInvites(context, actor, async (transaction) => {
             const [invite] = await deleteOpenInvites(
                 transaction,
                 actor.schoolId,
@@ -60,7 +61,7 @@ export const inviteRoutes = [
     ),
 
     defineRoute(inviteEndpoints.revokePersonalInvites, ({ context, actor, input }) =>
-        changeInvites(context, actor.schoolId, async (transaction) => {
+        changeInvites(context, actor, async (transaction) => {
             await requireSchoolUsers(transaction, actor.schoolId, ALL_ROLES, [input.userId]);
             await deleteOpenInvites(transaction, actor.schoolId, sql`user_id = ${input.userId}`);
         }),

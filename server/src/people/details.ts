@@ -1,6 +1,6 @@
 import { ApiError } from '../../../contract/errors';
 import type { NewPerson, PersonDetails, SchoolPerson } from '../../../contract/people';
-import { assertUnrestricted } from '../access/restricted-employees';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { applyAccessChange } from '../custody/access-change';
 import { attachPhoto } from '../photos/attach';
@@ -28,14 +28,14 @@ export async function updatePerson(
     actor: Actor,
     { userId, ...details }: PersonDetails & { userId: string },
 ): Promise<SchoolPerson> {
+    assertUnrestrictedInSchool(actor);
     const { schoolId } = actor;
     const person = await lockPerson(transaction, schoolId, userId);
-    const wardIds = person.wards.map(({ id }) => id);
-    assertUnrestricted(actor, wardIds);
     await attachPhoto(transaction, actor, { table: 'users', id: userId }, details.photoId);
     await assertEmailAvailable(transaction, schoolId, person, details.email);
     await updateUserDetails(transaction, userId, details);
     // A new name can match a custody restriction.
+    const wardIds = person.wards.map(({ id }) => id);
     await applyAccessChange(transaction, schoolId, wardIds);
     transaction.realtime.invalidate([rooms.forUser(userId)], ['account']);
     invalidatePeople(transaction, schoolId);

@@ -1,15 +1,10 @@
 import { peopleEndpoints } from '../../../contract/people';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
 import { addPerson, updatePerson } from './details';
 import { listPeople, listStaff } from './queries';
-import {
-    assertWardsUnrestricted,
-    changeRole,
-    deactivateUser,
-    reactivateUser,
-    requirePerson,
-} from './rules';
+import { changeRole, deactivateUser, reactivateUser, requirePerson } from './rules';
 
 export const peopleRoutes = [
     defineRoute(peopleEndpoints.listPeople, ({ context, actor, input }) =>
@@ -32,24 +27,24 @@ export const peopleRoutes = [
         runTransaction(context, (transaction) => updatePerson(transaction, actor, input)),
     ),
 
-    defineRoute(peopleEndpoints.changeRole, ({ context, actor, input }) =>
-        runTransaction(context, async (transaction) => {
-            await assertWardsUnrestricted(transaction, actor, input.userId);
-            return changeRole(transaction, actor.schoolId, input);
-        }),
-    ),
+    defineRoute(peopleEndpoints.changeRole, ({ context, actor, input }) => {
+        assertUnrestrictedInSchool(actor);
+        return runTransaction(context, (transaction) =>
+            changeRole(transaction, actor.schoolId, input),
+        );
+    }),
 
-    defineRoute(peopleEndpoints.deactivatePerson, ({ context, actor, input }) =>
-        runTransaction(context, async (transaction) => {
-            await assertWardsUnrestricted(transaction, actor, input.userId);
-            await deactivateUser(transaction, actor.schoolId, input.userId);
-        }),
-    ),
+    defineRoute(peopleEndpoints.deactivatePerson, ({ context, actor, input }) => {
+        assertUnrestrictedInSchool(actor);
+        return runTransaction(context, (transaction) =>
+            deactivateUser(transaction, actor.schoolId, input.userId),
+        );
+    }),
 
-    defineRoute(peopleEndpoints.reactivatePerson, ({ context, actor, input }) =>
-        runTransaction(context, async (transaction) => {
-            await assertWardsUnrestricted(transaction, actor, input.userId);
-            await reactivateUser(transaction, actor.schoolId, input.userId);
-        }),
-    ),
+    defineRoute(peopleEndpoints.reactivatePerson, ({ context, actor, input }) => {
+        assertUnrestrictedInSchool(actor);
+        return runTransaction(context, (transaction) =>
+            reactivateUser(transaction, actor.schoolId, input.userId),
+        );
+    }),
 ];

@@ -1,13 +1,11 @@
 import { ApiError } from '../../../contract/errors';
 import type { SchoolPerson } from '../../../contract/people';
 import { isStaffRole, type Role } from '../../../contract/roles';
-import { assertUnrestricted } from '../access/restricted-employees';
 import { removeDriver } from '../bus-routes/substitutions';
 import type { Context } from '../context';
 import { applyAccessChange, revokeLapsedGrants } from '../custody/access-change';
 import { requireFound } from '../http/errors';
 import { rooms } from '../realtime/commands';
-import type { Actor } from '../session/authenticate';
 import {
     copyUserToRole,
     deleteStaffAssignments,
@@ -36,17 +34,6 @@ export async function lockPerson(
 ): Promise<SchoolPerson> {
     await lockSchool(transaction, schoolId);
     return requirePerson(transaction, schoolId, userId);
-}
-
-/** A change to a guardian's name, address or access changes who may collect their wards. */
-export async function assertWardsUnrestricted(
-    context: Context,
-    actor: Actor,
-    userId: string,
-): Promise<void> {
-    const { wards } = await requirePerson(context, actor.schoolId, userId);
-    const wardIds = wards.map(({ id }) => id);
-    assertUnrestricted(actor, wardIds);
 }
 
 export function invalidatePeople({ realtime }: Context, schoolId: string): void {

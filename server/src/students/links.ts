@@ -1,4 +1,5 @@
 import type { GuardianLink, NewGuardian } from '../../../contract/students';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { requireSchoolRecords, requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { ACCESS_TOPICS, applyAccessChange, revokeLapsedGrants } from '../custody/access-change';
@@ -11,9 +12,11 @@ import { lockStudents } from './queries';
 
 export async function linkGuardian(
     transaction: Context,
-    { schoolId }: Actor,
+    actor: Actor,
     link: GuardianLink,
 ): Promise<void> {
+    assertUnrestrictedInSchool(actor);
+    const { schoolId } = actor;
     const studentIds = [link.studentId];
     await requireSchoolRecords(transaction, schoolId, 'students', studentIds);
     await requireSchoolUsers(transaction, schoolId, ['guardian'], [link.guardianId]);

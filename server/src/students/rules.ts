@@ -1,6 +1,7 @@
 import { ApiError } from '../../../contract/errors';
 import type { Student, StudentForm, StudentRecord } from '../../../contract/students';
 import { invalidateStudents } from '../access/guardians';
+import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import { requireSchoolRecords } from '../access/school-records';
 import type { Context } from '../context';
 import { applyAccessChange } from '../custody/access-change';
@@ -66,6 +67,7 @@ export async function saveStudent(
     actor: Actor,
     form: StudentForm,
 ): Promise<Student> {
+    assertUnrestrictedInSchool(actor);
     const { schoolId } = actor;
     const { studentId, classId, teamId } = form;
     await lockSchool(transaction, schoolId);
@@ -90,6 +92,7 @@ export async function setStudentPhoto(
     actor: Actor,
     { studentId, photoId }: { studentId: string; photoId: string },
 ): Promise<void> {
+    assertUnrestrictedInSchool(actor);
     await requireSchoolRecords(transaction, actor.schoolId, 'students', [studentId]);
     await attachPhoto(transaction, actor, { table: 'students', id: studentId }, photoId);
     // Not `people`: a bulk upload would refetch the office's whole list after every photo.

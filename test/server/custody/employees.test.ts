@@ -2,12 +2,15 @@ import { expect } from 'vitest';
 import { attendanceEndpoints } from '../../../contract/attendance';
 import { custodyEndpoints } from '../../../contract/custody';
 import { messageEndpoints } from '../../../contract/messages';
+import { peopleEndpoints } from '../../../contract/people';
 import { profileEndpoints } from '../../../contract/profile';
 import type { Role } from '../../../contract/roles';
 import { studentDayEndpoints } from '../../../contract/student-day';
+import { studentEndpoints } from '../../../contract/students';
 import { wardsEndpoints } from '../../../contract/wards';
 import type { BuiltStudent, Person, SchoolBuilder } from '../../../dev/support/school-builder';
 import { listCustodyWarnings } from '../../../server/src/custody/queries';
+import { createRoleCode, signInByMail } from '../../support/account-scenarios';
 import { addBus } from '../../support/bus-scenarios';
 import { addConversation } from '../../support/communication-scenarios';
 import { addFamily, arrangePicker, listNotificationBodies } from '../../support/family-scenarios';
@@ -18,6 +21,7 @@ import {
     restrictPerson,
     verifyPin,
 } from '../../support/gate-scenarios';
+import { buildStudentForm } from '../../support/office-scenarios';
 import { test } from '../fixtures';
 
 const FORBIDDEN = { code: 'forbidden' };
@@ -59,6 +63,39 @@ test('an admin who is barred by name stays barred under a new name', async ({ sc
     });
 
     await expect(liftRestriction(school, admin, student)).rejects.toMatchObject(FORBIDDEN);
+});
+
+test('a barred admin cannot make another admin', async ({ school }) => {
+    const admin = await school.addPerson('admin', { name: 'Victor Hale' });
+    const { id: userId } = await school.addPerson('staff');
+    await restrictPerson(school, await school.addStudent(), { name: 'Victor Hale' });
+
+    await expect(createRoleCode(admin, 'admin')).rejects.toMatchObject(FORBIDDEN);
+    await expect(
+        admin.call(peopleEndpoints.changeRole, { userId, role: 'admin' }),
+    ).rejects.toMatchObject(FORBIDDEN);
+});
+
+test('a general invite lapses when the admin who made it is barred', async ({ server, school }) => {
+    const code = await createRoleCode(
+        await school.addPerson('admin', { name: 'Victor Hale' }),
+        'admin',
+    );
+    const secondAccount = await signInByMail(server);
+
+    await restrictPerson(school, await school.addStudent(), { name: 'Victor Hale' });
+
+    await expect(secondAccount.redeemInvite(code)).rejects.toMatchObject({ code: 'conflict' });
+});
+
+test('a barred admin cannot enter a second record of the child', async ({ school }) => {
+    const admin = await school.addPerson('admin', { name: 'Victor Hale' });
+    const student = await school.addStudent();
+    await restrictPerson(school, student, { name: 'Victor Hale' });
+
+    const save = admin.call(studentEndpoints.saveStudent, buildStudentForm({ name: student.name }));
+
+    await expect(save).rejects.toMatchObject(FORBIDDEN);
 });
 
 test("a restriction on one child leaves an employee's work with others alone", async ({
