@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import FetcherEditor from '../../components/fetchers/FetcherEditor';
+import NoWardsState from '../../components/fetchers/NoWardsState';
 import QueryScreen from '../../components/layout/QueryScreen';
 import TaskScreen from '../../components/layout/TaskScreen';
 import EmptyState from '../../components/ui/EmptyState';
@@ -15,6 +16,13 @@ export default function FetcherFormScreen({ route }: ScreenProps<'FetcherForm'>)
     const query = useApiQuery(listFetchers, { guardianId }, { topics: ['plans', 'people'] });
 
     function renderEditor(list: FetcherList): ReactNode {
+        if (list.wards.length === 0) {
+            return (
+                <TaskScreen title={TITLE}>
+                    <NoWardsState />
+                </TaskScreen>
+            );
+        }
         const fetcher = list.fetchers.find(({ id }) => id === fetcherId);
         if (fetcherId && !fetcher) {
             return (

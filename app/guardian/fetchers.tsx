@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import FetcherRow from '../../components/fetchers/FetcherRow';
+import NoWardsState from '../../components/fetchers/NoWardsState';
 import SchoolChips from '../../components/layout/SchoolChips';
 import TaskScreen from '../../components/layout/TaskScreen';
 import AuthorityCallout from '../../components/plans/AuthorityCallout';
@@ -23,15 +24,7 @@ export default function FetchersScreen({
     const query = useApiQuery(listFetchers, params, { topics: ['plans', 'people'] });
 
     function renderFetchers({ wards, fetchers }: FetcherList): ReactNode {
-        if (wards.length === 0) {
-            return (
-                <EmptyState
-                    icon="account-child"
-                    title="No child to approve fetchers for"
-                    message="The school office links guardians to the children whom they may collect."
-                />
-            );
-        }
+        if (wards.length === 0) return <NoWardsState />;
         if (fetchers.length === 0) {
             return (
                 <EmptyState

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { OwnPass } from '../../contract/passes';
+import { OPEN_STATUSES } from '../../contract/pickup-status';
 import { formatList } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useToday } from '../../hooks/use-server-time';
@@ -24,6 +25,11 @@ export default function OwnPassPanels({ ownPass: { date, wards, pass } }: Props)
         .sort()
         .at(-1);
     const lockedNames = wards.filter((ward) => ward.isPinLocked).map((ward) => ward.studentName);
+    const releasedNames = wards
+        .filter((ward) => ward.status === 'released')
+        .map((ward) => ward.studentName);
+    // While a sibling waits, nothing may push the QR down.
+    const isAnyWardAtSchool = wards.some((ward) => OPEN_STATUSES.includes(ward.status));
 
     if (date !== today) {
         return (
@@ -46,6 +52,12 @@ export default function OwnPassPanels({ ownPass: { date, wards, pass } }: Props)
     if (!pass) return <RevokedPassState date={date} />;
     return (
         <>
+            {releasedNames.length > 0 && !isAnyWardAtSchool && (
+                <Callout
+                    tone="success"
+                    message={`The school has released ${formatList(releasedNames)}.`}
+                />
+            )}
             <Panel>
                 <RotatingQr codes={pass.codes} />
                 <HiddenPin key={pass.id} passId={pass.id} />

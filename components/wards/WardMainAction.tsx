@@ -9,16 +9,14 @@ import ArrivedHomeButton from './ArrivedHomeButton';
 type Props = { ward: CollectableWard };
 
 export default function WardMainAction({ ward }: Props): ReactNode {
-    const studentId = ward.id;
-    const status = ward.pickup?.status;
-    if (status === 'on_bus') return <MessageDriverButton studentId={studentId} />;
-    if (status === 'released')
-        return <ArrivedHomeButton studentId={studentId} userId={ward.guardianId} />;
+    const { id: studentId, guardianId, pickup } = ward;
+    if (pickup?.status === 'on_bus') return <MessageDriverButton studentId={studentId} />;
+    if (pickup?.status === 'released')
+        return <ArrivedHomeButton studentId={studentId} userId={guardianId} />;
+    const canArrangeToday = pickup && OPEN_STATUSES.includes(pickup.status) && !pickup.emergency;
     return (
         <AppButton
-            label={
-                status && OPEN_STATUSES.includes(status) ? 'Arrange pickup' : 'Arrange another day'
-            }
+            label={canArrangeToday ? 'Arrange pickup' : 'Arrange another day'}
             icon="account-switch"
             onPress={() => openScreen('ArrangePickup', { studentId })}
         />

@@ -155,6 +155,16 @@ test('a guardian confirms the arrival from the ward’s card', async () => {
     expect(pickup.status).toBe('arrived_home');
 });
 
+test('My pass says so once every ward has been released', async () => {
+    const phone = createPhone();
+    for (const { pickup } of phone.state.students) pickup.status = 'released';
+    await phone.launch('guardian');
+
+    await pressButton(/My pass/, 'tab');
+
+    expect(await screen.findByText(/The school has released Maya Okafor/)).toBeOnTheScreen();
+});
+
 test('a ward who awaits pickup is listed above one who is in class', async () => {
     const phone = createPhone();
     phone.state.students[1].pickup.status = 'awaiting';
