@@ -47,10 +47,11 @@ function describeMembership({ joinRequests, formerSchoolNames }: Membership): {
 
 /** For an account with no role: new, waiting for the office, declined, or removed. */
 export default function JoinSchoolScreen({ email }: Props): ReactNode {
+    // Persisted, or someone who is waiting would be asked for a code again whenever this fails to load.
     const { data: membership = NO_MEMBERSHIP } = useApiQuery(
         getMembership,
         {},
-        { topics: ['invites'] },
+        { topics: ['invites'], isPersisted: true },
     );
     const isOffline = useIsOffline();
     const [hasAnotherCode, setHasAnotherCode] = useState(false);
