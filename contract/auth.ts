@@ -5,6 +5,10 @@ import { createTextSchema, emailSchema, emptySchema } from './fields';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
 
+/** Mailed once an address is over its limit of sign-in codes. It is too long to guess. */
+export const FALLBACK_CODE_LENGTH = 16;
+export const FALLBACK_CODE_VALIDITY_MINUTES = 60;
+
 /** Where social login returns to: under `bellward://` on phones, and the app's origin in a browser. */
 export const SOCIAL_LOGIN_RETURN_PATH = 'social-login';
 
@@ -13,8 +17,9 @@ export function normalizeSignInCode(text: string): string {
 }
 
 const signInCodeSchema = createTextSchema(40).refine(
-    (text) => normalizeSignInCode(text).length === SIGN_IN_CODE_LENGTH,
-    `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`,
+    (text) =>
+        [SIGN_IN_CODE_LENGTH, FALLBACK_CODE_LENGTH].includes(normalizeSignInCode(text).length),
+    'Enter the code exactly as it is in the e-mail.',
 );
 
 const socialProviderSchema = z.object({
@@ -52,7 +57,7 @@ export const authEndpoints = {
         path: '/auth/codes',
         access: 'public',
         input: z.object({ email: emailSchema }),
-        output: z.void(),
+        output: z.object({ isFallback: z.boolean() }),
     }),
     verifySignInCode: defineEndpoint({
         method: 'POST',

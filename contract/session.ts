@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { emptySchema, idSchema, timeOfDaySchema, timestampSchema } from './fields';
+import {
+    createTextSchema,
+    emptySchema,
+    idSchema,
+    timeOfDaySchema,
+    timestampSchema,
+} from './fields';
 import { roleSchema } from './roles';
 
 export const schoolSchema = z.object({
@@ -35,6 +41,8 @@ export type User = z.infer<typeof userSchema>;
 export const accountSchema = z.object({
     authId: idSchema,
     sessionId: idSchema,
+    /** Revokes `sessionId` and grants nothing else, so a signed-out device may keep it. */
+    revocationKey: z.string(),
     email: z.string(),
     /** Null until the person has given their details. */
     name: z.string().nullable(),
@@ -44,6 +52,9 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+const revocationSchema = z.object({ sessionId: idSchema, revocationKey: createTextSchema(100) });
+export type Revocation = z.infer<typeof revocationSchema>;
+
 export const sessionEndpoints = {
     getAccount: defineEndpoint({
         method: 'GET',
@@ -52,11 +63,12 @@ export const sessionEndpoints = {
         input: emptySchema,
         output: accountSchema,
     }),
-    signOut: defineEndpoint({
-        method: 'DELETE',
-        path: '/me/session',
-        access: 'account',
-        input: emptySchema,
+    /** Public, because a device that signed out with no signal no longer has its token. Idempotent. */
+    revokeSession: defineEndpoint({
+        method: 'POST',
+        path: '/auth/revocations',
+        access: 'public',
+        input: revocationSchema,
         output: z.void(),
     }),
 };

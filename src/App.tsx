@@ -10,6 +10,7 @@ import { useSpaceKeyActivation } from './device/keyboard';
 import SessionGate from './navigation/SessionGate';
 import { queryClient } from './services/queryClient';
 import { restoreSession } from './services/sessionLifecycle';
+import { sendStoredRevocations } from './services/sessionRevocation';
 import { showErrorToast } from './services/toasts';
 import { useSessionStore } from './state/sessionStore';
 import { paperTheme } from './theme/paperTheme';
@@ -26,6 +27,7 @@ export default function App(): ReactNode {
 
     useEffect(() => {
         restoreSession().catch(showErrorToast).finally(SplashScreen.hide);
+        void sendStoredRevocations();
     }, []);
 
     return (

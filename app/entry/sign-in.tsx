@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import EntryScreen from '../../components/account/EntryScreen';
 import SocialLoginButtons from '../../components/account/SocialLoginButtons';
 import AppButton from '../../components/ui/AppButton';
@@ -6,25 +6,19 @@ import FormTextField from '../../components/ui/FormTextField';
 import { authEndpoints } from '../../contract/auth';
 import { useApiForm } from '../../hooks/use-api-form';
 import { requestSignInCode } from '../../src/services/signInApi';
+import { recordSentCode, useSignInStore } from '../../src/state/signInStore';
 import SignInCodeScreen from './sign-in-code';
 
 export default function SignInScreen(): ReactNode {
-    const [codeRecipient, setCodeRecipient] = useState<string>();
+    const sentCode = useSignInStore((state) => state.sentCode);
     const form = useApiForm({
         schema: authEndpoints.requestSignInCode.input,
-        defaultValues: { email: '' },
-        save: async ({ email }) => {
-            await requestSignInCode({ email });
-            return email;
-        },
-        onSaved: setCodeRecipient,
+        defaultValues: { email: sentCode?.email ?? '' },
+        save: async ({ email }) => ({ email, ...(await requestSignInCode({ email })) }),
+        onSaved: recordSentCode,
     });
 
-    if (codeRecipient) {
-        return (
-            <SignInCodeScreen email={codeRecipient} onBack={() => setCodeRecipient(undefined)} />
-        );
-    }
+    if (sentCode) return <SignInCodeScreen sentCode={sentCode} />;
     return (
         <EntryScreen
             title="Sign in"

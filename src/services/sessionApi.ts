@@ -2,4 +2,4 @@ import { sessionEndpoints } from '../../contract/session';
 import { bindEndpoint } from './httpClient';
 
 export const getAccount = bindEndpoint(sessionEndpoints.getAccount);
-export const deleteSession = bindEndpoint(sessionEndpoints.signOut);
+export const revokeSession = bindEndpoint(sessionEndpoints.revokeSession);

@@ -5,6 +5,7 @@ const CREDENTIALS_KEY = 'bellward.session';
 export type StoredCredentials = {
     token: string;
     sessionId: string;
+    revocationKey: string;
     actingUserId: string | null;
     /** Kept beside the token, so that wiping the app's cache cannot turn the lock off. */
     requiresBiometrics?: boolean;

@@ -1,6 +1,6 @@
 import { ApiError } from '../../contract/errors';
 import { useSessionStore, type DeviceSession } from '../state/sessionStore';
-import { deleteSession, getAccount } from './sessionApi';
+import { getAccount } from './sessionApi';
 import {
     clearQueries,
     clearSessionCache,
@@ -14,13 +14,15 @@ import {
     writeCredentials,
     type StoredCredentials,
 } from './sessionCredentials';
+import { sendStoredRevocations, storeRevocation } from './sessionRevocation';
 import { hideToast } from './toasts';
 
 async function storeSession(session: DeviceSession): Promise<void> {
     useSessionStore.setState({ session, isLocked: false });
     const { account, ...credentials } = session;
+    const { sessionId, revocationKey } = account;
     await Promise.all([
-        writeCredentials({ ...credentials, sessionId: account.sessionId }),
+        writeCredentials({ ...credentials, sessionId, revocationKey }),
         writeCachedAccount(account),
     ]);
 }
@@ -91,6 +93,6 @@ export async function signOut(): Promise<void> {
     hideToast();
     const credentials = await readCredentials();
     await discardSession();
-    // With no signal the token is gone from the device all the same, and expires on the server.
-    if (credentials) await deleteSession({}, { token: credentials.token }).catch(() => {});
+    if (credentials) await storeRevocation(credentials);
+    await sendStoredRevocations();
 }

@@ -4,6 +4,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { authEndpoints, SOCIAL_LOGIN_RETURN_PATH, type SocialProvider } from '../../contract/auth';
 import { ApiError } from '../../contract/errors';
+import { clearSentCode } from '../state/signInStore';
 import { buildApiUrl } from './httpClient';
 import { startSession } from './sessionLifecycle';
 import { exchangeSocialCode, verifySignInCode } from './signInApi';
@@ -19,6 +20,7 @@ function getDeviceName(): string {
 export async function signInWithCode(email: string, code: string): Promise<void> {
     const { token } = await verifySignInCode({ email, code, deviceName: getDeviceName() });
     await startSession(token);
+    clearSentCode();
 }
 
 /** Resolves without a session if the person closes the provider's page or declines. */

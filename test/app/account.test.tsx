@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { authEndpoints } from '../../contract/auth';
 import { ApiError } from '../../contract/errors';
 import { inviteEndpoints } from '../../contract/invites';
 import { profileEndpoints } from '../../contract/profile';
@@ -6,6 +8,8 @@ import { sessionEndpoints } from '../../contract/session';
 import type { MenuScreenName } from '../../src/navigation/menus';
 import { openScreen } from '../../src/navigation/navigate';
 import { readCredentials } from '../../src/services/sessionCredentials';
+import { signOut } from '../../src/services/sessionLifecycle';
+import { REVOCATION_RETRY_DELAY_MS } from '../../src/services/sessionRevocation';
 import { STAND_IN_SIGN_IN_CODE } from '../stand-ins/api/account';
 import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
 
@@ -38,7 +42,7 @@ test('Biometric unlock', async () => {
 
     expect(querySignInField()).toBeOnTheScreen();
     expect(await readCredentials()).toBeNull();
-    expect(phone.api.getInputs(sessionEndpoints.signOut)).toHaveLength(1);
+    expect(phone.api.getInputs(sessionEndpoints.revokeSession)).toHaveLength(1);
 });
 
 test('a passed check opens the stored session with no signal', async () => {
@@ -118,13 +122,94 @@ test('a new person goes from the code through the invite and their details to ho
     await fillField('E-mail address', account.email);
     await pressButton('Send me a code');
     await fillField('Sign-in code', STAND_IN_SIGN_IN_CODE);
-    await pressButton('Sign in');
     await fillField('Invite code', 'abcd efgh 1234 5678');
     await pressButton('Join');
     await fillField('Full name', 'Grace Adeyemi');
     await pressButton('Continue');
 
     expect(await screen.findByText('Grace Adeyemi')).toBeOnTheScreen();
+});
+
+test('a fallback code submits itself only at its 16th digit', async () => {
+    const phone = createPhone();
+    phone.api.handle(authEndpoints.requestSignInCode, () => ({ isFallback: true }));
+    await phone.launch();
+    await fillField('E-mail address', 'grace@example.org');
+    await pressButton('Send me a code');
+
+    await fillField('Sign-in code', '1234 56');
+    await fillField('Sign-in code', '1234 5678 9012 3456');
+
+    expect(phone.api.getInputs(authEndpoints.verifySignInCode)).toMatchObject([
+        { code: '1234 5678 9012 3456' },
+    ]);
+});
+
+describe('a sign-out with no signal', () => {
+    async function signOutOffline() {
+        const phone = createPhone();
+        await phone.launch('guardian');
+        await phone.setOnline(false);
+        await act(signOut);
+        const { sessionId, revocationKey } = phone.state.people.guardian.account;
+        return { phone, revocation: { sessionId, revocationKey } };
+    }
+
+    test('leaves the revocation key on the device, and not the token', async () => {
+        const { phone, revocation } = await signOutOffline();
+
+        const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+        expect(storedText).toContain(revocation.revocationKey);
+        expect(storedText).not.toContain(phone.state.people.guardian.token);
+        expect(await readCredentials()).toBeNull();
+    });
+
+    test('revokes the session once, when the signal returns', async () => {
+        const { phone, revocation } = await signOutOffline();
+
+        await phone.setOnline(true);
+        await advanceTime(2 * REVOCATION_RETRY_DELAY_MS);
+
+        expect(phone.api.getInputs(sessionEndpoints.revokeSession)).toEqual([revocation]);
+    });
+
+    test('revokes the session at the next start', async () => {
+        const { phone, revocation } = await signOutOffline();
+        await phone.setOnline(true);
+
+        await phone.launch();
+
+        expect(phone.api.getInputs(sessionEndpoints.revokeSession)).toEqual([revocation]);
+    });
+});
+
+test('someone who waits for the office is not asked for a code when offline', async () => {
+    const phone = createPhone();
+    phone.state.people.guardian.account.users = [];
+    phone.api.handle(inviteEndpoints.getMembership, () => ({
+        joinRequests: [
+            { inviteId: SAMPLE_ID, schoolName: phone.state.school.name, state: 'pending' as const },
+        ],
+        formerSchoolNames: [],
+    }));
+    await phone.launch('guardian');
+    await phone.setOnline(false);
+
+    await phone.launch();
+
+    expect(screen.getByText('Waiting for the office')).toBeOnTheScreen();
+});
+
+test('a confirmation closes when its screen is left', async () => {
+    await createPhone().launch('guardian');
+    await showScreen('Settings');
+    await pressButton('Sign out');
+    const question = screen.getByText('Sign out?');
+
+    await showScreen('Alerts');
+
+    expect(question).not.toBeOnTheScreen();
 });
 
 test('a saved profile shows in Settings', async () => {

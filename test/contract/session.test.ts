@@ -16,11 +16,26 @@ describeContract((test) => {
         });
     });
 
-    test('signing out revokes the token', async ({ target }) => {
-        await target.callers.staff(sessionEndpoints.signOut);
+    test('a revocation key ends its session without the token', async ({ target }) => {
+        const { staff, stranger } = target.callers;
+        const { sessionId, revocationKey } = await staff(sessionEndpoints.getAccount);
 
-        await expect(target.callers.staff(sessionEndpoints.getAccount)).rejects.toMatchObject({
+        await stranger(sessionEndpoints.revokeSession, { sessionId, revocationKey });
+
+        await expect(staff(sessionEndpoints.getAccount)).rejects.toMatchObject({
             code: 'unauthenticated',
         });
+    });
+
+    test('a revocation key ends no other session', async ({ target }) => {
+        const { staff, guardian } = target.callers;
+        const { sessionId } = await staff(sessionEndpoints.getAccount);
+        const { revocationKey } = await guardian(sessionEndpoints.getAccount);
+
+        await expect(
+            guardian(sessionEndpoints.revokeSession, { sessionId, revocationKey }),
+        ).rejects.toMatchObject({ code: 'not_found' });
+
+        expect(await staff(sessionEndpoints.getAccount)).toMatchObject({ sessionId });
     });
 });

@@ -3,6 +3,7 @@ import { authEndpoints } from '../../contract/auth';
 import { inviteEndpoints } from '../../contract/invites';
 import { peopleEndpoints } from '../../contract/people';
 import type { Role } from '../../contract/roles';
+import { sessionEndpoints } from '../../contract/session';
 import { createApiCaller } from '../../dev/support/api-client';
 import type { MailInbox } from '../../dev/support/mail-inbox';
 import type { Person } from '../../dev/support/school-builder';
@@ -18,7 +19,7 @@ export function createUniqueEmail() {
 export function listSignInCodes(inbox: MailInbox, email: string) {
     return inbox.mails
         .filter(({ to }) => to === email)
-        .flatMap(({ text }) => /(?<=sign-in code is )\d{6}/.exec(text) ?? []);
+        .flatMap(({ text }) => /(?<=sign-in code is )\d+(?: \d+)*/.exec(text) ?? []);
 }
 
 export async function requestSignInCode(server: TestServer, email: string) {
@@ -43,6 +44,11 @@ export async function signInByMail(server: TestServer, email = createUniqueEmail
     const call = callAs();
     const redeemInvite = (code: string) => call(inviteEndpoints.redeemInvite, { code });
     return { email, token, call, callAs, redeemInvite };
+}
+
+export async function signOut({ call }: Pick<Person, 'call'>) {
+    const { sessionId, revocationKey } = await call(sessionEndpoints.getAccount);
+    await call(sessionEndpoints.revokeSession, { sessionId, revocationKey });
 }
 
 export async function createRoleCode(admin: Person, role: Role) {

@@ -37,8 +37,41 @@ export function consumeCodeAttempt(
     `);
 }
 
+/** Returns false, and changes nothing, while the address has a live fallback code. */
+export async function insertFallbackCode(
+    { database, clock }: Context,
+    { emailHash, codeHash }: HashedCode,
+    expiresAt: Date,
+): Promise<boolean> {
+    const rows = await database.query(sql`
+        INSERT INTO fallback_sign_in_codes AS codes (email_hash, code_hash, expires_at)
+        VALUES (${emailHash}, ${codeHash}, ${expiresAt})
+        ON CONFLICT (email_hash) DO UPDATE
+        SET code_hash = excluded.code_hash, expires_at = excluded.expires_at
+        WHERE codes.expires_at <= ${clock.now()}
+        RETURNING expires_at
+    `);
+    return rows.length > 0;
+}
+
+/** Returns whether a live fallback code matched. */
+export async function deleteFallbackCode(
+    { database, clock }: Context,
+    { emailHash, codeHash }: HashedCode,
+): Promise<boolean> {
+    const rows = await database.query(sql`
+        DELETE FROM fallback_sign_in_codes
+        WHERE email_hash = ${emailHash} AND code_hash = ${codeHash} AND expires_at > ${clock.now()}
+        RETURNING expires_at
+    `);
+    return rows.length > 0;
+}
+
 export async function deleteExpiredSignInCodes({ database, clock }: Context): Promise<void> {
     await database.query(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock.now()}`);
+    await database.query(
+        sql`DELETE FROM fallback_sign_in_codes WHERE expires_at <= ${clock.now()}`,
+    );
 }
 
 /** Opens a session for the owner of `verifiedEmail`, whose first sign-in creates the account. */

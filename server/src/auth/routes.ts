@@ -26,7 +26,7 @@ const WRONG_CODE_LIMIT: RateLimit = {
 export const authRoutes = [
     defineRoute(authEndpoints.requestSignInCode, async ({ context, input, ipAddress }) => {
         await consumeRateLimit(context, IP_ADDRESS_LIMIT, ipAddress);
-        await sendSignInCode(context, input.email);
+        return sendSignInCode(context, input.email);
     }),
 
     defineRoute(authEndpoints.verifySignInCode, async ({ context, input, ipAddress }) => {

@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 import {
+    FALLBACK_CODE_LENGTH,
+    FALLBACK_CODE_VALIDITY_MINUTES,
     normalizeSignInCode,
     SIGN_IN_CODE_LENGTH,
     SIGN_IN_CODE_VALIDITY_MINUTES,
@@ -10,25 +12,23 @@ import { runTransaction } from '../database/transaction';
 import { createFieldError } from '../http/errors';
 import { enqueueMail } from '../mail/queue';
 import type { Mail } from '../mail/smtp';
-import { consumeRateLimit, type RateLimit } from '../security/rate-limit';
+import { consumeQuota, type Quota } from '../security/rate-limit';
 import { computeKeyedHash } from '../security/secrets';
-import { consumeCodeAttempt, replaceSignInCode, type HashedCode } from './queries';
+import {
+    consumeCodeAttempt,
+    deleteFallbackCode,
+    insertFallbackCode,
+    replaceSignInCode,
+    type HashedCode,
+} from './queries';
 
 /** Each code brings new attempts, so these also bound the guesses against one address. */
-const ADDRESS_LIMITS: RateLimit[] = [
-    {
-        name: 'sign-in-code-burst',
-        maxCount: 5,
-        windowSeconds: 10 * 60,
-        message: 'Too many codes were sent to this address. Try again in 10 minutes.',
-    },
-    {
-        name: 'sign-in-code-daily',
-        maxCount: 20,
-        windowSeconds: 24 * 3600,
-        message: 'Too many codes were sent to this address today. Try again tomorrow.',
-    },
-];
+const BURST_QUOTA: Quota = { name: 'sign-in-code-burst', maxCount: 5, windowSeconds: 10 * 60 };
+const DAILY_QUOTA: Quota = { name: 'sign-in-code-daily', maxCount: 20, windowSeconds: 24 * 3600 };
+
+function generateCode(length: number): string {
+    return Array.from({ length }, () => randomInt(10)).join('');
+}
 
 function hashCode({ settings }: Context, email: string, code: string): HashedCode {
     return {
@@ -49,15 +49,48 @@ function buildCodeMail(email: string, code: string): Mail {
     };
 }
 
-/** Never reads `accounts`, so neither its reply nor its duration shows whether `email` is known. */
-export async function sendSignInCode(context: Context, email: string): Promise<void> {
-    for (const limit of ADDRESS_LIMITS) await consumeRateLimit(context, limit, email);
-    const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+function buildFallbackCodeMail(email: string, code: string): Mail {
+    return {
+        to: email,
+        subject: `Your ${FALLBACK_CODE_LENGTH}-digit Bellward sign-in code`,
+        text: [
+            `Your sign-in code is ${code.replace(/\d{4}(?=\d)/g, '$& ')}`,
+            `It works once, for ${FALLBACK_CODE_VALIDITY_MINUTES} minutes. Your school will never ask you for it.`,
+            'It is longer than usual because many codes were requested for this address. If that was not you, tell your school.',
+        ].join('\n\n'),
+    };
+}
+
+async function sendShortCode(context: Context, email: string): Promise<void> {
+    const code = generateCode(SIGN_IN_CODE_LENGTH);
     const expiresAt = addMinutes(context.clock.now(), SIGN_IN_CODE_VALIDITY_MINUTES);
-    await runTransaction(context, async (transaction) => {
-        await replaceSignInCode(transaction, hashCode(context, email, code), expiresAt);
-        await enqueueMail(transaction, buildCodeMail(email, code), { isUrgent: true });
-    });
+    await replaceSignInCode(context, hashCode(context, email, code), expiresAt);
+    await enqueueMail(context, buildCodeMail(email, code), { isUrgent: true });
+}
+
+async function sendFallbackCode(context: Context, email: string): Promise<void> {
+    const code = generateCode(FALLBACK_CODE_LENGTH);
+    const expiresAt = addMinutes(context.clock.now(), FALLBACK_CODE_VALIDITY_MINUTES);
+    if (await insertFallbackCode(context, hashCode(context, email, code), expiresAt)) {
+        await enqueueMail(context, buildFallbackCodeMail(email, code), { isUrgent: true });
+    }
+}
+
+/**
+ * Anyone can exhaust the quotas of `email`, so beyond them its owner gets a fallback code, which no
+ * stranger can invalidate. Never reads `accounts`, so neither the reply nor its duration shows
+ * whether `email` is known.
+ */
+export async function sendSignInCode(
+    context: Context,
+    email: string,
+): Promise<{ isFallback: boolean }> {
+    const isWithinQuotas =
+        (await consumeQuota(context, BURST_QUOTA, email)) &&
+        (await consumeQuota(context, DAILY_QUOTA, email));
+    const sendCode = isWithinQuotas ? sendShortCode : sendFallbackCode;
+    await runTransaction(context, (transaction) => sendCode(transaction, email));
+    return { isFallback: !isWithinQuotas };
 }
 
 export async function consumeSignInCode(
@@ -65,7 +98,12 @@ export async function consumeSignInCode(
     email: string,
     typedCode: string,
 ): Promise<void> {
-    const hashedCode = hashCode(context, email, normalizeSignInCode(typedCode));
+    const code = normalizeSignInCode(typedCode);
+    const hashedCode = hashCode(context, email, code);
+    if (code.length === FALLBACK_CODE_LENGTH) {
+        if (await deleteFallbackCode(context, hashedCode)) return;
+        throw createFieldError('code', 'That code is not right, or no longer works.');
+    }
     const attempt = await consumeCodeAttempt(context, hashedCode);
     if (attempt?.isMatch) return;
     const message = attempt

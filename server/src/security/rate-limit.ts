@@ -5,30 +5,32 @@ import type { Context } from '../context';
 import { sql } from '../database/database';
 import { computeKeyedHash } from './secrets';
 
-export type RateLimit = { name: string; maxCount: number; windowSeconds: number; message: string };
+export type Quota = { name: string; maxCount: number; windowSeconds: number };
+export type RateLimit = Quota & { message: string };
 
 const sessionRequestLimiter = new RateLimiterMemory({ points: 3000, duration: 10 });
 
-async function translateRejection(consumption: Promise<unknown>, message: string): Promise<void> {
+/** The library rejects with a `RateLimiterRes` when over the limit, and with an error when it fails. */
+async function isAllowed(consumption: Promise<unknown>): Promise<boolean> {
     try {
         await consumption;
+        return true;
     } catch (rejection) {
-        throw rejection instanceof RateLimiterRes
-            ? new ApiError('rate_limited', message)
-            : rejection;
+        if (rejection instanceof RateLimiterRes) return false;
+        throw rejection;
     }
 }
 
-function createLimiter(context: Context, limit: RateLimit): RateLimiterPostgres {
+function createLimiter(context: Context, quota: Quota): RateLimiterPostgres {
     return new RateLimiterPostgres({
         storeClient: context.database.pool,
         storeType: 'pool',
         tableName: 'rate_limits',
         tableCreated: true,
         clearExpiredByTimeout: false,
-        keyPrefix: limit.name,
-        points: limit.maxCount,
-        duration: limit.windowSeconds,
+        keyPrefix: quota.name,
+        points: quota.maxCount,
+        duration: quota.windowSeconds,
     });
 }
 
@@ -38,12 +40,21 @@ function hashKey({ settings }: Context, key: string): string {
 }
 
 /**
- * Counts one use of `limit` by `key`, across all server processes. Call it outside a transaction:
- * a refused request must still count.
+ * Counts one use of `quota` by `key`, across all server processes, and returns whether it is within
+ * the quota. Call it outside a transaction: a refused request must still count.
  */
-export function consumeRateLimit(context: Context, limit: RateLimit, key: string): Promise<void> {
-    const consumption = createLimiter(context, limit).consume(hashKey(context, key));
-    return translateRejection(consumption, limit.message);
+export function consumeQuota(context: Context, quota: Quota, key: string): Promise<boolean> {
+    return isAllowed(createLimiter(context, quota).consume(hashKey(context, key)));
+}
+
+/** Like `consumeQuota`, but throws `rate_limited` when `key` is over `limit`. */
+export async function consumeRateLimit(
+    context: Context,
+    limit: RateLimit,
+    key: string,
+): Promise<void> {
+    if (!(await consumeQuota(context, limit, key)))
+        throw new ApiError('rate_limited', limit.message);
 }
 
 /** Gives one use back, for a limit on failures. Counting first also bounds concurrent attempts. */
@@ -56,11 +67,9 @@ export async function refundRateLimit(
 }
 
 /** Stops one runaway client. It is counted in memory, so that it costs a request no round trip. */
-export function consumeSessionRequest(sessionId: string): Promise<void> {
-    return translateRejection(
-        sessionRequestLimiter.consume(sessionId),
-        'Too many requests. Wait a moment and try again.',
-    );
+export async function consumeSessionRequest(sessionId: string): Promise<void> {
+    if (await isAllowed(sessionRequestLimiter.consume(sessionId))) return;
+    throw new ApiError('rate_limited', 'Too many requests. Wait a moment and try again.');
 }
 
 export const rateLimitCleanupSweep: Sweep = {

@@ -5,12 +5,12 @@ import { defineRoute } from '../http/route';
 import { rooms } from '../realtime/commands';
 import {
     deleteExpiredSessions,
-    deleteSession,
     extendSession,
     getAccountProfile,
     listSchools,
     listSessionUsers,
 } from './queries';
+import { computeRevocationKey, revokeSession } from './revocation';
 
 const sessionRoutes = [
     defineRoute(sessionEndpoints.getAccount, async ({ context, session }) => {
@@ -18,13 +18,14 @@ const sessionRoutes = [
         const profile = await getAccountProfile(context, session.authId);
         const users = await listSessionUsers(context, session.sessionId);
         const schoolIds = users.map((user) => user.schoolId);
-        return { ...session, ...profile, users, schools: await listSchools(context, schoolIds) };
+        const schools = await listSchools(context, schoolIds);
+        const revocationKey = computeRevocationKey(context, session.sessionId);
+        return { ...session, ...profile, revocationKey, users, schools };
     }),
 
-    defineRoute(sessionEndpoints.signOut, async ({ context, session }) => {
-        await deleteSession(context, session.sessionId);
-        context.realtime.reauthenticate([rooms.forSession(session.sessionId)]);
-    }),
+    defineRoute(sessionEndpoints.revokeSession, ({ context, input }) =>
+        revokeSession(context, input),
+    ),
 ];
 
 const sessionExpirySweep: Sweep = {

@@ -7,6 +7,7 @@ import { queryClient } from '../../../src/services/queryClient';
 import { stopPersistingQueries } from '../../../src/services/sessionCache';
 import { startSession } from '../../../src/services/sessionLifecycle';
 import { useSessionStore } from '../../../src/state/sessionStore';
+import { clearSentCode } from '../../../src/state/signInStore';
 import { createMemoryApi } from '../../stand-ins/api';
 import { createFakeBiometrics } from '../../stand-ins/fake-biometrics';
 import { createFakeLocation } from '../../stand-ins/fake-location';
@@ -48,6 +49,7 @@ function clearProcessState() {
 
 /** The whole app on one phone, with the stand-ins handed in. */
 export function createPhone() {
+    clearSentCode();
     const socket = new FakeSocket();
     const api = createMemoryApi((update) => socket.emitFromServer('pickup:update', update));
     const devices = {

@@ -12,9 +12,9 @@ export async function requestCode(page: Page, inbox: MailInbox, email: string) {
     return listSignInCodes(inbox, email).at(-1)!;
 }
 
-export async function enterSignInCode(page: Page, code: string) {
-    await fillField(page, 'Sign-in code', code);
-    await pressButton(page, 'Sign in');
+/** The last digit submits the form. */
+export function enterSignInCode(page: Page, code: string) {
+    return fillField(page, 'Sign-in code', code);
 }
 
 export async function signIn(page: Page, inbox: MailInbox, email: string) {

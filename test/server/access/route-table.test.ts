@@ -9,7 +9,7 @@ test('docs/api.md lists every route with its access', () => {
     expect(page, 'Run npx tsx scripts/update-api-table.ts').toBe(replaceRouteTable(page));
 });
 
-test('only sign-in and the health checks are public', () => {
+test('only sign-in, sign-out and the health checks are public', () => {
     const publicOperations = OPERATIONS.filter(({ access }) => access === 'public');
 
     expect(publicOperations.map(getOperationName).toSorted()).toEqual([
@@ -19,6 +19,7 @@ test('only sign-in and the health checks are public', () => {
         'GET /health',
         'GET /ready',
         'POST /auth/codes',
+        'POST /auth/revocations',
         'POST /auth/sessions',
         'POST /auth/social/callback',
         'POST /auth/social/sessions',

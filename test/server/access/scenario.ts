@@ -1,9 +1,9 @@
 import { custodyEndpoints, type CustodyKind } from '../../../contract/custody';
 import { peopleEndpoints } from '../../../contract/people';
-import { sessionEndpoints } from '../../../contract/session';
 import { listMembers } from '../../../dev/support/route-table/build-input';
 import type { Fixture } from '../../../dev/support/route-table/fixture';
 import type { Person } from '../../../dev/support/school-builder';
+import { signOut } from '../../support/account-scenarios';
 import type { Harness } from './harness';
 import { takeSnapshot, type TableRow } from './snapshot';
 
@@ -82,7 +82,7 @@ export async function addScenario({ server, addFixture }: Harness) {
     await restrictGuardian(family, barredGuardian, 'barred');
     const removedPeople = await addRemovedUsers(family, removedGuardian);
     const signedOutGuardian = await school.signIn(family.guardian);
-    await signedOutGuardian.call(sessionEndpoints.signOut);
+    await signOut(signedOutGuardian);
 
     const secrets = listFamilySecrets(family);
     const schoolSecrets = [...secrets, school.id, family.staff.id, family.classId, family.teamId];

@@ -1,14 +1,16 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { authEndpoints } from '../../../contract/auth';
 import { profileEndpoints } from '../../../contract/profile';
 import { sessionEndpoints } from '../../../contract/session';
 import { sql } from '../../../server/src/database/database';
 import {
     createUniqueEmail,
+    listSignInCodes,
     requestSignInCode,
     signInByMail,
     verifySignInCode,
 } from '../../support/account-scenarios';
+import type { TestServer } from '../../support/test-server';
 import { test } from '../fixtures';
 
 const SECONDS_PER_DAY = 24 * 3600;
@@ -110,12 +112,66 @@ test('a known and an unknown address get the same refusal', async ({ server, sch
     expect(await submitWrongCodes(knownEmail)).toEqual(await submitWrongCodes(createUniqueEmail()));
 });
 
-test('a sixth code for one address in ten minutes is refused', async ({ server }) => {
-    const email = createUniqueEmail();
-    const requestCode = () => server.callAsStranger(authEndpoints.requestSignInCode, { email });
-    for (let count = 0; count < 5; count++) await requestCode();
+describe('an address that is over its limit of codes', () => {
+    /** Makes the sixth request in ten minutes, and returns what it mailed. */
+    async function requestFallbackCode(server: TestServer) {
+        const email = createUniqueEmail();
+        for (let count = 0; count < 5; count++) {
+            await server.callAsStranger(authEndpoints.requestSignInCode, { email });
+        }
+        await server.runSweeps();
+        return { email, code: await requestSignInCode(server, email) };
+    }
 
-    await expect(requestCode()).rejects.toMatchObject({ code: 'rate_limited' });
+    test('is mailed one long code, however often it is requested', async ({ server }) => {
+        const { email } = await requestFallbackCode(server);
+
+        const reply = await server.callAsStranger(authEndpoints.requestSignInCode, { email });
+        await server.runSweeps();
+
+        expect(reply).toEqual({ isFallback: true });
+        expect(listSignInCodes(server.inbox, email).slice(5)).toEqual([
+            expect.stringMatching(/^\d{4}( \d{4}){3}$/),
+        ]);
+    });
+
+    test('still signs in after further requests and wrong guesses', async ({ server }) => {
+        const { email, code } = await requestFallbackCode(server);
+
+        await requestSignInCode(server, email);
+        for (let count = 0; count < 6; count++) {
+            await expect(verifySignInCode(server, email, '0'.repeat(16))).rejects.toThrow(
+                'not right',
+            );
+        }
+
+        expect(await verifySignInCode(server, email, code)).toHaveProperty('token');
+    });
+
+    test('can use its long code only once', async ({ server }) => {
+        const { email, code } = await requestFallbackCode(server);
+
+        await verifySignInCode(server, email, code);
+
+        await expect(verifySignInCode(server, email, code)).rejects.toThrow('no longer works');
+    });
+
+    test('cannot use its long code after an hour', async ({ server }) => {
+        const { email, code } = await requestFallbackCode(server);
+
+        server.clock.advanceSeconds(3600);
+
+        await expect(verifySignInCode(server, email, code)).rejects.toThrow('no longer works');
+    });
+
+    test('is mailed a new long code once the first has expired', async ({ server }) => {
+        const { email } = await requestFallbackCode(server);
+        server.clock.advanceSeconds(3600);
+
+        const newCode = await requestSignInCode(server, email);
+
+        expect(await verifySignInCode(server, email, newCode)).toHaveProperty('token');
+    });
 });
 
 test('an IP address that has used its hourly limit is refused', async ({

@@ -1,11 +1,11 @@
 import { expect, vi } from 'vitest';
-import { sessionEndpoints } from '../../../contract/session';
 import type { Person } from '../../../dev/support/school-builder';
 import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { rooms } from '../../../server/src/realtime/commands';
 import { consumeRateLimit } from '../../../server/src/security/rate-limit';
 import { startServer, type RunningServer } from '../../../server/src/server';
+import { signOut } from '../../support/account-scenarios';
 import { connectTestSocket } from '../../support/test-socket';
 import { test as baseTest } from '../fixtures';
 
@@ -48,7 +48,7 @@ test("signing out closes the session's socket on a peer", async ({ school, peer 
     const staff = await school.addPerson('staff');
     const { socket } = await connectTestSocket(peer.url, staff);
 
-    await staff.call(sessionEndpoints.signOut);
+    await signOut(staff);
 
     await expect.poll(() => socket.connected).toBe(false);
 });

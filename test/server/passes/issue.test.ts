@@ -3,9 +3,9 @@ import { expect } from 'vitest';
 import { passesEndpoints } from '../../../contract/passes';
 import { plansEndpoints } from '../../../contract/plans';
 import { addDays } from '../../../contract/school-time';
-import { sessionEndpoints } from '../../../contract/session';
 import { sql } from '../../../server/src/database/database';
 import { hashPin } from '../../../server/src/passes/pin';
+import { signOut } from '../../support/account-scenarios';
 import { addClassroom } from '../../support/attendance-scenarios';
 import { approveFetcher, arrangePicker } from '../../support/family-scenarios';
 import {
@@ -106,7 +106,7 @@ test("signing out ends a guardian's own pass, but not one that they shared", asy
         fetcherId: await arrangePicker(guardian, [student]),
     });
 
-    await guardian.call(sessionEndpoints.signOut);
+    await signOut(guardian);
 
     expect(getOutcome(await verifyPin(teacher, ownPass.pin))).toBe('revoked');
     expect(getOutcome(await verifyPin(teacher, sharedPass.pin))).toBe('matched');

@@ -12,13 +12,21 @@ export const STAND_IN_SIGN_IN_CODE = '480213';
 
 function registerSessionHandlers(api: MemoryApi) {
     api.handle(sessionEndpoints.getAccount, (_input, caller) => caller.account);
-    api.handle(sessionEndpoints.signOut, (_input, caller) => {
-        caller.token = randomUUID();
+    api.handle(sessionEndpoints.revokeSession, ({ sessionId, revocationKey }) => {
+        const person = Object.values(api.state.people).find(
+            ({ account }) =>
+                account.sessionId === sessionId && account.revocationKey === revocationKey,
+        );
+        if (!person) throw new ApiError('not_found', 'That device could not be found.');
+        person.token = randomUUID();
     });
 
     const codeRecipients = new Set<string>();
     api.handle(authEndpoints.listSocialProviders, () => []);
-    api.handle(authEndpoints.requestSignInCode, ({ email }) => void codeRecipients.add(email));
+    api.handle(authEndpoints.requestSignInCode, ({ email }) => {
+        codeRecipients.add(email);
+        return { isFallback: false };
+    });
     api.handle(authEndpoints.verifySignInCode, ({ email, code }) => {
         const person = Object.values(api.state.people).find(
             ({ account }) => account.email === email,

@@ -38,6 +38,7 @@ function createPerson(school: School, role: Role, name: string) {
     const account: Account = {
         authId,
         sessionId: randomUUID(),
+        revocationKey: randomUUID(),
         email,
         name,
         phone,
