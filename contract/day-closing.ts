@@ -16,13 +16,18 @@ export const resolutionSchema = z.enum([
 ]);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
-const unresolvedPickupSchema = pickupSchema.extend({ studentName: z.string() });
+const unresolvedPickupSchema = pickupSchema.extend({
+    studentName: z.string(),
+    classLabel: z.string().nullable(),
+});
 export type UnresolvedPickup = z.infer<typeof unresolvedPickupSchema>;
 
 const dayClosingSchema = z.object({
     date: dateSchema,
     pickupCount: z.number(),
     unresolvedPickups: z.array(unresolvedPickupSchema),
+    /** The date has passed and no child was clocked in, so there may have been no school. */
+    hasNoAttendance: z.boolean(),
     closedAt: timestampSchema.nullable(),
     closedByName: z.string().nullable(),
 });
@@ -57,7 +62,7 @@ export const dayClosingEndpoints = {
         }),
         output: z.object({ resolvedCount: z.number() }),
     }),
-    /** Refused while any pickup of the date is unresolved. */
+    /** Refused while any pickup is unresolved, unless the date has `hasNoAttendance`. */
     closeDay: defineEndpoint({
         method: 'PUT',
         path: '/days/:date/closing',

@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
+import CloseDayButton from '../../components/day-closing/CloseDayButton';
 import UnresolvedList from '../../components/day-closing/UnresolvedList';
 import TaskScreen from '../../components/layout/TaskScreen';
-import AppButton from '../../components/ui/AppButton';
 import QueryBoundary from '../../components/ui/QueryBoundary';
-import { useApiMutation } from '../../hooks/use-api-mutation';
+import type { DayClosing } from '../../contract/day-closing';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useDateParam } from '../../hooks/use-date-param';
-import { closeDay, getDayClosing } from '../../src/services/oversightApi';
+import { getDayClosing } from '../../src/services/oversightApi';
+
+function isDayOpen({
+    pickupCount,
+    unresolvedPickups,
+    hasNoAttendance,
+    closedAt,
+}: DayClosing): boolean {
+    const needsAnswers = unresolvedPickups.length > 0 && !hasNoAttendance;
+    return pickupCount > 0 && (needsAnswers || !closedAt);
+}
 
 export default function CloseDayScreen(): ReactNode {
     const [date] = useDateParam();
@@ -17,10 +27,7 @@ export default function CloseDayScreen(): ReactNode {
         { date },
         { topics: ['pickups', 'pickup_status', 'school'] },
     );
-    const closure = useApiMutation(closeDay);
     const closing = query.data;
-    const isLocked = closing?.unresolvedPickups.length !== 0;
-    const isOpen = closing && closing.pickupCount > 0 && (isLocked || !closing.closedAt);
 
     return (
         <TaskScreen
@@ -28,17 +35,7 @@ export default function CloseDayScreen(): ReactNode {
             overline={closing && formatDate(closing.date)}
             isWide
             hasOwnScroll
-            footer={
-                isOpen && (
-                    <AppButton
-                        label="Close the day"
-                        icon={isLocked ? 'lock' : 'flag-checkered'}
-                        isDisabled={isLocked}
-                        isBusy={closure.isPending}
-                        onPress={() => closure.run({ date })}
-                    />
-                )
-            }
+            footer={closing && isDayOpen(closing) && <CloseDayButton closing={closing} />}
         >
             <QueryBoundary query={query} subject="the day">
                 {(loadedClosing) => <UnresolvedList closing={loadedClosing} />}

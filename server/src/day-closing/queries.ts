@@ -1,9 +1,13 @@
-import { LATE_ESCALATION_MINUTES, type DayClosing } from '../../../contract/day-closing';
+import {
+    LATE_ESCALATION_MINUTES,
+    type DayClosing,
+    type UnresolvedPickup,
+} from '../../../contract/day-closing';
 import { PRESENT_STATUSES, UNRESOLVED_STATUSES } from '../../../contract/pickup-status';
 import { addMinutes } from '../../../contract/school-time';
 import type { Context } from '../context';
-import { sql } from '../database/database';
-import { listPickups, type NamedPickup } from '../pickups/queries';
+import { sql, type Sql } from '../database/database';
+import { PICKUP_ROWS } from '../pickups/queries';
 import type { Actor } from '../session/authenticate';
 
 type UnresolvedDay = { schoolId: string; date: string; unresolvedCount: number };
@@ -16,35 +20,67 @@ export type LateAlert = {
     studentName: string;
 };
 
-/** Zero for a date on which no child was clocked in, as before a school's first dismissal. */
-const UNRESOLVED_COUNT = sql`(
-    SELECT CASE
-        WHEN bool_and(status = 'scheduled' OR outcome IS NOT DISTINCT FROM 'absent') THEN 0
-        ELSE count(*) FILTER (WHERE status = ANY (${UNRESOLVED_STATUSES}))
-    END
-    FROM pickups
-    WHERE school_id = opened_days.school_id AND date = opened_days.date
+/** Whether any child was at school on `date`. An absence reported from home does not count. */
+function buildAttendanceCheck(schoolId: Sql | string, date: Sql | string): Sql {
+    return sql`EXISTS (
+        SELECT FROM pickups
+        WHERE school_id = ${schoolId} AND date = ${date}
+            AND status <> 'scheduled' AND outcome IS DISTINCT FROM 'absent'
+    )`;
+}
+
+/**
+ * A day without attendance is an outage if it comes within three school days of one with it.
+ * Otherwise the school is still setting up, or is on a break that its calendar lacks.
+ */
+const FOLLOWS_ATTENDANCE = sql`EXISTS (
+    SELECT FROM (
+        SELECT date FROM opened_days earlier
+        WHERE school_id = opened_days.school_id AND date < opened_days.date
+            AND EXISTS (SELECT FROM pickups WHERE school_id = earlier.school_id AND date = earlier.date)
+        ORDER BY date DESC LIMIT 3
+    ) recent
+    WHERE ${buildAttendanceCheck(sql`opened_days.school_id`, sql`recent.date`)}
 )`;
 
+const UNRESOLVED_COUNT = sql`CASE
+    WHEN ${buildAttendanceCheck(sql`opened_days.school_id`, sql`opened_days.date`)}
+        OR (opened_days.closed_at IS NULL AND ${FOLLOWS_ATTENDANCE})
+    THEN (
+        SELECT count(*) FROM pickups
+        WHERE school_id = opened_days.school_id AND date = opened_days.date
+            AND status = ANY (${UNRESOLVED_STATUSES})
+    )
+    ELSE 0
+END`;
+
 export function listUnresolvedPickups(
-    context: Context,
+    { database }: Context,
     schoolId: string,
     date: string,
-): Promise<NamedPickup[]> {
-    return listPickups(
-        context,
-        sql`school_id = ${schoolId} AND date = ${date} AND status = ANY (${UNRESOLVED_STATUSES})`,
-    );
+): Promise<UnresolvedPickup[]> {
+    return database.query(sql`
+        SELECT pickups.*, classes.label AS class_label
+        FROM ${PICKUP_ROWS} pickups
+        JOIN students ON students.id = pickups.student_id
+        LEFT JOIN classes ON classes.id = students.class_id
+        WHERE pickups.school_id = ${schoolId} AND pickups.date = ${date}
+            AND pickups.status = ANY (${UNRESOLVED_STATUSES})
+        ORDER BY students.name
+    `);
 }
 
 /** A closing lapses when a later move makes one of the date's pickups unresolved again. */
 export function getDaySummary(
-    { database }: Context,
+    { database, clock }: Context,
     schoolId: string,
     date: string,
-): Promise<Pick<DayClosing, 'pickupCount' | 'closedAt' | 'closedByName'>> {
+): Promise<Omit<DayClosing, 'date' | 'unresolvedPickups'>> {
     return database.queryOne(sql`
-        SELECT counted.pickup_count, opened_days.closed_at, users.name AS closed_by_name
+        SELECT counted.pickup_count, opened_days.closed_at, users.name AS closed_by_name,
+            NOT ${buildAttendanceCheck(schoolId, date)} AND ${date} < (
+                SELECT (${clock.now()}::timestamptz AT TIME ZONE timezone)::date FROM schools WHERE id = ${schoolId}
+            ) AS has_no_attendance
         FROM (SELECT count(*) AS pickup_count FROM pickups WHERE school_id = ${schoolId} AND date = ${date}) counted
         LEFT JOIN opened_days ON opened_days.school_id = ${schoolId} AND opened_days.date = ${date}
             AND NOT EXISTS (

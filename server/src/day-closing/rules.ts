@@ -68,9 +68,13 @@ export async function resolvePickups(
 }
 
 export async function closeDay(context: Context, actor: Actor, date: string): Promise<void> {
-    const { pickupCount, unresolvedPickups } = await getDayClosing(context, actor.schoolId, date);
+    const { pickupCount, unresolvedPickups, hasNoAttendance } = await getDayClosing(
+        context,
+        actor.schoolId,
+        date,
+    );
     if (pickupCount === 0) throw new ApiError('conflict', 'There was no dismissal on that date.');
-    if (unresolvedPickups.length > 0) {
+    if (unresolvedPickups.length > 0 && !hasNoAttendance) {
         const subject = formatCount(
             unresolvedPickups.length,
             'child still needs',

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { busRouteEndpoints } from '../../../contract/bus-routes';
 import { dayClosingEndpoints, type Resolution } from '../../../contract/day-closing';
 import { recordEndpoints } from '../../../contract/record';
+import { addDays } from '../../../contract/school-time';
 import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { markAbsent, undoLastMove } from '../../support/attendance-scenarios';
 import { addBusWithRiderAboard } from '../../support/bus-scenarios';
@@ -77,7 +78,10 @@ test('a closed day has to be closed again after a correction', async ({ server, 
     expect(await admin.call(getDayClosing, { date: TEST_DATE })).toMatchObject({ closedAt: null });
 });
 
-test('a day on which nobody was clocked in is not reported', async ({ server, school }) => {
+test('a school that has never clocked a child in is not told of its days', async ({
+    server,
+    school,
+}) => {
     const admin = await school.addPerson('admin');
     await school.addStudent();
     await server.runSweeps();
@@ -85,6 +89,56 @@ test('a day on which nobody was clocked in is not reported', async ({ server, sc
     await advanceToNextMorning(server);
 
     expect(await listNotificationBodies(school, admin)).toEqual([]);
+});
+
+describe('a day on which a school in use clocks nobody in', () => {
+    async function addDaysWithoutAttendance(
+        server: TestServer,
+        school: SchoolBuilder,
+        dayCount: number,
+    ) {
+        const { admin } = await addClosedDay(server, school, 'walked_home');
+        for (let dayIndex = 0; dayIndex <= dayCount; dayIndex++) {
+            server.clock.setTime('08:00', addDays(NEXT_DATE, dayIndex));
+            await server.runSweeps();
+        }
+        return admin;
+    }
+
+    test('is reported to the office', async ({ server, school }) => {
+        const admin = await addDaysWithoutAttendance(server, school, 1);
+
+        expect(await listNotificationBodies(school, admin)).toEqual([
+            'Thursday 4 February ended with 1 child not accounted for.',
+        ]);
+    });
+
+    test('is reported for at most three school days in a row', async ({ server, school }) => {
+        const admin = await addDaysWithoutAttendance(server, school, 7);
+
+        const days = await admin.call(listUnresolvedDays);
+
+        expect(days.map(({ date }) => date)).toEqual(['2027-02-04', '2027-02-05', '2027-02-08']);
+    });
+
+    test('can be closed afterwards without an answer for each child', async ({
+        server,
+        school,
+    }) => {
+        const admin = await addDaysWithoutAttendance(server, school, 1);
+
+        await admin.call(closeDay, { date: NEXT_DATE });
+
+        expect(await admin.call(listUnresolvedDays)).toEqual([]);
+    });
+
+    test('cannot be closed that way before it has ended', async ({ server, school }) => {
+        const admin = await addDaysWithoutAttendance(server, school, 0);
+
+        await expect(admin.call(closeDay, { date: NEXT_DATE })).rejects.toThrow(
+            '1 child still needs an answer.',
+        );
+    });
 });
 
 describe("a correction of yesterday's record", () => {
