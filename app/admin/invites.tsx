@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BulkInvitePanel from '../../components/invites/BulkInvitePanel';
 import InviteButton from '../../components/invites/InviteButton';
@@ -15,7 +15,7 @@ import AppText from '../../components/ui/AppText';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import SearchField from '../../components/ui/SearchField';
 import WrapRow from '../../components/ui/WrapRow';
-import type { UnjoinedPerson } from '../../contract/invites';
+import type { InviteOverview, UnjoinedPerson } from '../../contract/invites';
 import { useApiQuery } from '../../hooks/use-api-query';
 import {
     getInviteOverview,
@@ -77,6 +77,23 @@ const COLUMNS: Column<UnjoinedPerson>[] = [
     },
 ];
 
+function renderEmptyState({ unjoinedPeople, joinedCount }: InviteOverview): ReactElement {
+    if (unjoinedPeople.length > 0)
+        return <EmptyState icon="magnify" title="Nobody matches that search" />;
+    const message = 'People whom you import or add appear here until they sign in.';
+    // The count includes the admin who is looking.
+    if (joinedCount <= 1)
+        return <EmptyState icon="email-fast" title="Nobody to invite yet" message={message} />;
+    return (
+        <EmptyState
+            icon="check-all"
+            tone="success"
+            title="Everyone on the roster has joined"
+            message={message}
+        />
+    );
+}
+
 export default function InvitesScreen(): ReactNode {
     const query = useApiQuery(getInviteOverview, {}, { topics: ['invites', 'people'] });
     const joinRequests = useApiQuery(listJoinRequests, {}, { topics: ['invites', 'people'] });
@@ -111,18 +128,7 @@ export default function InvitesScreen(): ReactNode {
                                 )}
                             </>
                         }
-                        emptyState={
-                            overview.unjoinedPeople.length > 0 ? (
-                                <EmptyState icon="magnify" title="Nobody matches that search" />
-                            ) : (
-                                <EmptyState
-                                    icon="check-all"
-                                    tone="success"
-                                    title="Everyone on the roster has joined"
-                                    message="People whom you import or add appear here until they sign in."
-                                />
-                            )
-                        }
+                        emptyState={renderEmptyState(overview)}
                     />
                 )}
             </QueryBoundary>

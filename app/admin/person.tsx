@@ -58,11 +58,13 @@ export default function PersonScreen({ route }: ScreenProps<'Person'>): ReactNod
         <TaskScreen
             title="Person"
             headerAction={
-                <RoundButton
-                    icon="pencil"
-                    label="Edit person"
-                    onPress={() => openScreen('EditPerson', { userId })}
-                />
+                query.data && (
+                    <RoundButton
+                        icon="pencil"
+                        label="Edit person"
+                        onPress={() => openScreen('EditPerson', { userId })}
+                    />
+                )
             }
         >
             <QueryBoundary query={query} subject="this person">

@@ -5,6 +5,7 @@ import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
 import CalendarField from '../../components/ui/CalendarField';
 import EmptyState from '../../components/ui/EmptyState';
+import Icon from '../../components/ui/Icon';
 import ListRow from '../../components/ui/ListRow';
 import OptionChip from '../../components/ui/OptionChip';
 import Panel from '../../components/ui/Panel';
@@ -19,6 +20,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useToday } from '../../hooks/use-server-time';
 import { openScreen } from '../../src/navigation/navigate';
 import { listDayReports } from '../../src/services/oversightApi';
+import { colors } from '../../src/theme';
 
 const RANGE_DAYS = 28;
 
@@ -96,6 +98,7 @@ export default function ReportsScreen(): ReactNode {
                             <ListRow
                                 title={formatDate(report.date)}
                                 subtitle={formatSummary(report)}
+                                trailing={<Icon name="chevron-right" color={colors.goldDark} />}
                             />
                         )}
                         onPressItem={({ date }) => openScreen('PickupRecord', { date })}

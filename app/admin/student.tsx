@@ -23,11 +23,13 @@ export default function StudentScreen({ route }: ScreenProps<'Student'>): ReactN
             title="Student"
             isWide={isDeskWidth}
             headerAction={
-                <RoundButton
-                    icon="pencil"
-                    label="Edit student"
-                    onPress={() => openScreen('EditStudent', { studentId })}
-                />
+                query.data && (
+                    <RoundButton
+                        icon="pencil"
+                        label="Edit student"
+                        onPress={() => openScreen('EditStudent', { studentId })}
+                    />
+                )
             }
         >
             <QueryBoundary query={query} subject="the student">

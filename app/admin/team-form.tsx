@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
+import TaskScreen from '../../components/layout/TaskScreen';
+import EmptyState from '../../components/ui/EmptyState';
 import FormMultiSelectField from '../../components/ui/FormMultiSelectField';
 import FormSelectField from '../../components/ui/FormSelectField';
 import FormTextField from '../../components/ui/FormTextField';
@@ -90,9 +92,25 @@ function TeamForm({ team }: { team: Team | undefined }): ReactNode {
 
 export default function TeamFormScreen({ route }: ScreenProps<'TeamForm'>): ReactNode {
     const query = useTeams();
+    const teamId = route.params?.teamId;
+
+    function renderForm(teams: Team[]): ReactNode {
+        const team = teams.find(({ id }) => id === teamId);
+        if (team || !teamId) return <TeamForm team={team} />;
+        return (
+            <TaskScreen title="Team">
+                <EmptyState
+                    icon="link-variant-off"
+                    title="This team no longer exists"
+                    message="The school’s teams are under Teams."
+                />
+            </TaskScreen>
+        );
+    }
+
     return (
         <QueryScreen title="Team" query={query} subject="the team">
-            {(teams) => <TeamForm team={teams.find(({ id }) => id === route.params?.teamId)} />}
+            {renderForm}
         </QueryScreen>
     );
 }

@@ -13,7 +13,7 @@ export default function InviteStatusPill({ person }: Props): ReactNode {
     if (!person.lastInvitedAt)
         return <TonePill label="Not invited" icon="email-outline" tone="neutral" />;
     if (!person.hasUsableInvite)
-        return <TonePill label="Invite expired" icon="clock-alert" tone="warning" />;
+        return <TonePill label="No valid invite" icon="clock-alert" tone="warning" />;
     const date = getLocalDate(new Date(person.lastInvitedAt), school.timezone);
     return <TonePill label={`Invited ${formatDate(date)}`} icon="email-check" tone="info" />;
 }

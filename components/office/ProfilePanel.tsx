@@ -19,7 +19,9 @@ export default function ProfilePanel({ person, status, facts }: Props): ReactNod
             <View style={styles.identity}>
                 <Avatar name={person.name} photoUrl={person.photoUrl} size={72} />
                 <View style={styles.name}>
-                    <AppText variant="title">{person.name}</AppText>
+                    <AppText variant="title" maxFontSizeMultiplier={1.5}>
+                        {person.name}
+                    </AppText>
                     {status}
                 </View>
             </View>

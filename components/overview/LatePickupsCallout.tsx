@@ -21,13 +21,15 @@ export default function LatePickupsCallout({ rows }: Props): ReactNode {
             tone="warning"
             title={`${formatCount(lateRows.length, 'child has', 'children have')} not been collected`}
             message={`It is over ${formatCount(lateAfterMinutes, 'minute')} since their dismissal.`}
+            action={
+                <AppButton
+                    label="See who"
+                    variant="outline"
+                    size="compact"
+                    onPress={() => setIsOpen(true)}
+                />
+            }
         >
-            <AppButton
-                label="See who"
-                variant="outline"
-                size="compact"
-                onPress={() => setIsOpen(true)}
-            />
             {isOpen && (
                 <StudentGroupDialog
                     group={{ label: 'Not collected', rows: lateRows }}

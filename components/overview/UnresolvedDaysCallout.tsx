@@ -19,13 +19,14 @@ export default function UnresolvedDaysCallout({ excludedDate }: Props): ReactNod
             tone="danger"
             title={`${formatDate(day.date)} is not closed`}
             message={`${formatCount(day.unresolvedCount, 'child has', 'children have')} no outcome on the record.`}
-        >
-            <AppButton
-                label="Close that day"
-                variant="dangerOutline"
-                size="compact"
-                onPress={() => openScreen('CloseDay', { date: day.date })}
-            />
-        </Callout>
+            action={
+                <AppButton
+                    label="Close that day"
+                    variant="dangerOutline"
+                    size="compact"
+                    onPress={() => openScreen('CloseDay', { date: day.date })}
+                />
+            }
+        />
     );
 }

@@ -18,6 +18,8 @@ type Props = {
     message?: string;
     messageLineCount?: number;
     icon?: IconName;
+    /** A button, beside the text where there is room and under it elsewhere. */
+    action?: ReactNode;
     children?: ReactNode;
 };
 
@@ -27,6 +29,7 @@ export default function Callout({
     message,
     messageLineCount,
     icon,
+    action,
     children,
 }: Props): ReactNode {
     const { foreground, background } = tones[tone];
@@ -35,24 +38,27 @@ export default function Callout({
             style={[styles.callout, { backgroundColor: background }]}
             role={tone === 'danger' ? 'alert' : undefined}
         >
-            <View style={styles.summary}>
-                <Icon name={icon ?? ICON_BY_TONE[tone]} color={foreground} />
-                <View style={styles.text}>
-                    {title ? (
-                        <AppText variant="strong" color={foreground}>
-                            {title}
-                        </AppText>
-                    ) : null}
-                    {message ? (
-                        <AppText
-                            color={foreground}
-                            numberOfLines={messageLineCount}
-                            style={styles.message}
-                        >
-                            {message}
-                        </AppText>
-                    ) : null}
+            <View style={styles.main}>
+                <View style={styles.summary}>
+                    <Icon name={icon ?? ICON_BY_TONE[tone]} color={foreground} />
+                    <View style={styles.text}>
+                        {title ? (
+                            <AppText variant="strong" color={foreground}>
+                                {title}
+                            </AppText>
+                        ) : null}
+                        {message ? (
+                            <AppText
+                                color={foreground}
+                                numberOfLines={messageLineCount}
+                                style={styles.message}
+                            >
+                                {message}
+                            </AppText>
+                        ) : null}
+                    </View>
                 </View>
+                {action ? <View style={styles.action}>{action}</View> : null}
             </View>
             {children}
         </View>
@@ -66,7 +72,9 @@ const styles = StyleSheet.create({
         padding: spacing.md,
         borderRadius: radii.control,
     },
-    summary: { flexDirection: 'row', gap: spacing.sm },
+    main: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    summary: { flexDirection: 'row', flexGrow: 20, flexShrink: 1, flexBasis: 360, gap: spacing.sm },
+    action: { flexGrow: 1, flexShrink: 1 },
     text: { flex: 1 },
     message: { fontSize: 14, fontWeight: '500' },
 });
