@@ -18,6 +18,7 @@ export const notificationKindSchema = z.enum([
     'emergency_unseen',
     'pin_locked',
     'pass_rejected',
+    'restricted_release',
     'bus_near',
     'bus_delay',
     'bus_change',

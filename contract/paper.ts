@@ -3,15 +3,29 @@ import { defineEndpoint } from './endpoint';
 import { dateSchema, idSchema, nameSchema, relationSchema, timeOfDaySchema } from './fields';
 import { pickupSchema } from './pickups';
 
-const paperRowSchema = pickupSchema.extend({
-    studentName: z.string(),
-    classLabel: z.string().nullable(),
-    collectors: z.array(
-        z.object({ name: z.string(), relation: z.string(), phone: z.string().nullable() }),
-    ),
-    /** People whom a custody restriction stops from collecting. */
-    restrictedNames: z.array(z.string()),
-});
+const paperRowSchema = pickupSchema
+    .pick({
+        id: true,
+        studentId: true,
+        date: true,
+        status: true,
+        outcome: true,
+        mode: true,
+        collectorName: true,
+        emergency: true,
+        emergencyReason: true,
+        clubName: true,
+        dismissalAt: true,
+    })
+    .extend({
+        studentName: z.string(),
+        classLabel: z.string().nullable(),
+        collectors: z.array(
+            z.object({ name: z.string(), relation: z.string(), phone: z.string().nullable() }),
+        ),
+        /** People whom a custody restriction stops from collecting. */
+        restrictedNames: z.array(z.string()),
+    });
 export type PaperRow = z.infer<typeof paperRowSchema>;
 
 const teamMemberSchema = z.object({ id: idSchema, name: z.string(), gate: z.string() });
@@ -24,6 +38,8 @@ export const paperReleaseSchema = z.object({
     /** The team member who handed the child over. */
     staffId: z.uuid('Choose who handed the child over.').toLowerCase(),
     time: timeOfDaySchema,
+    /** The office's word that the hand-over happened although a custody restriction names the collector. */
+    isRestrictedReleaseConfirmed: z.boolean().optional(),
 });
 export type PaperRelease = z.infer<typeof paperReleaseSchema>;
 
@@ -44,7 +60,10 @@ export const paperEndpoints = {
         input: z.object({ pickupId: idSchema }),
         output: z.object({ row: paperRowSchema, teamMembers: z.array(teamMemberSchema) }),
     }),
-    /** Records a hand-over that has already happened. Guardians get an ordinary notice. */
+    /**
+     * Records a hand-over that has already happened. Guardians get an ordinary notice. A restricted
+     * collector is a conflict on `collectorName` until confirmed, and then raises an alert.
+     */
     recordPaperRelease: defineEndpoint({
         method: 'POST',
         path: '/pickups/:pickupId/paper-release',

@@ -25,6 +25,7 @@ export const PICKUP_MOVES = {
     revoke_verification: { from: ['verified'], to: 'awaiting' },
     release: { from: ['verified'], to: 'released' },
     emergency_release: { from: ['awaiting'], to: 'released' },
+    restricted_release: { from: ['awaiting'], to: 'released' },
     confirm_arrival: { from: ['released'], to: 'arrived_home' },
     board: { from: ['awaiting'], to: 'on_bus' },
     drop: { from: ['on_bus'], to: 'arrived_home' },

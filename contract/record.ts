@@ -31,11 +31,19 @@ const recordRowSchema = pickupSchema
         collectorRelation: z.string().nullable(),
         /** Null for a hand-over that followed the child's default plan. */
         authorisedByName: z.string().nullable(),
+        /** A paper hand-over to someone whom a custody restriction names. */
+        isRestrictedRelease: z.boolean(),
         gate: z.string().nullable(),
         releasedByName: z.string().nullable(),
         releasedAt: timestampSchema.nullable(),
     });
 export type RecordRow = z.infer<typeof recordRowSchema>;
+
+/** On whose authority the child was handed over. Null while there has been no hand-over. */
+export function formatAuthority(row: RecordRow): string | null {
+    if (row.isRestrictedRelease) return 'Nobody: custody restriction';
+    return row.method && (row.authorisedByName ?? 'Default plan');
+}
 
 const failedAttemptSchema = z.object({
     id: idSchema,

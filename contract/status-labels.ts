@@ -22,6 +22,7 @@ const LABEL_BY_OUTCOME: Record<CancelOutcome, string> = {
 const LABEL_BY_MOVE: Partial<Record<PickupMove, string>> = {
     revoke_verification: 'Not released',
     emergency_release: 'Released without a code',
+    restricted_release: 'Released without permission',
     drop: 'Dropped off',
     return_to_school: 'Taken back to school',
     reinstate: 'Found at school',

@@ -1,136 +1,93 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import QueryScreen from '../../components/layout/QueryScreen';
 import TaskScreen from '../../components/layout/TaskScreen';
 import { buildPaperSheetDocument } from '../../components/paper/paperSheetDocument';
-import PickupStatusPill from '../../components/pickup/PickupStatusPill';
+import PaperSheetList from '../../components/paper/PaperSheetList';
 import AppButton from '../../components/ui/AppButton';
-import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
-import DataList, { type Column } from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
-import ListRow from '../../components/ui/ListRow';
-import TonePill from '../../components/ui/TonePill';
-import QueryBoundary from '../../components/ui/QueryBoundary';
-import SearchField from '../../components/ui/SearchField';
+import type { RosterRow } from '../../contract/attendance';
 import type { PaperRow } from '../../contract/paper';
-import { OPEN_STATUSES } from '../../contract/pickup-status';
-import { formatList, formatNames, joinDetails } from '../../contract/text';
-import { useApiMutation } from '../../hooks/use-api-mutation';
-import { useApiQuery } from '../../hooks/use-api-query';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
-import { useToday } from '../../hooks/use-server-time';
+import { useIsOffline } from '../../hooks/use-is-offline';
+import { usePaperSheet } from '../../hooks/use-paper-sheet';
+import { useRoster } from '../../hooks/use-roster';
 import { printDocument } from '../../src/device/printer';
-import { openScreen } from '../../src/navigation/navigate';
-import { getPaperSheet } from '../../src/services/oversightApi';
-import { getServerNow } from '../../src/state/serverClock';
-import { formatPlan } from '../../src/utils/pickupLabels';
-import { createSearchMatcher } from '../../src/utils/search';
+import { showErrorToast } from '../../src/services/toasts';
 
-function renderCollectors({ collectors, restrictedNames }: PaperRow): ReactNode {
-    return (
-        <>
-            <AppText variant="caption">{formatNames(collectors) || 'Nobody is linked'}</AppText>
-            {restrictedNames.length > 0 && (
-                <TonePill
-                    tone="danger"
-                    icon="cancel"
-                    label={`Not ${formatList(restrictedNames)}`}
-                />
-            )}
-        </>
-    );
+const TITLE = 'Paper sheet';
+
+function applyRosterStatuses(rows: PaperRow[], rosterRows: RosterRow[]): PaperRow[] {
+    const rosterRowsById = new Map(rosterRows.map((row) => [row.id, row]));
+    return rows.map((row) => {
+        const { status, outcome } = rosterRowsById.get(row.id) ?? row;
+        return { ...row, status, outcome };
+    });
 }
 
-const COLUMNS: Column<PaperRow>[] = [
-    { title: 'Class', flex: 0.6, renderCell: ({ classLabel }) => classLabel },
-    {
-        title: 'Student',
-        renderCell: ({ studentName }) => <AppText variant="strong">{studentName}</AppText>,
-    },
-    { title: 'Plan', renderCell: formatPlan },
-    { title: 'Who may collect', flex: 1.3, renderCell: renderCollectors },
-    { title: 'Status', renderCell: (row) => <PickupStatusPill pickup={row} /> },
-];
+type SheetProps = { rows: PaperRow[]; query: ReturnType<typeof usePaperSheet> };
 
-function openRow({ id: pickupId, studentId, date, status }: PaperRow): void {
-    if (OPEN_STATUSES.includes(status)) openScreen('PaperRelease', { pickupId });
-    else openScreen('StudentRecord', { studentId, date });
-}
-
-export default function PaperSheetScreen(): ReactNode {
+function Sheet({ rows, query }: SheetProps): ReactNode {
     const { school } = useIdentity();
     const formatters = useFormatters();
-    const [searchText, setSearchText] = useState('');
-    const sheet = useApiQuery(
-        getPaperSheet,
-        { date: useToday() },
-        { topics: ['pickups', 'people'] },
+    const isStale = useIsOffline() || query.isError;
+    const fetchedAt = new Date(query.dataUpdatedAt).toISOString();
+
+    function printSheet(): void {
+        const caption = `${school.name}, as of ${formatters.formatDateTime(fetchedAt)}`;
+        printDocument(buildPaperSheetDocument(rows, caption, formatters)).catch(showErrorToast);
+    }
+
+    const notice = isStale ? (
+        <Callout
+            tone="warning"
+            title={`Saved copy from ${formatters.formatTime(fetchedAt)}`}
+            message="Later changes to plans and custody are not on it."
+        />
+    ) : (
+        <Callout
+            tone="info"
+            message="Print this in case the network fails. Afterwards, choose a child to record what was done on paper."
+        />
     );
-    const isMatch = createSearchMatcher(searchText);
-
-    const printing = useApiMutation(async () => {
-        // Statuses are not followed live here. With no signal, the rows on screen are printed.
-        const rows = (await sheet.refetch()).data?.rows ?? [];
-        const caption = `${school.name}, printed ${formatters.formatDateTime(getServerNow().toISOString())}`;
-        await printDocument(buildPaperSheetDocument(rows, caption, formatters));
-    });
-
     return (
         <TaskScreen
-            title="Paper sheet"
+            title={TITLE}
             isWide
             hasOwnScroll
             footer={
-                !!sheet.data?.rows.length && (
-                    <AppButton
-                        label="Print today’s sheet"
-                        icon="printer"
-                        isBusy={printing.isPending}
-                        onPress={() => printing.run(undefined)}
-                    />
-                )
+                <AppButton
+                    label="Print today’s sheet"
+                    icon="printer"
+                    isBusy={query.isFetching && !isStale}
+                    onPress={printSheet}
+                />
             }
         >
-            <QueryBoundary query={sheet} subject="today’s sheet">
-                {({ rows }) => (
-                    <DataList
-                        items={rows.filter((row) =>
-                            isMatch(joinDetails(row.studentName, row.classLabel)),
-                        )}
-                        getKey={({ id }) => id}
-                        columns={COLUMNS}
-                        renderRow={(row) => (
-                            <ListRow
-                                title={row.studentName}
-                                subtitle={joinDetails(row.classLabel, formatPlan(row))}
-                            >
-                                {renderCollectors(row)}
-                                <PickupStatusPill pickup={row} />
-                            </ListRow>
-                        )}
-                        onPressItem={openRow}
-                        header={
-                            <>
-                                <Callout
-                                    tone="info"
-                                    message="Print this in case the network fails. Afterwards, choose a child to record what was done on paper."
-                                />
-                                <SearchField
-                                    label="Search by name or class"
-                                    value={searchText}
-                                    onChange={setSearchText}
-                                />
-                            </>
-                        }
-                        emptyState={
-                            <EmptyState
-                                icon="file-search"
-                                title={searchText ? 'No student matches' : 'No dismissal today'}
-                            />
-                        }
-                    />
-                )}
-            </QueryBoundary>
+            <PaperSheetList rows={rows} notice={notice} />
         </TaskScreen>
+    );
+}
+
+export default function PaperSheetScreen(): ReactNode {
+    const query = usePaperSheet();
+    const rosterRows = useRoster().data?.rows ?? [];
+    return (
+        <QueryScreen title={TITLE} query={query} subject="today’s sheet">
+            {({ rows }) =>
+                rows.length > 0 ? (
+                    <Sheet rows={applyRosterStatuses(rows, rosterRows)} query={query} />
+                ) : (
+                    <TaskScreen title={TITLE}>
+                        <EmptyState
+                            icon="calendar-blank"
+                            title="No dismissal today"
+                            message="On a school day, every child is listed here with who may collect them, ready to print."
+                        />
+                    </TaskScreen>
+                )
+            }
+        </QueryScreen>
     );
 }

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import TaskScreen from '../../components/layout/TaskScreen';
-import PickupStatusPill from '../../components/pickup/PickupStatusPill';
 import DateStepper from '../../components/record/DateStepper';
 import ExportRecordButton from '../../components/record/ExportRecordButton';
+import RecordStatusPill from '../../components/record/RecordStatusPill';
 import UnattributedAttempts from '../../components/record/UnattributedAttempts';
 import AppText from '../../components/ui/AppText';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
+import Icon from '../../components/ui/Icon';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
 import QueryBoundary from '../../components/ui/QueryBoundary';
@@ -21,7 +22,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useToday } from '../../hooks/use-server-time';
 import { openScreen } from '../../src/navigation/navigate';
 import { getDayRecord } from '../../src/services/oversightApi';
-import { spacing } from '../../src/theme';
+import { colors, spacing } from '../../src/theme';
 import { createSearchMatcher } from '../../src/utils/search';
 
 export default function PickupRecordScreen(): ReactNode {
@@ -61,7 +62,7 @@ export default function PickupRecordScreen(): ReactNode {
                     {
                         title: 'Status',
                         flex: 1.1,
-                        renderCell: (row) => <PickupStatusPill pickup={row} />,
+                        renderCell: (row) => <RecordStatusPill row={row} />,
                     },
                     {
                         title: 'Collected by',
@@ -83,8 +84,9 @@ export default function PickupRecordScreen(): ReactNode {
                             row.collectorName && `with ${row.collectorName}`,
                             formatReleaseTime(row),
                         )}
+                        trailing={<Icon name="chevron-right" color={colors.goldDark} />}
                     >
-                        <PickupStatusPill pickup={row} />
+                        <RecordStatusPill row={row} />
                     </ListRow>
                 )}
                 onPressItem={({ studentId }) => openScreen('StudentRecord', { studentId, date })}
@@ -113,7 +115,9 @@ export default function PickupRecordScreen(): ReactNode {
                                 title={
                                     rows.length > 0 ? 'Nobody matches' : 'No dismissal on this day'
                                 }
-                                message="Try another name or date."
+                                message={
+                                    rows.length > 0 ? 'Try another spelling.' : 'Try another date.'
+                                }
                             />
                         )}
                     </QueryBoundary>

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { paperReleaseSchema, type PaperRow, type PaperTeamMember } from '../../contract/paper';
+import { ApiError } from '../../contract/errors';
+import {
+    paperReleaseSchema,
+    type PaperRelease,
+    type PaperRow,
+    type PaperTeamMember,
+} from '../../contract/paper';
 import { formatList } from '../../contract/text';
 import { useApiForm } from '../../hooks/use-api-form';
 import { useFormatters } from '../../hooks/use-formatters';
-import { closeScreen } from '../../src/navigation/navigate';
+import { closeScreen, replaceScreen } from '../../src/navigation/navigate';
 import { recordPaperRelease } from '../../src/services/oversightApi';
 import { showToast } from '../../src/services/toasts';
+import { requestConfirmation } from '../../src/state/confirmationStore';
 import FormScreen from '../layout/FormScreen';
 import Callout from '../ui/Callout';
 import FormTextField from '../ui/FormTextField';
@@ -17,6 +24,34 @@ import TimeField from '../ui/TimeField';
 import WrapRow from '../ui/WrapRow';
 
 type Props = { row: PaperRow; teamMembers: PaperTeamMember[] };
+
+function isRestrictionError(error: unknown): boolean {
+    return (
+        error instanceof ApiError && error.code === 'conflict' && !!error.fieldErrors?.collectorName
+    );
+}
+
+/** Only the server can match a name to a restriction, so its refusal prompts the confirmation. */
+async function saveRelease(
+    release: PaperRelease,
+    studentName: string,
+): Promise<{ isRestricted: boolean }> {
+    try {
+        await recordPaperRelease(release);
+        return { isRestricted: false };
+    } catch (error) {
+        if (!isRestrictionError(error)) throw error;
+        const isConfirmed = await requestConfirmation({
+            title: 'This person may not collect',
+            message: `A custody restriction stops ${release.collectorName} from collecting ${studentName}. If it happened anyway, record it: the office and the guardians who may collect are alerted at once.`,
+            confirmLabel: 'Record and alert',
+            isDestructive: true,
+        });
+        if (!isConfirmed) throw error;
+        await recordPaperRelease({ ...release, isRestrictedReleaseConfirmed: true });
+        return { isRestricted: true };
+    }
+}
 
 export default function PaperReleaseForm({ row, teamMembers }: Props): ReactNode {
     const { formatDate } = useFormatters();
@@ -29,8 +64,10 @@ export default function PaperReleaseForm({ row, teamMembers }: Props): ReactNode
             staffId: '',
             time: '',
         },
-        save: (release) => recordPaperRelease(release),
-        onSaved: () => {
+        save: (release) => saveRelease(release, row.studentName),
+        onSaved: ({ isRestricted }) => {
+            if (isRestricted)
+                return replaceScreen('StudentRecord', { studentId: row.studentId, date: row.date });
             showToast('success', `Recorded for ${row.studentName}.`);
             closeScreen();
         },
@@ -92,7 +129,7 @@ export default function PaperReleaseForm({ row, teamMembers }: Props): ReactNode
                     render={({ field, fieldState }) => (
                         <SelectField
                             label="Handed over by"
-                            hint="Members of pickup teams. Guardians get an ordinary notice, and no alarm."
+                            hint="Members of pickup teams. The guardians are told."
                             choices={teamMembers.map(({ id, name, gate }) => ({
                                 value: id,
                                 title: name,

@@ -2,7 +2,7 @@ import { groupBy } from '../../contract/collections';
 import type { PaperRow } from '../../contract/paper';
 import { OPEN_STATUSES } from '../../contract/pickup-status';
 import { getPickupStatusLabel } from '../../contract/status-labels';
-import { formatList, joinDetails } from '../../contract/text';
+import { joinDetails } from '../../contract/text';
 import type { Formatters } from '../../src/utils/formatting';
 import { html, type Html } from '../../src/utils/html';
 import { formatPlan } from '../../src/utils/pickupLabels';
@@ -40,19 +40,31 @@ const HEAD = html`<title>Dismissal sheet</title>
             border: 0;
             padding-left: 0;
         }
+        .phone {
+            white-space: nowrap;
+        }
         tr {
             break-inside: avoid;
         }
     </style>`;
 
+/** Without `bdi`, a right-to-left name or relation would reverse the groups of the phone number. */
+function renderCollector({ name, relation, phone }: PaperRow['collectors'][number]): Html {
+    return html`<div>
+        <bdi>${name}</bdi> · <bdi>${relation}</bdi> <span class="phone">${phone ?? ''}</span>
+    </div>`;
+}
+
 function renderRow(row: PaperRow, { formatTime }: Formatters): Html {
     const restriction =
-        row.restrictedNames.length > 0 ? `NEVER RELEASE TO ${formatList(row.restrictedNames)}` : '';
+        row.restrictedNames.length > 0
+            ? `NEVER RELEASE TO ${row.restrictedNames.join(' or ')}`
+            : '';
     return html`<tr>
         <th>${row.studentName}</th>
         <td>${joinDetails(formatPlan(row), row.clubName, formatTime(row.dismissalAt))}</td>
         <td>
-            ${row.collectors.map(({ name, relation, phone }) => html`<div>${joinDetails(name, relation, phone)}</div>`)}
+            ${row.collectors.map(renderCollector)}
             <strong>${restriction}</strong>
         </td>
         <td>

@@ -15,6 +15,7 @@ const STEP_NAMES: Partial<Record<PickupMove | CancelOutcome, string>> = {
     clock_in: 'clock-in',
     release: 'release',
     emergency_release: 'release',
+    restricted_release: 'release',
     confirm_arrival: 'arrival',
     board: 'boarding',
     drop: 'drop-off',

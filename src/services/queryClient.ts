@@ -18,6 +18,8 @@ export type QueryMeta = {
     isPersisted?: boolean;
     /** Kept current by socket events alone, because it is too large to refetch after every save. */
     isEventDriven?: boolean;
+    /** Fetched whichever screen is open, so a failure shows no toast. */
+    isBackground?: boolean;
 };
 
 declare module '@tanstack/react-query' {
@@ -62,7 +64,8 @@ export const queryClient = new QueryClient({
         onError: (error, query) => {
             const isShownByBanner = error instanceof ConnectionError && !isLive();
             const isRepeated = isTransientError(error) && retryTimersByQuery.has(query);
-            if (!isShownByBanner && !isRepeated) showErrorToast(error);
+            const isOnScreen = query.getObserversCount() > 0 && !query.meta?.isBackground;
+            if (isOnScreen && !isShownByBanner && !isRepeated) showErrorToast(error);
             cancelRetry(query);
             if (isTransientError(error)) scheduleRetry(query);
         },

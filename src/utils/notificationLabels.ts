@@ -1,6 +1,7 @@
 import type { IconName } from '../../components/ui/Icon';
 import type { NotificationKind, UserNotification } from '../../contract/notification';
 import type { Tone } from '../theme';
+import { markLeftToRight } from './textDirection';
 
 export type MutableCategory =
     'status' | 'handover' | 'plans' | 'bus' | 'messages' | 'notices' | 'office';
@@ -35,6 +36,12 @@ export const NOTIFICATION_LABELS: Record<NotificationKind, NotificationLabel> = 
     emergency_objection: buildLabel('emergency', 'A guardian objects', 'hand-back-right', 'danger'),
     emergency_unseen: buildLabel('emergency', 'Emergency not seen', 'phone-alert', 'danger'),
     pass_rejected: buildLabel('emergency', 'Pass rejected', 'account-cancel', 'danger'),
+    restricted_release: buildLabel(
+        'emergency',
+        'Left without permission',
+        'shield-alert',
+        'danger',
+    ),
     pin_locked: buildLabel('handover', 'PIN locked', 'lock-alert', 'danger'),
     bus_near: buildLabel('bus', 'Bus nearly there', 'bus-marker', 'info'),
     bus_delay: buildLabel('bus', 'Bus delayed', 'bus-clock', 'warning'),
@@ -47,13 +54,9 @@ export const NOTIFICATION_LABELS: Record<NotificationKind, NotificationLabel> = 
     deletion_request: buildLabel('office', 'Deletion request', 'delete-clock', 'neutral'),
 };
 
-const RIGHT_TO_LEFT_START = /^[\u0590-\u08ff]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
-/** An English sentence that starts with an Arabic or Hebrew name would be laid out backwards. */
 export function formatNotificationBody({ kind, body }: UserNotification): string {
     const isUserText = kind === 'notice';
-    return !isUserText && RIGHT_TO_LEFT_START.test(body) ? LEFT_TO_RIGHT_MARK + body : body;
+    return isUserText ? body : markLeftToRight(body);
 }
 
 export function isHighPriority(kind: NotificationKind): boolean {

@@ -50,8 +50,9 @@ export function getStatusAppearance(
 export function getEventAppearance(
     event: Pick<PickupEvent, 'move' | 'toStatus' | 'outcome'>,
 ): StatusAppearance {
-    const appearance = getStatusAppearance(event.toStatus, event.outcome);
-    return { ...appearance, label: getEventLabel(event) };
+    const label = getEventLabel(event);
+    if (event.move === 'restricted_release') return { icon: 'shield-alert', tone: 'danger', label };
+    return { ...getStatusAppearance(event.toStatus, event.outcome), label };
 }
 
 type PlanSummary = Pick<Pickup, 'mode' | 'collectorName'> &

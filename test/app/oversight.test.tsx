@@ -1,4 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { dayClosingEndpoints } from '../../contract/day-closing';
+import { ApiError } from '../../contract/errors';
+import { paperEndpoints, type PaperRelease } from '../../contract/paper';
 import { recordEndpoints } from '../../contract/record';
 import { openScreen } from '../../src/navigation/navigate';
 import type { MenuScreenName } from '../../src/navigation/menus';
@@ -37,7 +40,7 @@ test("a row of the day's record opens that child's", async () => {
 test('a search narrows the children who need an answer', async () => {
     await openAsAdmin('CloseDay');
 
-    await fillField('Search by name or route', 'leo');
+    await fillField('Search name, class or route', 'leo');
 
     expect(screen.getByTestId('list-row')).toHaveTextContent(/Leo Okafor/);
 });
@@ -57,6 +60,66 @@ test('a paper release needs the staff member who made it', async () => {
     await pressButton('Record hand-over');
 
     expect(screen.getByText('Choose who handed the child over.')).toBeOnTheScreen();
+});
+
+test('the paper sheet opens after a restart with no signal', async () => {
+    const phone = createPhone();
+    await phone.launch('admin');
+    await phone.setOnline(false);
+    await phone.launch();
+
+    act(() => openScreen('PaperSheet'));
+
+    expect(await screen.findByText(/^Saved copy from/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Print today’s sheet' })).toBeEnabled();
+});
+
+test.each([
+    { answer: 'Record and alert', expectedCount: 1 },
+    { answer: 'Cancel', expectedCount: 0 },
+])(
+    '"$answer" records $expectedCount hand-overs to a barred person',
+    async ({ answer, expectedCount }) => {
+        const phone = createPhone();
+        const releases: PaperRelease[] = [];
+        phone.api.handle(paperEndpoints.recordPaperRelease, (release) => {
+            if (!release.isRestrictedReleaseConfirmed) {
+                throw new ApiError('conflict', 'Restricted', { collectorName: 'Restricted' });
+            }
+            releases.push(release);
+        });
+        await openAsAdmin('PaperSheet', phone);
+        await pressButton(/Maya Okafor/);
+        await fillField('Name', 'Victor Hale');
+        await fillField('Relation', 'Father');
+        await fillField('Time', '15:02');
+        await pressButton(/^Handed over by/);
+        await pressButton(/Front gate/);
+        await pressButton('Record hand-over');
+
+        await pressButton(answer);
+
+        expect(releases).toHaveLength(expectedCount);
+    },
+);
+
+test('an earlier day without attendance closes as one with no school', async () => {
+    const phone = createPhone();
+    const closing = await phone.callAs('admin')(dayClosingEndpoints.getDayClosing, {
+        date: TEST_DATE,
+    });
+    const closeDay = jest.fn();
+    phone.api.handle(dayClosingEndpoints.getDayClosing, () => ({
+        ...closing,
+        hasNoAttendance: true,
+    }));
+    phone.api.handle(dayClosingEndpoints.closeDay, closeDay);
+    await openAsAdmin('CloseDay', phone);
+
+    await pressButton('There was no school');
+    await pressButton('Close the day');
+
+    expect(closeDay).toHaveBeenCalledTimes(1);
 });
 
 test('the report charts and lists each day', async () => {

@@ -10,6 +10,7 @@ const UNDO_BY_MOVE: Partial<Record<PickupMove, PickupMove>> = {
     clock_in: 'undo_clock_in',
     release: 'undo_release',
     emergency_release: 'undo_release',
+    restricted_release: 'undo_release',
     confirm_arrival: 'undo_arrival',
     board: 'undo_board',
     drop: 'undo_drop',

@@ -5,8 +5,8 @@ import type { Sweep } from '../background/sweeps';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { runTransaction } from '../database/transaction';
-import { enqueueMail } from '../mail/queue';
 import { notifyOffice, notifyUsers, type NotificationContent } from '../notifications/send';
+import { sendUrgentMail } from '../notifications/urgent-mail';
 import { rooms } from '../realtime/commands';
 import { listEmergencies, type EmergencyRow } from './queries';
 import { claimDueFollowUps } from './writes';
@@ -18,8 +18,6 @@ const HEADLINE_BY_CHANGE = {
 } as const;
 
 export type EmergencyChange = keyof typeof HEADLINE_BY_CHANGE;
-
-type MailDetails = { email: string | null; schoolName: string; officePhone: string | null };
 
 function buildContent(
     { id, pickupId, studentId }: EmergencyRow,
@@ -41,24 +39,6 @@ function describeChange(
     return `${fetcherName} (${fetcherRelation}) will collect.${exclusion} Reason: ${reason}`;
 }
 
-async function mailGuardian(
-    transaction: Context,
-    guardianId: string,
-    { subject, body }: { subject: string; body: string },
-): Promise<void> {
-    const { email, schoolName, officePhone } = await transaction.database.queryOne<MailDetails>(sql`
-        SELECT coalesce(accounts.email, users.email) AS email, schools.name AS school_name, office_phone
-        FROM users
-        JOIN schools ON schools.id = users.school_id
-        LEFT JOIN accounts ON accounts.id = users.auth_id
-        WHERE users.id = ${guardianId}
-    `);
-    if (!email) return;
-    const signature = [schoolName, officePhone].filter(Boolean).join(', ');
-    const text = `${body}\n\nOpen it in Bellward: ${transaction.settings.PUBLIC_URL}\n\n${signature}`;
-    await enqueueMail(transaction, { to: email, subject, text }, { isUrgent: true });
-}
-
 /** Tells every guardian by notification and e-mail, and updates their screens and the staff's. */
 export async function announceEmergency(
     transaction: Context,
@@ -71,7 +51,7 @@ export async function announceEmergency(
     for (const guardian of guardians) {
         const body = `${subject}. ${describeChange(emergency, change, guardian)}`;
         await notifyUsers(transaction, [guardian.id], buildContent(emergency, kind, body));
-        await mailGuardian(transaction, guardian.id, { subject, body });
+        await sendUrgentMail(transaction, guardian.id, { subject, body });
     }
     if (kind === 'emergency') {
         const audience = [

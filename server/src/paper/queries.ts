@@ -1,8 +1,12 @@
 import type { PaperRow, PaperTeamMember } from '../../../contract/paper';
 import { PAPER_RELEASE_REASON } from '../../../contract/pickups';
+import { CLASS_ORDER } from '../classes/queries';
 import type { Context } from '../context';
 import { sql } from '../database/database';
 import { PICKUP_ROWS } from '../pickups/queries';
+
+/** `userId` is the admin who enters the hand-over. */
+type PaperCollector = { pickupId: string; fetcherId: string; userId: string };
 
 export function listPaperRows(
     { database }: Context,
@@ -35,7 +39,7 @@ export function listPaperRows(
         LEFT JOIN classes ON classes.id = students.class_id
         WHERE pickups.school_id = ${schoolId}
             AND ${'date' in scope ? sql`pickups.date = ${scope.date}` : sql`pickups.id = ${scope.pickupId}`}
-        ORDER BY classes.label, students.name
+        ORDER BY ${CLASS_ORDER}, students.name
     `);
 }
 
@@ -75,11 +79,33 @@ export async function restoreEmergency({ database }: Context, emergencyId: strin
 
 export async function insertPaperEmergency(
     { database, clock }: Context,
-    { pickupId, fetcherId, userId }: { pickupId: string; fetcherId: string; userId: string },
+    { pickupId, fetcherId, userId }: PaperCollector,
 ): Promise<void> {
     await database.query(sql`
         INSERT INTO emergencies (pickup_id, fetcher_id, reason, raised_by, raised_at)
         VALUES (${pickupId}, ${fetcherId}, ${PAPER_RELEASE_REASON}, ${userId}, ${clock.now()})
+    `);
+}
+
+export async function isFetcherRestricted(
+    { database }: Context,
+    fetcherId: string,
+): Promise<boolean> {
+    return !(await database.queryFirst(
+        sql`SELECT fetcher_id FROM fetcher_access WHERE fetcher_id = ${fetcherId}`,
+    ));
+}
+
+/** Sets the plan that `replanPickups` refuses to, since it never chooses a restricted fetcher. */
+export async function assignRestrictedFetcher(
+    { database }: Context,
+    { pickupId, fetcherId, userId }: PaperCollector,
+): Promise<void> {
+    await database.query(sql`
+        UPDATE pickups
+        SET plan_source = 'emergency', mode = 'one_time', fetcher_id = ${fetcherId},
+            authorised_by = ${userId}, route_id = NULL
+        WHERE id = ${pickupId}
     `);
 }
 

@@ -13,9 +13,12 @@ import { buildLateEntryPostscript } from '../pickups/move-notification';
 import { lockPickups, type NamedPickup } from '../pickups/queries';
 import { replanPickups } from '../pickups/sync';
 import type { Actor } from '../session/authenticate';
+import { announceRestrictedRelease } from './alerts';
 import {
+    assignRestrictedFetcher,
     insertPaperEmergency,
     insertPaperRelease,
+    isFetcherRestricted,
     listTeamMembers,
     restoreEmergency,
     withdrawOpenEmergency,
@@ -27,7 +30,7 @@ async function insertPaperCollector(
     actor: Actor,
     pickup: NamedPickup,
     release: PaperRelease,
-): Promise<void> {
+): Promise<{ isRestricted: boolean }> {
     const { schoolId, userId } = actor;
     const fetcherId = await insertEmergencyFetcher(transaction, actor, pickup.studentId, {
         fetcherName: release.collectorName,
@@ -35,8 +38,16 @@ async function insertPaperCollector(
         reason: PAPER_RELEASE_REASON,
         excludedGuardianIds: [],
     });
-    await insertPaperEmergency(transaction, { pickupId: pickup.id, fetcherId, userId });
-    await replanPickups(transaction, { schoolId, date: pickup.date }, [pickup.id]);
+    const isRestricted = await isFetcherRestricted(transaction, fetcherId);
+    if (isRestricted && !release.isRestrictedReleaseConfirmed) {
+        const message = `A custody restriction stops ${release.collectorName} from collecting ${pickup.studentName}. If they did, call the guardians now.`;
+        throw new ApiError('conflict', message, { collectorName: message });
+    }
+    const collector = { pickupId: pickup.id, fetcherId, userId };
+    await insertPaperEmergency(transaction, collector);
+    if (isRestricted) await assignRestrictedFetcher(transaction, collector);
+    else await replanPickups(transaction, { schoolId, date: pickup.date }, [pickup.id]);
+    return { isRestricted };
 }
 
 async function moveToReleased(
@@ -44,6 +55,7 @@ async function moveToReleased(
     actor: Actor,
     pickup: NamedPickup,
     { collectorName, time }: PaperRelease,
+    move: 'emergency_release' | 'restricted_release',
 ): Promise<void> {
     const releasedAt = toInstant(pickup.date, time, actor.timezone);
     if (releasedAt > transaction.clock.now()) {
@@ -59,15 +71,13 @@ async function moveToReleased(
         postscript: buildLateEntryPostscript(pickup.date),
     };
     await advanceToAwaiting(transaction, request);
+    await movePickups(transaction, { ...request, move: 'revoke_verification' });
     const released = await movePickups(transaction, {
         ...request,
-        move: 'emergency_release',
+        move,
         detail: `with ${collectorName}`,
     });
-    if (released.length === 0) {
-        const message = `A custody restriction stops ${collectorName} from collecting ${pickup.studentName}. If they did, call the guardians now.`;
-        throw new ApiError('conflict', message, { collectorName: message });
-    }
+    if (released.length === 0) throw new Error(`Move ${move} was refused for pickup ${pickup.id}`);
 }
 
 export async function recordPaperRelease(
@@ -97,9 +107,11 @@ export async function recordPaperRelease(
 
     // A pickup has one emergency at a time, so the paper one displaces any that staff raised.
     const raisedEmergency = await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
-    await insertPaperCollector(transaction, actor, pickup, release);
-    await moveToReleased(transaction, actor, pickup, release);
+    const { isRestricted } = await insertPaperCollector(transaction, actor, pickup, release);
+    const move = isRestricted ? 'restricted_release' : 'emergency_release';
+    await moveToReleased(transaction, actor, pickup, release, move);
     await insertPaperRelease(transaction, pickup.id, teamMember);
+    if (isRestricted) await announceRestrictedRelease(transaction, actor.schoolId, pickup, release);
     // An undone release must leave the raised emergency and its exclusions in force, and no other.
     await withdrawOpenEmergency(transaction, pickup.id, actor.userId);
     if (raisedEmergency) await restoreEmergency(transaction, raisedEmergency.id);

@@ -17,6 +17,7 @@ const NOTIFICATION_BY_MOVE: Record<Exclude<PickupMove, 'cancel'>, MoveNotificati
     },
     release: { kind: 'release', predicate: 'left school' },
     emergency_release: { kind: 'release', predicate: 'left school' },
+    restricted_release: { kind: 'release', predicate: 'left school' },
     confirm_arrival: { kind: 'status_change', predicate: 'has arrived home' },
     board: { kind: 'boarding', predicate: 'is on board' },
     drop: { kind: 'drop_off', predicate: 'was dropped off' },

@@ -67,17 +67,28 @@ const HAS_VALID_EMERGENCY = sql`
         SELECT holder_id FROM pickup_collectors WHERE pickup_id = pickups.id
     ))`;
 
+/** Only a paper entry gives a pickup this plan, to record a hand-over that has already happened. */
+const HAS_RESTRICTED_FETCHER = sql`
+    AND pickups.plan_source = 'emergency'
+    AND NOT EXISTS (SELECT FROM fetcher_access WHERE fetcher_id = pickups.fetcher_id)`;
+
 /** The release rule is enforced here as well as by callers, so that no new caller can skip it. */
 const GUARD_BY_MOVE: Partial<Record<PickupMove, Sql>> = {
     verify: HAS_VALID_VERIFICATION,
     release: HAS_VALID_VERIFICATION,
     emergency_release: HAS_VALID_EMERGENCY,
+    restricted_release: HAS_RESTRICTED_FETCHER,
 };
 
 /** Every other move voids the match cards that are open for the pickup. */
 const MOVES_TOWARDS_RELEASE: readonly PickupMove[] = ['clock_in', 'reinstate', 'dismiss', 'verify'];
 
-const HAND_OVER_MOVES: readonly PickupMove[] = ['release', 'emergency_release', 'board'];
+const HAND_OVER_MOVES: readonly PickupMove[] = [
+    'release',
+    'emergency_release',
+    'restricted_release',
+    'board',
+];
 
 function buildReleaseAssignments({ move, isWalkerSignOut }: MoveDetails): Sql {
     if (HAND_OVER_MOVES.includes(move) || isWalkerSignOut) {

@@ -2,7 +2,11 @@ import { stringify } from 'csv-stringify/sync';
 import { groupBy } from '../../../contract/collections';
 import { CORRECTION_MOVES } from '../../../contract/pickup-status';
 import type { PickupEvent } from '../../../contract/pickups';
-import { HAND_OVER_METHOD_LABELS, type FailedAttempt } from '../../../contract/record';
+import {
+    formatAuthority,
+    HAND_OVER_METHOD_LABELS,
+    type FailedAttempt,
+} from '../../../contract/record';
 import { REFUSAL_TITLES } from '../../../contract/refusals';
 import { addDays, getLocalTime } from '../../../contract/school-time';
 import { getEventLabel, getPickupStatusLabel } from '../../../contract/status-labels';
@@ -62,7 +66,7 @@ async function buildDayLines(
         getPickupStatusLabel(row.status, row.outcome),
         row.collectorName,
         row.collectorRelation,
-        row.method && (row.authorisedByName ?? 'Default plan'),
+        formatAuthority(row),
         row.method && HAND_OVER_METHOD_LABELS[row.method],
         row.gate,
         row.releasedByName,

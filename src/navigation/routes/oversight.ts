@@ -7,6 +7,7 @@ import ReportsScreen from '../../../app/admin/reports';
 import StillHereScreen from '../../../app/admin/still-here';
 import StudentRecordScreen from '../../../app/admin/student-record';
 import StaffHomeScreen from '../../../app/staff/home';
+import PaperSheetEffect from '../../../components/paper/PaperSheetEffect';
 import { STAFF_ROLES } from '../../../contract/roles';
 import type { RouteGroup } from '../types';
 
@@ -25,6 +26,7 @@ export type OversightParams = {
 const roles = ['admin'] as const;
 
 export const oversightRoutes: RouteGroup = {
+    SessionEffect: PaperSheetEffect,
     screens: [
         {
             name: 'StaffHome',

@@ -4,14 +4,16 @@ import { paperEndpoints, type PaperRelease } from '../../../contract/paper';
 import { recordEndpoints } from '../../../contract/record';
 import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { undoLastMove } from '../../support/attendance-scenarios';
-import { arrangePicker } from '../../support/family-scenarios';
+import { arrangePicker, listNotificationBodies } from '../../support/family-scenarios';
 import {
     addAwaitingStudent,
     listReleases,
     raiseEmergency,
     releaseFamily,
     restrictPerson,
+    verifyHolder,
 } from '../../support/gate-scenarios';
+import { linkGuardian } from '../../support/office-scenarios';
 import { TEST_DATE } from '../../support/test-clock';
 import type { TestServer } from '../../support/test-server';
 import { test } from '../fixtures';
@@ -142,7 +144,7 @@ describe('a paper release', () => {
         });
     });
 
-    test('is refused for a barred person', async ({ server, school }) => {
+    test('is refused for a barred person until it is confirmed', async ({ server, school }) => {
         const { recordRelease, student } = await addPaperScenario(server, school);
         await restrictPerson(school, student, { name: 'Ana Ruiz' });
 
@@ -170,5 +172,96 @@ describe('a paper release', () => {
         await expect(recordRelease({ staffId: admin.id })).rejects.toMatchObject({
             code: 'not_found',
         });
+    });
+});
+
+describe('a confirmed paper release to a restricted person', () => {
+    const CONFIRMED = { collectorName: 'Victor Hale', isRestrictedReleaseConfirmed: true };
+    const ALERT =
+        'Maya Okafor left school on Wednesday 3 February with Victor Hale, who may not collect them.';
+
+    const barTest = test.extend<{ scenario: Awaited<ReturnType<typeof addPaperScenario>> }>({
+        scenario: async ({ server, school }, provide) => {
+            const scenario = await addPaperScenario(server, school);
+            await restrictPerson(school, scenario.student, { name: 'Victor Hale' });
+            await provide(scenario);
+        },
+    });
+
+    barTest('names that person on the record, and marks it', async ({ scenario }) => {
+        await scenario.recordRelease(CONFIRMED);
+
+        const { rows } = await scenario.admin.call(recordEndpoints.getDayRecord, {
+            date: TEST_DATE,
+        });
+        expect(rows).toMatchObject([
+            { status: 'released', collectorName: 'Victor Hale', isRestrictedRelease: true },
+        ]);
+    });
+
+    barTest.for([
+        { recipient: 'guardian', instruction: 'Call the school now.' },
+        { recipient: 'admin', instruction: 'Call the guardians now.' },
+    ] as const)(
+        'alerts the $recipient once, even when retried',
+        async ({ recipient, instruction }, { school, scenario }) => {
+            await scenario.recordRelease(CONFIRMED);
+
+            await scenario.recordRelease(CONFIRMED);
+
+            expect(
+                await listNotificationBodies(school, scenario[recipient], 'restricted_release'),
+            ).toEqual([`${ALERT} ${instruction}`]);
+        },
+    );
+
+    barTest('is mailed to the guardian at once', async ({ server, scenario }) => {
+        await scenario.recordRelease(CONFIRMED);
+
+        await server.runSweeps();
+
+        const mail = server.inbox.mails.find(({ to }) => to === scenario.guardian.email);
+        expect(mail?.text).toContain(ALERT);
+    });
+
+    barTest('does not alert the guardian who took the child', async ({ school, scenario }) => {
+        const collector = await school.addPerson('guardian', { name: 'Daniel Okafor' });
+        await linkGuardian(scenario.admin, scenario.student, collector);
+        await restrictPerson(school, scenario.student, collector, 'view_only');
+
+        await scenario.recordRelease({ ...CONFIRMED, collectorName: collector.name });
+
+        expect(await listNotificationBodies(school, collector, 'restricted_release')).toEqual([]);
+    });
+
+    barTest('is recorded while a match card is open', async ({ school, scenario }) => {
+        await verifyHolder(scenario.staff, scenario.guardian);
+
+        await scenario.recordRelease(CONFIRMED);
+
+        expect(await school.getPickup(scenario.student)).toMatchObject({ status: 'released' });
+    });
+
+    barTest('does not leave that person on the plan when undone', async ({ school, scenario }) => {
+        await scenario.recordRelease(CONFIRMED);
+
+        await undoLastMove(scenario.admin, scenario.pickupId);
+
+        expect(await school.getPickup(scenario.student)).toMatchObject({
+            status: 'awaiting',
+            fetcherId: null,
+        });
+    });
+
+    barTest('does not mark the hand-over that corrects it', async ({ scenario }) => {
+        await scenario.recordRelease(CONFIRMED);
+        await undoLastMove(scenario.admin, scenario.pickupId);
+
+        await scenario.recordRelease({ ...CONFIRMED, collectorName: 'Ana Ruiz' });
+
+        const { rows } = await scenario.admin.call(recordEndpoints.getDayRecord, {
+            date: TEST_DATE,
+        });
+        expect(rows).toMatchObject([{ collectorName: 'Ana Ruiz', isRestrictedRelease: false }]);
     });
 });

@@ -88,7 +88,7 @@ test('an action replayed after its correction does not move again', async ({ ser
     expect(await school.getPickup(student)).toMatchObject({ status: 'scheduled' });
 });
 
-test.for(['verify', 'release', 'emergency_release'] as const)(
+test.for(['verify', 'release', 'emergency_release', 'restricted_release'] as const)(
     '%s does nothing without a verification or an emergency',
     async (move, { server, school }) => {
         const { request } = await addFamily(school);

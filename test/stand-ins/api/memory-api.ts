@@ -106,9 +106,12 @@ export class MemoryApi {
             );
             return { status: output === undefined ? 204 : 200, body: output };
         } catch (error) {
-            const { code, message } =
+            const { code, message, fieldErrors } =
                 error instanceof ApiError ? error : new ApiError('internal', String(error));
-            return { status: HTTP_STATUS_BY_ERROR_CODE[code], body: { code, message } };
+            return {
+                status: HTTP_STATUS_BY_ERROR_CODE[code],
+                body: { code, message, fieldErrors },
+            };
         }
     }
 }

@@ -9,6 +9,7 @@ const NO_HAND_OVER = {
     collectorName: null,
     collectorRelation: null,
     authorisedByName: null,
+    isRestrictedRelease: false,
     gate: null,
     releasedByName: null,
 };
@@ -30,13 +31,14 @@ export function registerOversightHandlers(api: MemoryApi) {
         date,
         pickupCount: listRows().length,
         unresolvedPickups: listRows().filter(({ status }) => UNRESOLVED_STATUSES.includes(status)),
+        hasNoAttendance: false,
         closedAt: null,
         closedByName: null,
     }));
     api.handle(paperEndpoints.getPaperSheet, () => ({ rows: listRows() }));
     api.handle(paperEndpoints.getPaperEntry, ({ pickupId }) => ({
         row: listRows().find(({ id }) => id === pickupId)!,
-        teamMembers: [],
+        teamMembers: [{ ...api.state.people.staff.user, gate: 'Front gate' }],
     }));
     api.handle(recordEndpoints.getDayRecord, () => ({
         rows: listRows(),
