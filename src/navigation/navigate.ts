@@ -2,11 +2,10 @@ import {
     CommonActions,
     createNavigationContainerRef,
     StackActions,
-    type NavigationState,
     type NavigatorScreenParams,
     type ParamListBase,
-    type PartialState,
 } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { findActingUser, useSessionStore } from '../state/sessionStore';
 import { TABS_BY_ROLE, type MenuScreenName } from './menus';
 import type { ScreenName, ScreenParams } from './types';
@@ -54,6 +53,8 @@ export function closeScreen(): void {
 export function openMenuScreen(name: MenuScreenName): void {
     if (isTabScreen(name)) return openScreen(name);
     const state = navigationRef.getRootState();
-    const routes = [...(state?.routes.slice(0, 1) ?? []), { name }];
-    navigationRef.resetRoot({ routes, index: 1 } as PartialState<NavigationState>);
+    if (!state) return;
+    // Under a new state key the browser's history entry is replaced, and Back would leave the app.
+    const routes = [...state.routes.slice(0, 1), { name, key: `${name}-${randomUUID()}` }];
+    navigationRef.resetRoot({ ...state, routes, index: 1 });
 }

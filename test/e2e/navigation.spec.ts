@@ -1,8 +1,8 @@
 import type { SchoolBuilder } from '../../dev/support/school-builder';
 import { enterSignInCode, requestCode } from './pages/account';
 import { getWardCard, getWardSummary } from './pages/family';
-import { getVisibleText, pressButton } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { fillField, getVisibleText, openTab, pressButton } from './support/actions';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 
 const GUARDIAN_EMAIL = 'grace@example.org';
 
@@ -56,5 +56,32 @@ test.describe('Links', () => {
             await page.goto(server.url + path);
             await expect(getWardCard(page, ward.name), path).toBeVisible();
         }
+    });
+});
+
+test.describe('The browser', () => {
+    test('Back leads home from a screen of the side rail', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('admin'), { viewport: VIEWPORTS.desk });
+        await openTab(page, 'Students');
+        await expect(page).toHaveURL(/students$/);
+
+        await page.goBack();
+
+        await expect(page).toHaveTitle('Home · Bellward');
+    });
+
+    test('a reload asks before it drops an unsaved form', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('admin'), { path: '/people' });
+        await pressButton(page, 'Add person');
+        await fillField(page, 'Full name', 'Nora Castellanos');
+        const dialogTypes: string[] = [];
+        page.on('dialog', (dialog) => {
+            dialogTypes.push(dialog.type());
+            return dialog.accept();
+        });
+
+        await page.reload();
+
+        expect(dialogTypes).toEqual(['beforeunload']);
     });
 });
