@@ -55,7 +55,7 @@ export default function UndoButton({ pickupId, studentName, isCompact }: Props):
                 <AppButton
                     label={isCompact ? 'Undo' : formatUndoLabel(correction)}
                     accessibilityLabel={`${formatUndoLabel(correction)} for ${studentName}`}
-                    icon="undo"
+                    icon={isCompact ? undefined : 'undo'}
                     variant="outline"
                     size={isCompact ? 'compact' : 'regular'}
                     onPress={() => setChosen({ ...correction, studentName })}
