@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { dateSchema, idSchema, nameSchema, relationSchema, timeOfDaySchema } from './fields';
+import {
+    dateSchema,
+    idSchema,
+    nameSchema,
+    relationSchema,
+    timeOfDaySchema,
+    timestampSchema,
+} from './fields';
 import { pickupSchema } from './pickups';
 
 const paperRowSchema = pickupSchema
@@ -28,6 +35,9 @@ const paperRowSchema = pickupSchema
     });
 export type PaperRow = z.infer<typeof paperRowSchema>;
 
+const paperSheetSchema = z.object({ generatedAt: timestampSchema, rows: z.array(paperRowSchema) });
+export type PaperSheet = z.infer<typeof paperSheetSchema>;
+
 const teamMemberSchema = z.object({ id: idSchema, name: z.string(), gate: z.string() });
 export type PaperTeamMember = z.infer<typeof teamMemberSchema>;
 
@@ -50,7 +60,7 @@ export const paperEndpoints = {
         path: '/days/:date/paper-sheet',
         access: ['admin'],
         input: z.object({ date: dateSchema }),
-        output: z.object({ rows: z.array(paperRowSchema) }),
+        output: paperSheetSchema,
     }),
     /** One row of the sheet, with the staff who could have made the hand-over. */
     getPaperEntry: defineEndpoint({

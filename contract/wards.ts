@@ -20,7 +20,9 @@ const collectableWardSchema = wardIdentitySchema.extend({
     mayCollect: z.literal(true),
     pickup: pickupSchema.nullable(),
     /** The person to whom the ward was released, who may differ from the plan. */
-    collectedBy: z.object({ name: z.string(), relation: z.string() }).nullable(),
+    collectedBy: z
+        .object({ name: z.string(), relation: z.string(), isRestricted: z.boolean() })
+        .nullable(),
     /** A plan for today that is waiting for the office's approval. */
     pendingPlan: planSummarySchema.nullable(),
 });

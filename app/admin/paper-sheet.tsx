@@ -7,7 +7,7 @@ import AppButton from '../../components/ui/AppButton';
 import Callout from '../../components/ui/Callout';
 import EmptyState from '../../components/ui/EmptyState';
 import type { RosterRow } from '../../contract/attendance';
-import type { PaperRow } from '../../contract/paper';
+import type { PaperRow, PaperSheet } from '../../contract/paper';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
 import { useIsOffline } from '../../hooks/use-is-offline';
@@ -26,23 +26,22 @@ function applyRosterStatuses(rows: PaperRow[], rosterRows: RosterRow[]): PaperRo
     });
 }
 
-type SheetProps = { rows: PaperRow[]; query: ReturnType<typeof usePaperSheet> };
+type SheetProps = PaperSheet & { isFetching: boolean; isError: boolean };
 
-function Sheet({ rows, query }: SheetProps): ReactNode {
+function Sheet({ generatedAt, rows, isFetching, isError }: SheetProps): ReactNode {
     const { school } = useIdentity();
     const formatters = useFormatters();
-    const isStale = useIsOffline() || query.isError;
-    const fetchedAt = new Date(query.dataUpdatedAt).toISOString();
+    const isStale = useIsOffline() || isError;
 
     function printSheet(): void {
-        const caption = `${school.name}, as of ${formatters.formatDateTime(fetchedAt)}`;
+        const caption = `${school.name}, as of ${formatters.formatDateTime(generatedAt)}`;
         printDocument(buildPaperSheetDocument(rows, caption, formatters)).catch(showErrorToast);
     }
 
     const notice = isStale ? (
         <Callout
             tone="warning"
-            title={`Saved copy from ${formatters.formatTime(fetchedAt)}`}
+            title={`Saved copy from ${formatters.formatTime(generatedAt)}`}
             message="Later changes to plans and custody are not on it."
         />
     ) : (
@@ -60,7 +59,7 @@ function Sheet({ rows, query }: SheetProps): ReactNode {
                 <AppButton
                     label="Print today’s sheet"
                     icon="printer"
-                    isBusy={query.isFetching && !isStale}
+                    isBusy={isFetching && !isStale}
                     onPress={printSheet}
                 />
             }
@@ -75,9 +74,14 @@ export default function PaperSheetScreen(): ReactNode {
     const rosterRows = useRoster().data?.rows ?? [];
     return (
         <QueryScreen title={TITLE} query={query} subject="today’s sheet">
-            {({ rows }) =>
+            {({ generatedAt, rows }) =>
                 rows.length > 0 ? (
-                    <Sheet rows={applyRosterStatuses(rows, rosterRows)} query={query} />
+                    <Sheet
+                        rows={applyRosterStatuses(rows, rosterRows)}
+                        generatedAt={generatedAt}
+                        isFetching={query.isFetching}
+                        isError={query.isError}
+                    />
                 ) : (
                     <TaskScreen title={TITLE}>
                         <EmptyState

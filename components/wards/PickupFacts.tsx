@@ -15,6 +15,16 @@ type Props = { ward: Ward; formatters: Formatters };
 
 function renderCollector(pickup: Pickup, collectedBy: CollectableWard['collectedBy']): ReactNode {
     const isOpen = OPEN_STATUSES.includes(pickup.status);
+    if (collectedBy?.isRestricted && !isOpen) {
+        return (
+            <WardFact
+                isStrong
+                icon="shield-alert"
+                tone="danger"
+                text={`Left with ${collectedBy.name}, who may not collect`}
+            />
+        );
+    }
     if (collectedBy && !isOpen) {
         return (
             <WardFact

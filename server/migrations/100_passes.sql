@@ -129,6 +129,8 @@ CREATE TABLE releases (
     holder_id uuid,
     collector_name text NOT NULL,
     collector_relation text NOT NULL,
+    -- A hand-over on paper to someone whom a custody restriction names.
+    is_restricted boolean NOT NULL DEFAULT false,
     authorised_by uuid NOT NULL REFERENCES users,
     gate text NOT NULL,
     released_by uuid NOT NULL REFERENCES users,

@@ -12,7 +12,10 @@ export const paperFeature: Feature = {
         defineRoute(paperEndpoints.getPaperSheet, async ({ context, actor, input }) => {
             // A sheet without one child would also lack that child's custody warning.
             assertUnrestrictedInSchool(actor);
-            return { rows: await listPaperRows(context, actor.schoolId, input) };
+            return {
+                generatedAt: context.clock.now().toISOString(),
+                rows: await listPaperRows(context, actor.schoolId, input),
+            };
         }),
         defineRoute(paperEndpoints.getPaperEntry, async ({ context, actor, input }) => {
             const [schoolRow] = await listPaperRows(context, actor.schoolId, input);

@@ -114,12 +114,13 @@ export async function insertPaperRelease(
     { database }: Context,
     pickupId: string,
     teamMember: PaperTeamMember,
+    isRestricted: boolean,
 ): Promise<void> {
     await database.query(sql`
         INSERT INTO releases (pickup_id, method, holder_id, collector_name, collector_relation,
-            authorised_by, gate, released_by, released_at)
+            authorised_by, gate, released_by, released_at, is_restricted)
         SELECT pickups.id, 'paper', fetchers.id, fetchers.name, fetchers.relation,
-            pickups.authorised_by, ${teamMember.gate}, ${teamMember.id}, pickups.released_at
+            pickups.authorised_by, ${teamMember.gate}, ${teamMember.id}, pickups.released_at, ${isRestricted}
         FROM pickups JOIN fetchers ON fetchers.id = pickups.fetcher_id
         WHERE pickups.id = ${pickupId}
     `);

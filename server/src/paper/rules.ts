@@ -110,7 +110,7 @@ export async function recordPaperRelease(
     const { isRestricted } = await insertPaperCollector(transaction, actor, pickup, release);
     const move = isRestricted ? 'restricted_release' : 'emergency_release';
     await moveToReleased(transaction, actor, pickup, release, move);
-    await insertPaperRelease(transaction, pickup.id, teamMember);
+    await insertPaperRelease(transaction, pickup.id, teamMember, isRestricted);
     if (isRestricted) await announceRestrictedRelease(transaction, actor.schoolId, pickup, release);
     // An undone release must leave the raised emergency and its exclusions in force, and no other.
     await withdrawOpenEmergency(transaction, pickup.id, actor.userId);

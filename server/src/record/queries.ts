@@ -37,11 +37,7 @@ export function listRecordRows(
             coalesce(releases.collector_relation, CASE WHEN hand_over.method = 'bus' THEN routes.name END)
                 AS collector_relation,
             CASE WHEN hand_over.method IS NOT NULL THEN authority.name END AS authorised_by_name,
-            releases.method IS NOT DISTINCT FROM 'paper' AND (
-                SELECT move = 'restricted_release' FROM pickup_events
-                WHERE pickup_id = pickups.id AND from_status = 'awaiting' AND to_status = 'released'
-                ORDER BY id DESC LIMIT 1
-            ) IS TRUE AS is_restricted_release,
+            releases.is_restricted IS TRUE AS is_restricted_release,
             releaser.name AS released_by_name
         FROM pickups
         JOIN students ON students.id = pickups.student_id

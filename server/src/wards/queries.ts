@@ -25,7 +25,8 @@ export async function listAccountWards(
             build_photo_url(students.photo_id) AS photo_url, access.guardian_id, access.may_collect,
             local.today,
             (
-                SELECT json_build_object('name', collector_name, 'relation', collector_relation)
+                SELECT json_build_object('name', collector_name, 'relation', collector_relation,
+                    'isRestricted', is_restricted)
                 FROM releases WHERE pickup_id = pickups.id AND undone_at IS NULL
             ) AS collected_by,
             (

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { notificationEndpoints } from '../../../contract/notification';
 import { paperEndpoints, type PaperRelease } from '../../../contract/paper';
 import { recordEndpoints } from '../../../contract/record';
+import { wardsEndpoints } from '../../../contract/wards';
 import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { undoLastMove } from '../../support/attendance-scenarios';
 import { arrangePicker, listNotificationBodies } from '../../support/family-scenarios';
@@ -214,6 +215,14 @@ describe('a confirmed paper release to a restricted person', () => {
             ).toEqual([`${ALERT} ${instruction}`]);
         },
     );
+
+    barTest("is marked on the guardian's ward", async ({ scenario }) => {
+        await scenario.recordRelease(CONFIRMED);
+
+        expect(await scenario.guardian.call(wardsEndpoints.listWards)).toMatchObject([
+            { collectedBy: { name: 'Victor Hale', isRestricted: true } },
+        ]);
+    });
 
     barTest('is mailed to the guardian at once', async ({ server, scenario }) => {
         await scenario.recordRelease(CONFIRMED);

@@ -35,7 +35,10 @@ export function registerOversightHandlers(api: MemoryApi) {
         closedAt: null,
         closedByName: null,
     }));
-    api.handle(paperEndpoints.getPaperSheet, () => ({ rows: listRows() }));
+    api.handle(paperEndpoints.getPaperSheet, () => ({
+        generatedAt: new Date().toISOString(),
+        rows: listRows(),
+    }));
     api.handle(paperEndpoints.getPaperEntry, ({ pickupId }) => ({
         row: listRows().find(({ id }) => id === pickupId)!,
         teamMembers: [{ ...api.state.people.staff.user, gate: 'Front gate' }],
