@@ -28,7 +28,12 @@ export default function OfflineBanner(): ReactNode {
             {phrases.length > 0 && (
                 <View style={styles.banner} role="alert">
                     <Icon name="cloud-off-outline" size={18} color={tones.warning.foreground} />
-                    <AppText variant="caption" color={tones.warning.foreground} style={styles.text}>
+                    <AppText
+                        variant="caption"
+                        color={tones.warning.foreground}
+                        maxFontSizeMultiplier={1.5}
+                        style={styles.text}
+                    >
                         {phrases.join(' · ')}
                     </AppText>
                 </View>

@@ -32,7 +32,11 @@ export default function RoleHomeScreen({ headerAction, isWide, children }: Props
     const { user, school } = useIdentity();
     const connectionStatus = useConnectionStore((state) => state.status);
     const timeOfDay = getLocalTime(new Date(useServerTime(15 * 60_000)), school.timezone);
-    useHeaderButtons({ hasBackButton: false, hasHeaderAction: !!headerAction });
+    useHeaderButtons({
+        hasBackButton: false,
+        actionWidth: headerAction ? sizes.target : 0,
+        isWide,
+    });
     return (
         <Backdrop ground="navy">
             <ScrollColumn
@@ -45,12 +49,14 @@ export default function RoleHomeScreen({ headerAction, isWide, children }: Props
                 </View>
                 <Panel style={styles.nameplate}>
                     <View style={styles.greeting}>
-                        <AppText variant="overline">{getGreeting(timeOfDay)}</AppText>
-                        <AppText variant="title" role="heading">
-                            {user.name}
+                        <AppText variant="overline" maxFontSizeMultiplier={1.5}>
+                            {getGreeting(timeOfDay)}
                         </AppText>
+                        <TonePill {...CONNECTION_PILLS[connectionStatus]} />
                     </View>
-                    <TonePill {...CONNECTION_PILLS[connectionStatus]} />
+                    <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+                        {user.name}
+                    </AppText>
                 </Panel>
                 {children}
             </ScrollColumn>
@@ -68,12 +74,15 @@ const styles = StyleSheet.create({
         marginTop: spacing.xs,
     },
     nameplate: {
+        gap: 0,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+        borderRadius: radii.tile,
+    },
+    greeting: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        paddingVertical: spacing.md,
-        borderRadius: radii.tile,
     },
-    greeting: { flexShrink: 1 },
 });

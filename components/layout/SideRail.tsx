@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Role } from '../../contract/roles';
 import { RAIL_SECTIONS_BY_ROLE, TABS_BY_ROLE, type MenuEntry } from '../../src/navigation/menus';
 import { openMenuScreen } from '../../src/navigation/navigate';
-import { colors, radii, spacing } from '../../src/theme';
+import { colors, radii, sizes, spacing } from '../../src/theme';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -87,7 +87,7 @@ export default function SideRail({ role, activeScreen }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     rail: {
-        width: 240,
+        width: sizes.sideRail,
         borderRightWidth: 1,
         borderRightColor: colors.navyRaised,
         backgroundColor: colors.navy,

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHeaderButtons } from '../../hooks/use-header-buttons';
 import { useIdentity } from '../../hooks/use-identity';
 import { closeScreen } from '../../src/navigation/navigate';
 import { colors, sizes, spacing } from '../../src/theme';
@@ -11,6 +12,7 @@ type Props = {
     titleLineCount?: number;
     overline?: string;
     hasBackButton: boolean;
+    isWide?: boolean;
     isCentered: boolean;
     /** The actions opposite Back. */
     children: ReactNode;
@@ -21,10 +23,13 @@ export default function TaskHeader({
     titleLineCount,
     overline,
     hasBackButton,
+    isWide,
     isCentered,
     children,
 }: Props): ReactNode {
     const { school } = useIdentity();
+    const [actionWidth, setActionWidth] = useState(0);
+    useHeaderButtons({ hasBackButton, actionWidth, isWide });
     return (
         <View style={styles.header}>
             <View style={isCentered && styles.side}>
@@ -52,7 +57,14 @@ export default function TaskHeader({
                     {title}
                 </AppText>
             </View>
-            <View style={styles.side}>{children}</View>
+            <View style={styles.side}>
+                <View
+                    style={styles.actions}
+                    onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+                >
+                    {children}
+                </View>
+            </View>
         </View>
     );
 }
@@ -65,6 +77,7 @@ const styles = StyleSheet.create({
         minHeight: 64,
         paddingVertical: spacing.sm,
     },
-    side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minWidth: sizes.target },
+    side: { alignItems: 'flex-start', minWidth: sizes.target },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titles: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHeaderButtons } from '../../hooks/use-header-buttons';
 import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import { colors, spacing } from '../../src/theme';
 import PullToRefresh from '../ui/PullToRefresh';
@@ -41,11 +40,15 @@ export default function TaskScreen({
     const hasToolbar = useIsDeskWidth() && isWide;
     const isOnStack = useNavigationState((state) => state.type === 'stack');
     const insets = useSafeAreaInsets();
-    useHeaderButtons({ hasBackButton: isOnStack, hasHeaderAction: !!headerAction });
     return (
         <Backdrop ground="gold">
             <ContentColumn isWide={isWide}>
-                <TaskHeader {...headerProps} hasBackButton={isOnStack} isCentered={!hasToolbar}>
+                <TaskHeader
+                    {...headerProps}
+                    hasBackButton={isOnStack}
+                    isWide={isWide}
+                    isCentered={!hasToolbar}
+                >
                     {headerAction}
                     {hasToolbar && footer}
                 </TaskHeader>

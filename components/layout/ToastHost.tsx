@@ -2,24 +2,31 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import type { ToastAction } from '../../src/services/toasts';
 import { useHeaderStore } from '../../src/state/headerStore';
+import { findActingUser, useSessionStore } from '../../src/state/sessionStore';
 import { radii, shadows, sizes, spacing, tones, type Tone } from '../../src/theme';
 import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
+import ContentColumn from './ContentColumn';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
-/** Centres a toast over the title. A long one widens as far as the header's buttons allow. */
+/** Lays a toast over the title, between the header's buttons. */
 function ToastFrame({ children }: { children: ReactNode }): ReactNode {
-    const { hasBackButton, hasHeaderAction } = useHeaderStore();
+    const { hasBackButton, actionWidth, isWide } = useHeaderStore();
+    const isSignedIn = useSessionStore(({ session }) => !!findActingUser(session));
+    const hasSideRail = useIsDeskWidth() && isSignedIn;
     return (
-        <View style={styles.frame}>
-            <View style={[styles.margin, hasBackButton && styles.buttonMargin]} />
-            {children}
-            <View style={[styles.margin, hasHeaderAction && styles.buttonMargin]} />
+        <View style={[styles.frame, hasSideRail && styles.besideSideRail]}>
+            <ContentColumn isWide={isWide} style={styles.column}>
+                <View style={[styles.margin, hasBackButton && { minWidth: sizes.target }]} />
+                {children}
+                <View style={[styles.margin, { minWidth: actionWidth }]} />
+            </ContentColumn>
         </View>
     );
 }
@@ -42,6 +49,8 @@ function renderToast(
                     variant="caption"
                     color={foreground}
                     maxFontSizeMultiplier={1.5}
+                    // A notification can be long, and its View button opens the rest.
+                    numberOfLines={action ? 5 : undefined}
                     style={styles.message}
                 >
                     {text1}
@@ -81,28 +90,31 @@ export default function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    frame: {
-        alignSelf: 'stretch',
-        flexDirection: 'row',
-        pointerEvents: 'box-none',
-    },
-    margin: { flex: 1, minWidth: spacing.md, pointerEvents: 'none' },
-    buttonMargin: { minWidth: sizes.target + spacing.lg },
+    frame: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+    besideSideRail: { marginLeft: sizes.sideRail },
+    column: { flexDirection: 'row', gap: spacing.xs, pointerEvents: 'box-none' },
+    margin: { flexGrow: 1, pointerEvents: 'none' },
     toast: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
+        justifyContent: 'flex-end',
         flexShrink: 1,
-        maxWidth: 460,
+        flexBasis: 460,
         minHeight: 54,
-        paddingLeft: spacing.lg,
+        paddingLeft: spacing.md,
         borderRadius: radii.control,
         borderWidth: 1,
         boxShadow: shadows.high,
     },
+    // Beside a wide header action such as Reject, the toast's button moves under the message.
     message: {
+        flexGrow: 1,
         flexShrink: 1,
+        flexBasis: 140,
         minWidth: 0,
-        paddingVertical: spacing.sm,
+        marginVertical: spacing.sm,
         fontSize: 14,
         fontWeight: '700',
     },

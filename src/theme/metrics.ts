@@ -8,6 +8,7 @@ export const sizes = {
     /** Maximum widths of a screen's content. */
     column: 680,
     wideColumn: 1120,
+    sideRail: 240,
     deskBreakpoint: 1000,
 } as const;
 

@@ -79,6 +79,14 @@ test.describe('Accessibility', () => {
         await auditScreen(page, 'Verify.reject');
         await pressButton(page, 'Cancel');
 
+        await test.step('an error toast leaves Reject free', async () => {
+            await page.route('**/release*', (route) => route.abort(), { times: 1 });
+            await pressRelease(page);
+            const toastBox = (await page.getByTestId('toast').boundingBox())!;
+            const rejectBox = (await getButton(page, 'Reject').boundingBox())!;
+            expect(toastBox.x + toastBox.width).toBeLessThanOrEqual(rejectBox.x);
+        });
+
         await page.getByRole('checkbox', { name: '李美玲' }).click();
         await pressRelease(page);
         await auditScreen(page, 'Verify.earlySignOut');
