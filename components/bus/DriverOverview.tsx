@@ -23,12 +23,13 @@ type Props = { run: RunDetail };
 export default function DriverOverview({ run }: Props): ReactNode {
     const location = useRunLocation(run);
     const { total, expected, aboard, dropped } = countRiders(run.riders);
+    const expectedLabel = run.status === 'ended' ? 'Did not board' : 'Still to board';
     return (
         <>
             <CountGrid
                 counts={[
                     { label: 'Riders today', value: total, icon: 'account-group' },
-                    { ...RIDER_APPEARANCES.expected, label: 'Still to board', value: expected },
+                    { ...RIDER_APPEARANCES.expected, label: expectedLabel, value: expected },
                     { ...RIDER_APPEARANCES.aboard, value: aboard },
                     { ...RIDER_APPEARANCES.dropped, value: dropped },
                 ]}

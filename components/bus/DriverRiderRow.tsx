@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Rider } from '../../contract/runs';
 import { spacing } from '../../src/theme';
 import Touchable from '../ui/Touchable';
@@ -7,21 +7,23 @@ import RiderButton from './RiderButton';
 import RiderDialog from './RiderDialog';
 import RiderSummary from './RiderSummary';
 
+/** Also reserved while there is no button, so that the name wraps as before. */
+const MIN_BUTTON_WIDTH = 96;
+
 type Props = { runId: string; rider: Rider };
 
 /** The row keeps its height when the rider's state changes, so that no button moves under a thumb. */
 export default function DriverRiderRow({ runId, rider }: Props): ReactNode {
     const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const { fontScale } = useWindowDimensions();
     return (
         <View style={styles.row} testID="rider-row">
-            <Touchable
-                style={styles.summary}
-                aria-live="polite"
-                onPress={() => setIsDialogOpen(true)}
-            >
+            <Touchable style={styles.summary} onPress={() => setIsDialogOpen(true)}>
                 <RiderSummary rider={rider} />
             </Touchable>
-            <RiderButton runId={runId} rider={rider} />
+            <View style={{ minWidth: MIN_BUTTON_WIDTH * Math.min(fontScale, 2) }}>
+                <RiderButton runId={runId} rider={rider} />
+            </View>
             {isDialogOpen && (
                 <RiderDialog runId={runId} rider={rider} onClose={() => setIsDialogOpen(false)} />
             )}

@@ -48,6 +48,7 @@ export default function DriverRunView({ run, runChooser }: Props): ReactNode {
     return (
         <TaskScreen
             title={run.routeName}
+            titleLineCount={2}
             overline={run.vehicle}
             headerAction={<CallOfficeButton />}
             isRefreshable

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { isAboard, type Rider } from '../../contract/runs';
 import { enqueueRiderAction } from '../../src/services/riderActions';
 import UndoButton from '../pickup/UndoButton';
@@ -30,7 +29,6 @@ export default function RiderButton({ runId, rider }: Props): ReactNode {
                 label="Board"
                 accessibilityLabel={`Board ${rider.name}`}
                 size="gate"
-                style={styles.button}
                 onPress={boardRider}
             />
         );
@@ -42,7 +40,6 @@ export default function RiderButton({ runId, rider }: Props): ReactNode {
                 accessibilityLabel={`Drop ${rider.name}`}
                 size="gate"
                 variant="success"
-                style={styles.button}
                 isDisabled={isDropBlocked}
                 onPress={() => enqueueRiderAction('drop', runId, rider)}
             />
@@ -50,5 +47,3 @@ export default function RiderButton({ runId, rider }: Props): ReactNode {
     }
     return <UndoButton pickupId={rider.pickupId} studentName={rider.name} isCompact />;
 }
-
-const styles = StyleSheet.create({ button: { minWidth: 96 } });

@@ -1,5 +1,7 @@
 import { impactAsync } from 'expo-haptics';
 import type { Rider, RunDetail } from '../../contract/runs';
+import { announceMessage } from '../device/screen-reader';
+import { RIDER_APPEARANCES } from '../utils/runLabels';
 import { enqueueAction } from './offlineQueue';
 import type { StoredAction } from './offlineQueueStorage';
 import { buildQueryKey, queryClient } from './queryClient';
@@ -14,6 +16,7 @@ export function enqueueRiderAction(
 ): void {
     void impactAsync();
     void enqueueAction({ kind, runId, targets: [{ pickupId, studentName: name }] });
+    announceMessage(`${name}: ${RIDER_APPEARANCES[STATE_BY_ACTION_KIND[kind]].label}`);
 }
 
 export function applyRiderAction(runs: RunDetail[], action: StoredAction): RunDetail[] {
