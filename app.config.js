@@ -17,7 +17,7 @@ function withoutBackgroundFetch(config) {
     });
 }
 
-/** AsyncStorage's default limit on Android is 6 MB, and a roster of 5,000 students takes over 4. */
+/** AsyncStorage's default limit on Android is 6 MB, and a roster of 5,000 students takes about 4. */
 function withLargerAsyncStorage(config) {
     return withGradleProperties(config, (gradleConfig) => {
         const key = 'AsyncStorage_db_size_in_MB';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { invalidateAfterSave } from '../src/services/queryClient';
-import { showErrorToast } from '../src/services/toasts';
+import { hideRetryToast, showErrorToast } from '../src/services/toasts';
 
 type Options<Input, Output> = {
     onSuccess?: (output: Output, input: Input) => void;
@@ -29,11 +29,14 @@ export function useApiMutation<Input, Output>(
         onSettled: () => void setTimeout(invalidateAfterSave),
     });
 
+    const { isPending, variables } = mutation;
+
     function run(input: Input): void {
+        // The former attempt's error would stay beside this one's result, and retry its old input.
+        if (variables) hideRetryToast(variables.retry);
         const attempt: Attempt = { input, retry: () => mutation.mutate(attempt) };
         mutation.mutate(attempt);
     }
 
-    const { isPending, variables } = mutation;
     return { run, isPending, pendingInput: isPending ? variables.input : undefined };
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { describeRefusal, REFUSAL_TITLES, type Refusal } from '../contract/refusals';
 import type { MatchCard, VerificationResult } from '../contract/verification';
 import { playResultHaptic } from '../src/device/haptics';
+import { announceAlert, announceMessage } from '../src/device/screen-reader';
 import { ConnectionError } from '../src/services/httpClient';
 import { showErrorToast } from '../src/services/toasts';
 import { assignAttempt, verifyPin, verifyQr } from '../src/services/verificationApi';
@@ -45,7 +45,10 @@ function verifyCode(input: CodeInput): Promise<VerificationResult> {
 
 function announceState({ card, notices: [notice] }: CheckState): void {
     playResultHaptic(card !== undefined || notice?.tone === 'success');
-    AccessibilityInfo.announceForAccessibility(notice?.title ?? `Match: ${card?.holder.name}`);
+    if (!notice) return announceMessage(`Match: ${card?.holder.name}`);
+    // Only a danger callout has `role="alert"`.
+    const announce = notice.tone === 'danger' ? announceAlert : announceMessage;
+    announce(`${notice.title}. ${notice.message}`);
 }
 
 /** The Verify screen's progress from a code to a match card or a refusal. */

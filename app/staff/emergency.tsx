@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import CustodyWarning from '../../components/custody/CustodyWarning';
 import AlertedGuardiansPanel from '../../components/emergency/AlertedGuardiansPanel';
+import EmergencyOfflineCallout from '../../components/emergency/EmergencyOfflineCallout';
 import EmergencyReleaseButton from '../../components/emergency/EmergencyReleaseButton';
 import EmergencySummary from '../../components/emergency/EmergencySummary';
 import GuardianCallout from '../../components/emergency/GuardianCallout';
@@ -8,6 +9,7 @@ import GateChooser from '../../components/gate/GateChooser';
 import QueryScreen from '../../components/layout/QueryScreen';
 import TaskScreen from '../../components/layout/TaskScreen';
 import { useApiQuery } from '../../hooks/use-api-query';
+import { useIsOffline } from '../../hooks/use-is-offline';
 import { useStudentUpdate } from '../../hooks/use-student-update';
 import type { ScreenProps } from '../../src/navigation/types';
 import { getEmergency } from '../../src/services/emergenciesApi';
@@ -22,6 +24,7 @@ export default function EmergencyScreen({ route }: ScreenProps<'Emergency'>): Re
         { topics: ['emergencies', 'pickups'] },
     );
     useStudentUpdate(query.data && [query.data], query.refetch);
+    const isOffline = useIsOffline();
     return (
         <QueryScreen title={TITLE} query={query} subject="the emergency pickup">
             {(emergency) => (
@@ -33,6 +36,9 @@ export default function EmergencyScreen({ route }: ScreenProps<'Emergency'>): Re
                         )
                     }
                 >
+                    {isOffline && emergency.state === 'open' && (
+                        <EmergencyOfflineCallout title="Connect to release" />
+                    )}
                     <GuardianCallout
                         title="A guardian objects"
                         icon="hand-back-right"

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import EmergencyFormFields from '../../components/emergency/EmergencyFormFields';
 import EmergencyLink from '../../components/emergency/EmergencyLink';
+import EmergencyOfflineCallout from '../../components/emergency/EmergencyOfflineCallout';
 import FormScreen from '../../components/layout/FormScreen';
 import StudentChooser from '../../components/roster/StudentChooser';
 import Panel from '../../components/ui/Panel';
@@ -11,6 +12,8 @@ import { emergencyFormSchema } from '../../contract/emergencies';
 import { OPEN_STATUSES } from '../../contract/pickup-status';
 import { useApiForm } from '../../hooks/use-api-form';
 import { useGateStudent } from '../../hooks/use-gate-student';
+import { useIsOffline } from '../../hooks/use-is-offline';
+import { useRosterRow } from '../../hooks/use-roster';
 import { replaceScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
 import { raiseEmergency } from '../../src/services/emergenciesApi';
@@ -34,6 +37,8 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
     });
     const { field, fieldState } = useController({ control: form.control, name: 'studentId' });
     const student = useGateStudent(field.value);
+    const row = useRosterRow(field.value);
+    const isOffline = useIsOffline();
 
     function chooseStudent({ studentId }: { studentId: string }): void {
         field.onChange(studentId);
@@ -42,11 +47,12 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
 
     return (
         <FormScreen title="Emergency pickup" form={form} submitLabel="Raise and alert guardians">
+            {isOffline && <EmergencyOfflineCallout title="Connect to alert the guardians" />}
             {student?.emergencyId ? <EmergencyLink emergencyId={student.emergencyId} /> : null}
             <Panel>
                 <PickerField
                     label="Child"
-                    valueText={student?.studentName ?? (field.value ? 'Loading…' : 'Choose')}
+                    valueText={(row ?? student)?.studentName ?? 'Choose'}
                     error={fieldState.error && 'Choose a child.'}
                     renderDialog={(close) => (
                         <StudentChooser

@@ -12,20 +12,20 @@ import EmptyState from '../../components/ui/EmptyState';
 import Panel from '../../components/ui/Panel';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import { useApiQuery } from '../../hooks/use-api-query';
-import { useRoster } from '../../hooks/use-roster';
+import { useRoster, useRosterRow } from '../../hooks/use-roster';
 import type { ScreenProps } from '../../src/navigation/types';
 import { getStudentDay } from '../../src/services/attendanceApi';
 
 /** The summary and its actions come from the roster, so they stay usable offline. */
 export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): ReactNode {
     const { studentId } = route.params;
-    const { data: roster } = useRoster();
+    const rosterQuery = useRoster();
     const dayQuery = useApiQuery(
         getStudentDay,
         { studentId },
         { topics: ['pickup_status', 'pickups', 'people', 'plans', 'emergencies'] },
     );
-    const row = roster?.rows.find((candidate) => candidate.studentId === studentId);
+    const row = useRosterRow(studentId);
     const day = dayQuery.data;
 
     const summary = (
@@ -37,12 +37,16 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
                     <StudentActions row={row} />
                 </Panel>
             )}
-            {roster && day && !row && (
-                <EmptyState
-                    icon="calendar-blank"
-                    title={day.studentName}
-                    message="This student has no pickup today."
-                />
+            {day && !row && (
+                <QueryBoundary query={rosterQuery} subject="today’s pickup">
+                    {() => (
+                        <EmptyState
+                            icon="calendar-blank"
+                            title={day.studentName}
+                            message="This student has no pickup today."
+                        />
+                    )}
+                </QueryBoundary>
             )}
             {row && <StudentGatePanel studentId={studentId} />}
             {row && <StudentExceptions row={row} />}
@@ -67,7 +71,7 @@ export default function StudentDayScreen({ route }: ScreenProps<'StudentDay'>): 
 
     return (
         <TaskScreen title="Student’s day" isWide>
-            <SplitColumns first={summary} second={details} />
+            {row || day ? <SplitColumns first={summary} second={details} /> : details}
         </TaskScreen>
     );
 }

@@ -14,6 +14,7 @@ import { OFFLINE_NOTICE, useCodeCheck, type GateNotice } from '../../hooks/use-c
 import { useGateStudent } from '../../hooks/use-gate-student';
 import { useIdentity } from '../../hooks/use-identity';
 import { useIsOffline } from '../../hooks/use-is-offline';
+import { useRosterRow } from '../../hooks/use-roster';
 import type { ScreenParams, ScreenProps } from '../../src/navigation/types';
 
 const TITLE = 'Verify fetcher';
@@ -24,7 +25,7 @@ function VerifyFlow({ studentId }: { studentId?: string }): ReactNode {
     const isFocused = useIsFocused();
     const isOffline = useIsOffline();
     const student = useGateStudent(studentId);
-    const studentName = student?.studentName ?? 'the chosen child';
+    const studentName = useRosterRow(studentId)?.studentName ?? 'the chosen child';
     const [isChoosingStudent, setIsChoosingStudent] = useState(false);
     const check = useCodeCheck(() => setIsChoosingStudent(true));
 

@@ -5,8 +5,8 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { listOwnGates } from '../../src/services/verificationApi';
 import { useGateStore } from '../../src/state/gateStore';
 import AdminShortcut from '../office/AdminShortcut';
+import ChooserChip from '../roster/ChooserChip';
 import Callout from '../ui/Callout';
-import OptionChip from '../ui/OptionChip';
 import WrapRow from '../ui/WrapRow';
 
 /** Chooses the gate that a release records. Draws nothing for someone with exactly one. */
@@ -16,7 +16,8 @@ export default function GateChooser(): ReactNode {
     const formatters = useFormatters();
 
     if (!gates || gates.length === 1) return null;
-    if (gates.length === 0) {
+    const chosenGate = gates.find(({ teamId }) => teamId === chosenTeamId) ?? gates[0];
+    if (!chosenGate) {
         const message = describeRefusal({ reason: 'not_on_team' }, formatters);
         return (
             <Callout tone="warning" title={REFUSAL_TITLES.not_on_team} message={message}>
@@ -24,17 +25,17 @@ export default function GateChooser(): ReactNode {
             </Callout>
         );
     }
-    const chosenGate = gates.find(({ teamId }) => teamId === chosenTeamId) ?? gates[0];
     return (
-        <WrapRow role="radiogroup" aria-label="Your gate">
-            {gates.map(({ teamId, gate }) => (
-                <OptionChip
-                    key={teamId}
-                    label={gate}
-                    isSelected={teamId === chosenGate?.teamId}
-                    onPress={() => useGateStore.setState({ teamId })}
-                />
-            ))}
+        <WrapRow>
+            <ChooserChip
+                label="Your gate"
+                value={chosenGate.teamId}
+                valueText={`At ${chosenGate.gate}`}
+                listChoices={() =>
+                    gates.map(({ teamId, gate }) => ({ value: teamId, title: gate }))
+                }
+                onChange={(teamId) => useGateStore.setState({ teamId: teamId ?? undefined })}
+            />
         </WrapRow>
     );
 }

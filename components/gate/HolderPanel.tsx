@@ -19,7 +19,9 @@ export default function HolderPanel({ holder }: Props): ReactNode {
                 size={holder.photoUrl ? 104 : 72}
             />
             <View style={styles.text}>
-                <AppText variant="title">{holder.name}</AppText>
+                <AppText variant="title" maxFontSizeMultiplier={1.5}>
+                    {holder.name}
+                </AppText>
                 <AppText variant="caption">{formatHolderRole(holder)}</AppText>
                 {holder.isNew && (
                     <TonePill tone="warning" icon="account-alert" label="First pickup: check ID" />

@@ -34,8 +34,9 @@ export default function MatchCardScreen({ card, expectedStudent, onClose }: Prop
             {isExpectedMissing && (
                 <Callout tone="danger" title={`This pass does not cover ${expectedStudent.name}`} />
             )}
-            <HolderPanel holder={card.holder} />
+            {/* First, so that Release is never on screen without it. */}
             <CustodyWarning warnings={listDistinctWarnings(card.wards)} />
+            <HolderPanel holder={card.holder} />
             <Panel>
                 {card.wards.map((ward) => (
                     <MatchedWardRow

@@ -17,20 +17,22 @@ export default function MenuPanel({ section }: Props): ReactNode {
         <Panel title={section.title} style={styles.panel}>
             <WrapRow style={styles.tiles}>
                 {section.entries.map(({ screen, label, icon }) => (
-                    <Touchable key={screen} onPress={() => openScreen(screen)} style={styles.tile}>
-                        <Icon name={icon} size={24} color={colors.goldDark} />
-                        <AppText
-                            variant="strong"
-                            color={colors.navy}
-                            isCentered
-                            style={styles.label}
-                        >
-                            {label}
-                        </AppText>
-                        <View style={styles.badge}>
-                            <ScreenBadge screen={screen} />
-                        </View>
-                    </Touchable>
+                    <View key={screen} style={styles.cell}>
+                        <Touchable onPress={() => openScreen(screen)} style={styles.tile}>
+                            <Icon name={icon} size={24} color={colors.goldDark} />
+                            <AppText
+                                variant="strong"
+                                color={colors.navy}
+                                isCentered
+                                style={styles.label}
+                            >
+                                {label}
+                            </AppText>
+                            <View style={styles.badge}>
+                                <ScreenBadge screen={screen} />
+                            </View>
+                        </Touchable>
+                    </View>
                 ))}
             </WrapRow>
         </Panel>
@@ -39,11 +41,11 @@ export default function MenuPanel({ section }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     panel: { flexGrow: 1 },
-    tiles: { alignItems: 'stretch' },
+    // Padded cells of half the width keep both columns equal, which a gap would not.
+    tiles: { alignItems: 'stretch', gap: 0, margin: -spacing.xs },
+    cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
     tile: {
         flexGrow: 1,
-        minWidth: '48%',
-        maxWidth: '100%',
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.xs,

@@ -8,13 +8,13 @@ const WORDING_BY_KIND = {
     absent: {
         formatTitle: (name: string) => `Mark ${name} absent?`,
         message: 'Today’s pickup is cancelled, and the guardians are told.',
-        suggestions: ['Did not come to school', 'Ill', 'Family called'],
+        suggestions: ['Did not come to school', 'Unwell', 'Family called'],
         submitLabel: 'Mark absent',
         isDestructive: true,
     },
     other: {
         formatTitle: (name: string) => `Cancel the pickup of ${name}?`,
-        message: "The child is taken out of today's dismissal, and the guardians are told.",
+        message: 'The child is taken out of today’s dismissal, and the guardians are told.',
         suggestions: ['On a school trip', 'Moved to after-school care'],
         submitLabel: 'Cancel pickup',
         isDestructive: true,

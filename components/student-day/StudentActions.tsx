@@ -46,7 +46,7 @@ export default function StudentActions({ row }: Props): ReactNode {
                     label="Verify a fetcher"
                     icon="qrcode-scan"
                     variant={status === 'scheduled' || isWalkerReady ? 'outline' : 'solid'}
-                    onPress={() => openScreen('Verify', { studentId })}
+                    onPress={() => openScreen('StudentVerify', { studentId })}
                 />
             )}
             {status === 'cancelled' && (

@@ -25,7 +25,12 @@ export default function StudentSummary({ row }: Props): ReactNode {
                 <Avatar name={row.studentName} photoUrl={row.photoUrl} size={PHOTO_SIZE} />
                 <View style={styles.text}>
                     {row.classLabel ? <AppText variant="overline">{row.classLabel}</AppText> : null}
-                    <AppText variant="title" role="heading" aria-level={2}>
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        aria-level={2}
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {row.studentName}
                     </AppText>
                 </View>

@@ -6,14 +6,22 @@ import { ConnectionError } from './httpClient';
 export type ToastAction = { label: string; onPress: () => void };
 type ToastType = 'success' | 'info' | 'error';
 
+let latestAction: ToastAction | undefined;
+
 export function showToast(type: ToastType, message: string, action?: ToastAction): void {
     const visibilityTime = type === 'error' || action ? 8000 : 3000;
+    latestAction = action;
     Toast.show({ type, text1: message, visibilityTime, props: { action } });
     announceAlert(message);
 }
 
 export function hideToast(): void {
     Toast.hide();
+}
+
+/** Hides the toast that offers `retry`, and leaves any other. */
+export function hideRetryToast(retry: () => void): void {
+    if (latestAction?.onPress === retry) hideToast();
 }
 
 /** Only the app's own errors carry text that is meant for users. */

@@ -141,6 +141,15 @@ describe('Roster', () => {
         expect(screen.getAllByTestId('list-row')[0]).toHaveTextContent(/Émi Okafor/);
     });
 
+    test('a right-to-left name is marked off from the next one', async () => {
+        const phone = createPhone();
+        Object.assign(phone.state.students[0].pickup, { clubName: 'شطرنج', collectorName: 'ليلى' });
+
+        await launchStaff(() => openScreen('Roster'), phone);
+
+        expect(screen.getByText(/شطرنج\u200e · /)).toBeOnTheScreen();
+    });
+
     test('the roster is readable after a restart with no signal', async () => {
         const { phone } = await openRoster();
         await phone.setOnline(false);
@@ -187,6 +196,15 @@ describe("Student's day", () => {
         expect(phone.api.getInputs(attendanceEndpoints.cancelPickup)).toMatchObject([
             { outcome: 'absent', reason: 'Family called' },
         ]);
+    });
+
+    test('Back from Verify returns to it', async () => {
+        await launchStaff(navigateToStudentDay);
+        await pressButton('Verify a fetcher');
+
+        await pressButton('Back');
+
+        expect(screen.getByRole('heading', { name: 'Student’s day' })).toBeOnTheScreen();
     });
 
     test('Undo goes when its ten minutes are over', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
 import { emergenciesEndpoints } from '../../contract/emergencies';
 import { ApiError } from '../../contract/errors';
 import { verificationEndpoints } from '../../contract/verification';
@@ -152,6 +153,47 @@ describe('Verify', () => {
         expect(screen.getByText('Released')).toBeOnTheScreen();
     });
 
+    test("a second Release hides the first one's error", async () => {
+        const { phone, code } = await launchGate();
+        await scanCode(code);
+        const restoreEndpoint = phone.api.fail(verificationEndpoints.releasePickups, 'unreachable');
+        await pressButton('Release both');
+        const toast = screen.getByTestId('toast');
+        restoreEndpoint();
+
+        await pressButton('Release both');
+
+        expect(toast).not.toBeOnTheScreen();
+    });
+
+    test('a screen reader announces who left with whom', async () => {
+        const { code } = await launchGate(1);
+        await scanCode(code);
+
+        await pressButton('Release 1 of 2');
+
+        expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+            'Released. Maya Okafor left with Grace Okafor.',
+            { queue: true },
+        );
+    });
+
+    test('someone on two teams releases at the gate that they chose', async () => {
+        const { phone, code } = await launchGate();
+        const gates = ['Front gate', 'Garden gate'].map((gate) => ({ gate, teamId: randomUUID() }));
+        phone.api.handle(verificationEndpoints.listOwnGates, () => gates);
+        act(() => phone.socket.emitFromServer('data:changed', { topics: ['people'] }));
+
+        await pressButton('Your gate: At Front gate');
+        await pressButton(/^Garden gate/);
+        await scanCode(code);
+        await pressButton('Release both');
+
+        expect(phone.api.getInputs(verificationEndpoints.releasePickups)).toMatchObject([
+            { teamId: gates[1].teamId },
+        ]);
+    });
+
     test('a refused release says why', async () => {
         const { phone, code } = await launchGate();
         await scanCode(code);
@@ -187,8 +229,8 @@ describe('Verify', () => {
     test("opened from a child's row, a wrong PIN counts against that child", async () => {
         const { phone } = await launchGate();
         const studentId = phone.state.students[0].id;
-        await navigate(() => openScreen('Roster'));
-        await navigate(() => openScreen('Verify', { studentId }));
+        await navigate(() => openScreen('StudentDay', { studentId }));
+        await pressButton('Verify a fetcher');
 
         await fillField('PIN', '123456');
         await pressButton('Check PIN');
@@ -233,6 +275,18 @@ describe('an emergency', () => {
         await pressButton(/^Child/);
 
         expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
+    });
+
+    test('opened with no signal, the form names the child', async () => {
+        const phone = createPhone();
+        await phone.launch('staff');
+        await phone.setOnline(false);
+
+        await navigate(() =>
+            openScreen('RaiseEmergency', { studentId: phone.state.students[0].id }),
+        );
+
+        expect(screen.getByRole('button', { name: /^Child/ })).toHaveTextContent(/Maya Okafor/);
     });
 
     test("the emergency event lists it on the staff's home screen", async () => {

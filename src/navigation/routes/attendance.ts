@@ -1,7 +1,7 @@
 import CarLineScreen from '../../../app/staff/car-line';
-import CarLineVerifyScreen from '../../../app/staff/car-line-verify';
 import ClassroomBoardScreen from '../../../app/staff/classroom-board';
 import RosterScreen from '../../../app/staff/roster';
+import StackVerifyScreen from '../../../app/staff/stack-verify';
 import StudentDayScreen from '../../../app/staff/student-day';
 import AttendanceEffect from '../../../components/roster/AttendanceEffect';
 import { STAFF_ROLES } from '../../../contract/roles';
@@ -11,6 +11,7 @@ export type AttendanceParams = {
     /** `status` is a comma-separated list of statuses and cancellation outcomes. */
     Roster: { status?: string } | undefined;
     StudentDay: { studentId: string };
+    StudentVerify: { studentId?: string } | undefined;
     CarLine: { gate?: string } | undefined;
     CarLineVerify: { studentId?: string } | undefined;
     ClassroomBoard: { classLabel?: string; view?: 'projector' } | undefined;
@@ -33,6 +34,13 @@ export const attendanceRoutes: RouteGroup = {
             component: StudentDayScreen,
         },
         {
+            name: 'StudentVerify',
+            title: 'Verify fetcher',
+            path: 'roster/verify',
+            roles: STAFF_ROLES,
+            component: StackVerifyScreen,
+        },
+        {
             name: 'CarLine',
             title: 'Car line',
             path: 'car-line',
@@ -44,7 +52,7 @@ export const attendanceRoutes: RouteGroup = {
             title: 'Verify fetcher',
             path: 'car-line/verify',
             roles: STAFF_ROLES,
-            component: CarLineVerifyScreen,
+            component: StackVerifyScreen,
         },
         {
             name: 'ClassroomBoard',

@@ -64,6 +64,11 @@ test.describe('Accessibility', () => {
         await auditScreen(page, 'StudentDay.timeline');
         await pressButton(page, /^Undo clock-in/);
         await auditScreen(page, 'StudentDay.undo');
+        await pressButton(page, 'Cancel');
+
+        await pressButton(page, 'Verify a fetcher');
+        await expect(getButton(page, /^Here for Alexandria/)).toBeVisible();
+        await auditScreen(page, 'StudentVerify');
     });
 
     test('the offline queue', async ({ school, openApp }) => {
