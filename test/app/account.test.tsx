@@ -130,6 +130,19 @@ test('a new person goes from the code through the invite and their details to ho
     expect(await screen.findByText('Grace Adeyemi')).toBeOnTheScreen();
 });
 
+test('a first sign-in asks whether to be listed to the class', async () => {
+    const phone = createPhone();
+    phone.state.people.guardian.account.name = null;
+    await phone.launch('guardian');
+
+    await pressButton(/List me to my child’s class/, 'switch');
+    await pressButton('Continue');
+
+    expect(phone.api.getInputs(profileEndpoints.updatePrivacy)).toEqual([
+        { isListed: true, sharesPhone: false },
+    ]);
+});
+
 test('a fallback code submits itself only at its 16th digit', async () => {
     const phone = createPhone();
     phone.api.handle(authEndpoints.requestSignInCode, () => ({ isFallback: true }));

@@ -52,7 +52,7 @@ test('after a release the form says that it is for a later day', async () => {
     const phone = createPhone();
     phone.state.students[0].pickup.status = 'arrived_home';
 
-    await openFromWard('Arrange pickup', phone);
+    await openFromWard('Arrange another day', phone);
 
     expect(await screen.findByText(/This is for a later day/)).toBeOnTheScreen();
     expect(screen.getByText('Thursday, February 4, 2027')).toBeOnTheScreen();
