@@ -15,7 +15,8 @@ function findInsertionIndex(sortedRows: RosterRow[], row: RosterRow): number {
     let high = sortedRows.length;
     while (low < high) {
         const middle = Math.floor((low + high) / 2);
-        if (compareRows(sortedRows[middle]!, row) < 0) low = middle + 1;
+        const middleRow = sortedRows[middle];
+        if (middleRow && compareRows(middleRow, row) < 0) low = middle + 1;
         else high = middle;
     }
     return low;

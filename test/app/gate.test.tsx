@@ -7,7 +7,7 @@ import { ApiError } from '../../contract/errors';
 import { verificationEndpoints } from '../../contract/verification';
 import { openScreen } from '../../src/navigation/navigate';
 import { getShownQr, launchMyPass, navigate } from './support/passes';
-import { advanceTime, createPhone, fillField, pressButton, type Phone } from './support/phone';
+import { advanceTime, createPhone, fillField, pressButton } from './support/phone';
 import { buildEmergency } from './support/sample-records';
 
 let mockCameraStatus = 'granted';
