@@ -18,7 +18,7 @@ import TonePill from '../ui/TonePill';
 function renderCollectors({ collectors, restrictedNames }: PaperRow): ReactNode {
     return (
         <>
-            <AppText variant="caption">{formatNames(collectors) || 'Nobody is linked'}</AppText>
+            <AppText variant="caption">{formatNames(collectors) || 'Nobody may collect'}</AppText>
             {restrictedNames.length > 0 && (
                 <TonePill
                     tone="danger"

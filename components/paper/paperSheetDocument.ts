@@ -51,7 +51,8 @@ const HEAD = html`<title>Dismissal sheet</title>
 /** Without `bdi`, a right-to-left name or relation would reverse the groups of the phone number. */
 function renderCollector({ name, relation, phone }: PaperRow['collectors'][number]): Html {
     return html`<div>
-        <bdi>${name}</bdi> · <bdi>${relation}</bdi> <span class="phone">${phone ?? ''}</span>
+        <bdi>${name}</bdi> · <bdi>${relation}</bdi>
+        <span class="phone">${phone ? `· ${phone}` : ''}</span>
     </div>`;
 }
 
@@ -64,7 +65,7 @@ function renderRow(row: PaperRow, { formatTime }: Formatters): Html {
         <th>${row.studentName}</th>
         <td>${joinDetails(formatPlan(row), row.clubName, formatTime(row.dismissalAt))}</td>
         <td>
-            ${row.collectors.map(renderCollector)}
+            ${row.collectors.length > 0 ? row.collectors.map(renderCollector) : 'Nobody. Call the office.'}
             <strong>${restriction}</strong>
         </td>
         <td>
