@@ -8,7 +8,7 @@ type CameraPermission = { permission: PermissionResponse | null; requestPermissi
 export function useCameraPermission(): CameraPermission {
     const [permission, requestPermission, refreshPermission] = useCameraPermissions();
     // Once an "Only this time" grant has lapsed, Android reports `denied` and will prompt again.
-    const canAsk = permission !== null && !permission.granted && permission.canAskAgain;
+    const canAsk = permission?.granted === false && permission.canAskAgain;
 
     useEffect(() => {
         if (canAsk) void requestPermission();
