@@ -1,10 +1,10 @@
 import { listPickupEvents } from '../../server/src/pickups/queries';
 import { addClassroom, arrangeWalk } from '../support/attendance-scenarios';
 import { addAwaitingStudent, releaseFamily } from '../support/gate-scenarios';
-import { getListRow, openStudentDay, submitReason } from './pages/attendance';
+import { openStudentDay, submitReason } from './pages/attendance';
 import { getWardCard } from './pages/family';
 import { observeNotifications } from './pages/notifications';
-import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
+import { getButton, getListRow, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Clock-in notification', async ({ school, openApp }) => {

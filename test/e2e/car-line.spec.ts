@@ -2,9 +2,9 @@ import { carLineEndpoints } from '../../contract/car-line';
 import { clockIn } from '../support/attendance-scenarios';
 import { arrangePicker } from '../support/family-scenarios';
 import { addAwaitingStudent, addSecondGate, releaseFamily } from '../support/gate-scenarios';
-import { getListRow, openJoinDialog } from './pages/attendance';
+import { openJoinDialog } from './pages/attendance';
 import { enterPin, freezeQrRotation, pressRelease, revealPin, test } from './pages/gate';
-import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
+import { getButton, getListRow, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, VIEWPORTS } from './support/fixtures';
 
 test('Car line', async ({ server, school, openApp }) => {

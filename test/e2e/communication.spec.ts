@@ -1,9 +1,9 @@
 import { addClassroom } from '../support/attendance-scenarios';
 import { addConversation, listFeed, sendMessage } from '../support/communication-scenarios';
 import { addAwaitingStudent, releaseFamily } from '../support/gate-scenarios';
-import { getBubble, getListRow, writeMessage } from './pages/messages';
+import { getBubble, writeMessage } from './pages/messages';
 import { observeNotifications } from './pages/notifications';
-import { fillField, getVisibleText, openTab, pressButton } from './support/actions';
+import { fillField, getListRow, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Messaging', async ({ school, openApp }) => {

@@ -10,15 +10,10 @@ import {
     addTeam,
     chooseFiles,
     confirmAction,
-    getListRow,
     toggleChoices,
 } from './pages/office';
-import { fillField, getButton, getVisibleText, pressButton } from './support/actions';
+import { fillField, getButton, getListRow, getVisibleText, pressButton } from './support/actions';
 import { expect, test, VIEWPORTS } from './support/fixtures';
-
-function toJpegFile(name: string, buffer: Buffer) {
-    return { name, mimeType: 'image/jpeg', buffer };
-}
 
 test('Students and guardians', async ({ school, openApp }) => {
     const guardianPage = await openApp(await school.addPerson('guardian'));
@@ -183,13 +178,16 @@ test('Photos', async ({ server, school, openApp }) => {
 
     await test.step('an unusable file is refused with its cause', async () => {
         const refusals = [
-            [toJpegFile('huge.jpg', Buffer.concat([jpeg], 40 * 1024 * 1024)), 'The limit is 25 MB'],
             [
-                { name: 'letter.txt', mimeType: 'text/plain', buffer: Buffer.from('Dear parents') },
+                { name: 'huge.jpg', buffer: Buffer.concat([jpeg], 40 * 1024 * 1024) },
+                'The limit is 25 MB',
+            ],
+            [
+                { name: 'letter.txt', buffer: Buffer.from('Dear parents') },
                 'This file is not a photo',
             ],
             [
-                toJpegFile('wide.jpg', await createImage(30_000, 100).jpeg().toBuffer()),
+                { name: 'wide.jpg', buffer: await createImage(30_000, 100).jpeg().toBuffer() },
                 '10,000 pixels a side',
             ],
         ] as const;
@@ -200,7 +198,7 @@ test('Photos', async ({ server, school, openApp }) => {
     });
 
     await test.step('a chosen photo is saved with the student', async () => {
-        await chooseFiles(page, 'Choose photo', [toJpegFile('ada.jpg', jpeg)]);
+        await chooseFiles(page, 'Choose photo', [{ name: 'ada.jpg', buffer: jpeg }]);
         await expect(getButton(page, 'Remove photo')).toBeVisible();
         await pressButton(page, 'Save student');
         await expect(getButton(page, 'Save student')).toHaveCount(0);
@@ -214,9 +212,9 @@ test('Photos', async ({ server, school, openApp }) => {
     await test.step('a bulk upload resumes after a lost request and names the files left out', async () => {
         await pressButton(page, 'Upload photos');
         await chooseFiles(page, 'Choose files', [
-            toJpegFile('S2.jpg', Buffer.from('Dear parents')),
-            toJpegFile('s1.JPG', jpeg),
-            toJpegFile('S9.jpg', jpeg),
+            { name: 'S2.jpg', buffer: Buffer.from('Dear parents') },
+            { name: 's1.JPG', buffer: jpeg },
+            { name: 'S9.jpg', buffer: jpeg },
         ]);
         await page.route('**/api/photos', (route) => route.abort(), { times: 1 });
         await pressButton(page, 'Upload 2 photos');

@@ -3,8 +3,8 @@ import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { addClassroom, arrangeWalk, clockIn, markAbsent } from '../../support/attendance-scenarios';
 import { arrangePicker, assignBus } from '../../support/family-scenarios';
 import { addSecondGate, restrictPerson } from '../../support/gate-scenarios';
-import { getListRow, openJoinDialog, openStudentDay } from '../pages/attendance';
-import { getButton, getVisibleText, pressButton } from '../support/actions';
+import { openJoinDialog, openStudentDay } from '../pages/attendance';
+import { getButton, getListRow, getVisibleText, pressButton } from '../support/actions';
 import { auditScreen } from '../support/audit';
 import { expect, test, VIEWPORTS } from '../support/fixtures';
 

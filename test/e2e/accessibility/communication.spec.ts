@@ -3,8 +3,15 @@ import type { SchoolBuilder } from '../../../dev/support/school-builder';
 import { clockIn } from '../../support/attendance-scenarios';
 import { sendMessage, sendNotice, startThread } from '../../support/communication-scenarios';
 import type { TestServer } from '../../support/test-server';
-import { getBubble, getListRow, writeMessage } from '../pages/messages';
-import { fillField, getButton, getVisibleText, openTab, pressButton } from '../support/actions';
+import { getBubble, writeMessage } from '../pages/messages';
+import {
+    fillField,
+    getButton,
+    getListRow,
+    getVisibleText,
+    openTab,
+    pressButton,
+} from '../support/actions';
 import { auditScreen } from '../support/audit';
 import { expect, test, VIEWPORTS } from '../support/fixtures';
 

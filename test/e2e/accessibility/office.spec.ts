@@ -5,8 +5,15 @@ import { approveFetcher } from '../../support/family-scenarios';
 import { restrictPerson } from '../../support/gate-scenarios';
 import { buildStudentForm } from '../../support/office-scenarios';
 import { createImage } from '../../support/photo-scenarios';
-import { chooseFiles, getListRow } from '../pages/office';
-import { fillField, getButton, getVisibleText, openTab, pressButton } from '../support/actions';
+import { chooseFiles } from '../pages/office';
+import {
+    fillField,
+    getButton,
+    getListRow,
+    getVisibleText,
+    openTab,
+    pressButton,
+} from '../support/actions';
 import { auditScreen } from '../support/audit';
 import { expect, test, VIEWPORTS } from '../support/fixtures';
 
@@ -84,7 +91,7 @@ test.describe('Accessibility', () => {
         await chooseFiles(
             page,
             'Choose files',
-            ['10482.jpg', 'IMG_2041.jpg'].map((name) => ({ name, mimeType: 'image/jpeg', buffer })),
+            ['10482.jpg', 'IMG_2041.jpg'].map((name) => ({ name, buffer })),
         );
         await pressButton(page, 'Upload 1 photo');
         await expect(getVisibleText(page, '1 of 1 saved')).toBeVisible();

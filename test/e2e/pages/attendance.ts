@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/actions';
+import { getListRow, pressButton } from '../support/actions';
 
 /** A student's row on the roster, or a car's in the car line. */
-export function getListRow(page: Page, name: string) {
-    return page.getByTestId('list-row').filter({ hasText: name, visible: true });
-}
-
 export function openStudentDay(page: Page, name: string) {
     return getListRow(page, name).getByText(name).click();
 }

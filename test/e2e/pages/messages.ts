@@ -6,10 +6,6 @@ export function getBubble(page: Page, text: string) {
 }
 
 /** A row of the thread list, the contact list or the Alerts feed. */
-export function getListRow(page: Page, text: string) {
-    return page.getByTestId('list-row').filter({ hasText: text, visible: true });
-}
-
 export async function writeMessage(page: Page, text: string) {
     await fillField(page, 'Message', text);
     await pressButton(page, 'Send');

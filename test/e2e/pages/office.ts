@@ -1,7 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test, type Page } from '@playwright/test';
 import { fillField, getButton, pressButton } from '../support/actions';
-
-type UploadFile = { name: string; mimeType: string; buffer: Buffer };
 
 function getField(page: Page, label: string) {
     return page.getByRole('button', { name: new RegExp(`^${label}: `) });
@@ -9,10 +8,6 @@ function getField(page: Page, label: string) {
 
 function getDialog(page: Page, title: string | RegExp) {
     return page.getByRole('dialog', { name: title, exact: true });
-}
-
-export function getListRow(page: Page, text: string) {
-    return page.getByTestId('list-row').filter({ hasText: text, visible: true });
 }
 
 async function selectChoice(page: Page, label: string, title: string) {
@@ -32,10 +27,20 @@ export function confirmAction(page: Page, confirmLabel: string) {
     return pressButton(getDialog(page, /\?$/), confirmLabel);
 }
 
+type UploadFile = { name: string; buffer: Buffer };
+
+/** The browser opens a path at once, but takes seconds to decode a large buffer. */
+async function writeUploadFile({ name, buffer }: UploadFile) {
+    const filePath = test.info().outputPath(name);
+    await writeFile(filePath, buffer);
+    return filePath;
+}
+
 export async function chooseFiles(page: Page, buttonName: string, files: UploadFile[]) {
+    const filePaths = await Promise.all(files.map(writeUploadFile));
     const fileChooser = page.waitForEvent('filechooser');
     await pressButton(page, buttonName);
-    await (await fileChooser).setFiles(files);
+    await (await fileChooser).setFiles(filePaths);
 }
 
 /** From Students, adds a student in a new class. It ends on the Student screen. */

@@ -4,9 +4,7 @@ import { fillField, pressButton } from '../support/actions';
 import { chooseFiles } from './office';
 
 export function uploadRosterFile(page: Page, name: string, content: string | Buffer) {
-    return chooseFiles(page, 'Upload a file', [
-        { name, mimeType: 'text/csv', buffer: Buffer.from(content) },
-    ]);
+    return chooseFiles(page, 'Upload a file', [{ name, buffer: Buffer.from(content) }]);
 }
 
 export async function submitConnection(page: Page, connection: OneRosterServer['connection']) {

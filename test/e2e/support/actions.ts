@@ -12,6 +12,10 @@ export function fillField(scope: Page | Locator, name: string, text: string) {
     return scope.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+export function getListRow(page: Page, text: string) {
+    return page.getByTestId('list-row').filter({ hasText: text, visible: true });
+}
+
 /** A bottom tab, or at desk width any entry of the side rail. */
 export function openTab(page: Page, name: string) {
     return page.getByRole('tab', { name: new RegExp(`^${name}( \\d+\\+?)?$`) }).click();
