@@ -9,6 +9,9 @@ const UNTRANSPILED_PACKAGES = [
     'react-error-boundary',
 ];
 
+// Every screen, and all code that branches on the platform, runs under both presets.
+const TEST_FILES_BY_PLATFORM = { ios: '*', android: '{screens,account,device-*}' };
+
 module.exports = {
     // The first test of a cold run also waits for React Native to be transformed.
     testTimeout: 120_000,
@@ -17,8 +20,7 @@ module.exports = {
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        // A .ts test renders nothing, so one preset is enough for it.
-        testMatch: [`<rootDir>/test/app/**/*.test.${platform === 'ios' ? '{ts,tsx}' : 'tsx'}`],
+        testMatch: [`<rootDir>/test/app/${TEST_FILES_BY_PLATFORM[platform]}.test.{ts,tsx}`],
         setupFilesAfterEnv: [
             '<rootDir>/test/app/support/setup.ts',
             '<rootDir>/test/support/seed-properties.ts',
@@ -32,6 +34,10 @@ module.exports = {
                 },
             ],
         },
-        transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+        transformIgnorePatterns: [
+            `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+            // React Native's largest files are already compiled.
+            'react-native/Libraries/Renderer/implementations/',
+        ],
     })),
 };

@@ -4,8 +4,8 @@ export default defineConfig({
     test: {
         include: ['test/{server,contract,native}/**/*.test.ts'],
         setupFiles: ['test/support/seed-properties.ts'],
-        // `test.extend` mutates the test that it extends, so files must not share loaded modules.
-        isolate: true,
+        // Each file has its own server and database, so a worker can load the modules once.
+        isolate: false,
         maxWorkers: '100%',
         testTimeout: 60_000,
         hookTimeout: 60_000,

@@ -5,10 +5,11 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /**
- * The two omnibox features start two extra renderers for every page. Passing the switch replaces
+ * The first three each start an extra renderer for every page. Passing the switch replaces
  * Playwright's own list, so the rest repeat the entries of it that matter here.
  */
 const DISABLED_FEATURES = [
+    'SpareRendererForSitePerProcess',
     'WebUIOmniboxPopup',
     'WebUIOmniboxAimPopup',
     'AimEnabled',

@@ -1,8 +1,11 @@
-import { join, raw } from 'sql-template-tag';
+import { raw } from 'sql-template-tag';
 import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { runTransaction } from '../../../server/src/database/transaction';
 import type { TestServer } from '../../support/test-server';
+
+/** Each restore leaves a dead copy of every row, which slows all later scans. */
+const RESTORES_PER_VACUUM = 40;
 
 export type TableRow = { tableName: string; json: string };
 type Table = { tableName: string; writableColumns: string };
@@ -16,21 +19,19 @@ function listTables({ database }: Context) {
     `);
 }
 
-function buildDifferenceQuery(tables: Table[]) {
-    const selections = tables.map(({ tableName }) =>
-        raw(`SELECT '${tableName}' AS table_name, json FROM (
-            SELECT to_json(row)::text AS json FROM public.${tableName} row
-            UNION ALL SELECT to_json(row)::text FROM snapshot.${tableName} row
-        ) rows GROUP BY json HAVING count(*) = 1`),
-    );
-    return join(selections, ' UNION ALL ');
+function buildDifferenceQuery(tableName: string) {
+    return raw(`SELECT '${tableName}' AS table_name, json FROM (
+        SELECT to_json(row)::text AS json FROM public.${tableName} row
+        UNION ALL SELECT to_json(row)::text FROM snapshot.${tableName} row
+    ) rows GROUP BY json HAVING count(*) = 1`);
 }
 
-/** Changes with any committed write, and costs far less than a comparison of rows. */
+/** A table's version changes with any committed write, and costs far less than a comparison of rows. */
 function buildVersionQuery(tables: Table[]) {
-    const selections = tables.map(({ tableName }) => `SELECT xmin FROM ${tableName}`);
-    return raw(`SELECT count(*) || ':' || sum(xmin::text::bigint) AS version
-        FROM (${selections.join(' UNION ALL ')}) rows`);
+    const versions = tables.map(
+        ({ tableName }) => `(SELECT count(*) || ':' || sum(xmin::text::bigint) FROM ${tableName})`,
+    );
+    return raw(`SELECT ARRAY[${versions.join()}] AS versions`);
 }
 
 /** Foreign keys are checked when a statement ends, so the order of `statements` does not matter. */
@@ -48,10 +49,10 @@ export async function takeSnapshot({ context, database, runSweeps }: TestServer)
         await database.query(raw(`CREATE TABLE snapshot.${tableName} AS TABLE ${tableName}`));
     }
     const comparedTables = tables.filter(({ tableName }) => tableName !== 'rate_limits');
-    const differenceQuery = buildDifferenceQuery(comparedTables);
     const versionQuery = buildVersionQuery(comparedTables);
+    const tableNames = tables.map(({ tableName }) => tableName).join();
     // Keeps the server's sweeps from writing during a restore.
-    const lock = raw(`LOCK ${tables.map(({ tableName }) => tableName).join()} IN EXCLUSIVE MODE`);
+    const lock = raw(`LOCK ${tableNames} IN EXCLUSIVE MODE`);
     const deletion = combineStatements(tables.map(({ tableName }) => `DELETE FROM ${tableName}`));
     const insertion = combineStatements(
         tables.map(
@@ -60,23 +61,31 @@ export async function takeSnapshot({ context, database, runSweeps }: TestServer)
         ),
     );
 
-    const getVersion = async (reader: Context) =>
-        (await reader.database.queryOne<{ version: string }>(versionQuery)).version;
-    let snapshotVersion = await getVersion(context);
+    const getVersions = async (reader: Context) =>
+        (await reader.database.queryOne<{ versions: (string | null)[] }>(versionQuery)).versions;
+    let snapshotVersions = await getVersions(context);
+    let restoreCount = 0;
 
     return {
         /** An updated row is listed twice: as it was and as it is. */
         async listChangedRows() {
-            const isUnchanged = (await getVersion(context)) === snapshotVersion;
-            return isUnchanged ? [] : database.query<TableRow>(differenceQuery);
+            const versions = await getVersions(context);
+            const queries = comparedTables
+                .filter((_table, index) => versions[index] !== snapshotVersions[index])
+                .map(({ tableName }) => database.query<TableRow>(buildDifferenceQuery(tableName)));
+            return (await Promise.all(queries)).flat();
         },
-        restore: () =>
-            runTransaction(context, async (transaction) => {
+        async restore() {
+            await runTransaction(context, async (transaction) => {
                 await transaction.database.query(lock);
                 await transaction.database.query(sql`DELETE FROM pgboss.job`);
                 await transaction.database.query(deletion);
                 await transaction.database.query(insertion);
-                snapshotVersion = await getVersion(transaction);
-            }),
+                snapshotVersions = await getVersions(transaction);
+            });
+            if (++restoreCount % RESTORES_PER_VACUUM === 0) {
+                await database.query(raw(`VACUUM ${tableNames}`));
+            }
+        },
     };
 }
