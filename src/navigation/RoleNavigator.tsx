@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import LazyScene from '../../components/layout/LazyScene';
 import OfflineBanner from '../../components/layout/OfflineBanner';
 import { ScreenListContext } from '../../components/layout/ScreenBadge';
 import SideRail from '../../components/layout/SideRail';
@@ -59,6 +60,7 @@ export default function RoleNavigator(): ReactNode {
                                     name={name}
                                     component={component as ComponentType}
                                     options={{ title }}
+                                    layout={({ children }) => <LazyScene>{children}</LazyScene>}
                                 />
                             ))}
                         </Stack.Navigator>

@@ -49,12 +49,19 @@ export function closeScreen(): void {
     navigationRef.goBack();
 }
 
-/** Opens a screen directly above the tabs, so that using the side rail does not grow the stack. */
+/**
+ * Opens a screen from the side rail. The open stack screens close, which asks about unsaved changes,
+ * and stay as history entries that `LazyScene` mounts again on Back.
+ */
 export function openMenuScreen(name: MenuScreenName): void {
     if (isTabScreen(name)) return openScreen(name);
     const state = navigationRef.getRootState();
-    if (!state) return;
+    if (!state || navigationRef.getCurrentRoute()?.name === name) return;
+    const stackRoutes = [...state.routes.slice(1), { name }].map((route) => ({
+        ...route,
+        key: randomUUID(),
+    }));
     // Under a new state key the browser's history entry is replaced, and Back would leave the app.
-    const routes = [...state.routes.slice(0, 1), { name, key: `${name}-${randomUUID()}` }];
-    navigationRef.resetRoot({ ...state, routes, index: 1 });
+    const routes = [...state.routes.slice(0, 1), ...stackRoutes];
+    navigationRef.resetRoot({ ...state, routes, index: stackRoutes.length });
 }

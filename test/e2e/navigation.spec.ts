@@ -1,7 +1,7 @@
 import type { SchoolBuilder } from '../../dev/support/school-builder';
 import { enterSignInCode, requestCode } from './pages/account';
 import { getWardCard, getWardSummary } from './pages/family';
-import { fillField, getVisibleText, openTab, pressButton } from './support/actions';
+import { fillField, getButton, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 
 const GUARDIAN_EMAIL = 'grace@example.org';
@@ -68,6 +68,29 @@ test.describe('The browser', () => {
         await page.goBack();
 
         await expect(page).toHaveTitle('Home · Bellward');
+    });
+
+    test('Back returns to the previous screen of the side rail', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('admin'), { viewport: VIEWPORTS.desk });
+        await openTab(page, 'People');
+        await openTab(page, 'Students');
+        await expect(page).toHaveURL(/students$/);
+
+        await page.goBack();
+
+        await expect(getButton(page, 'Add person')).toBeVisible();
+    });
+
+    test('the side rail asks before it drops an unsaved form', async ({ school, openApp }) => {
+        const admin = await school.addPerson('admin');
+        const page = await openApp(admin, { path: '/people', viewport: VIEWPORTS.desk });
+        await pressButton(page, 'Add person');
+        await fillField(page, 'Full name', 'Nora Castellanos');
+
+        await openTab(page, 'Students');
+        await pressButton(page, 'Discard');
+
+        await expect(page).toHaveURL(/students$/);
     });
 
     test('a reload asks before it drops an unsaved form', async ({ school, openApp }) => {
