@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LinePosition } from '../../contract/car-line';
 import { formatCount, formatList } from '../../contract/text';
+import { useStatusAnnouncement } from '../../hooks/use-status-announcement';
 import { openScreen } from '../../src/navigation/navigate';
 import { leaveCarLine } from '../../src/services/carLineApi';
 import { switchActingUser } from '../../src/services/sessionLifecycle';
@@ -19,6 +20,7 @@ export default function LinePositionPanel({
     entry: { gate, position, studentNames },
 }: Props): ReactNode {
     const progress = position === 1 ? "You're next" : `${formatCount(position - 1, 'car')} ahead`;
+    useStatusAnnouncement(`Car line: ${progress}`);
 
     async function openPass(): Promise<void> {
         await switchActingUser(userId);
@@ -27,13 +29,11 @@ export default function LinePositionPanel({
 
     return (
         <Panel>
-            <View aria-live="polite">
-                <ListRow
-                    title={`${progress} at ${gate}`}
-                    subtitle={`The school is calling ${formatList(studentNames)}.`}
-                    leading={<PositionBadge position={position} />}
-                />
-            </View>
+            <ListRow
+                title={`${progress} at ${gate}`}
+                subtitle={`The school is calling ${formatList(studentNames)}.`}
+                leading={<PositionBadge position={position} />}
+            />
             <WrapRow>
                 <AppButton
                     label="Open my pass"

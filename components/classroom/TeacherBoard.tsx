@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../contract/text';
+import { formatCount, formatList } from '../../contract/text';
+import { useStatusAnnouncement } from '../../hooks/use-status-announcement';
 import { spacing, tones } from '../../src/theme';
 import type { BoardSections, BoardStudent } from '../../src/utils/classroomCalls';
 import { formatPlan } from '../../src/utils/pickupLabels';
@@ -76,6 +77,8 @@ export default function TeacherBoard({
     );
     // Waiting cars come first, so that a long list of changes never pushes a call off the screen.
     const hasCalls = called.length > 0;
+    const calls = called.map(({ row, call }) => `${row.studentName} to ${call?.destination}`);
+    useStatusAnnouncement(hasCalls && `Called: ${formatList(calls)}`);
     const changesPill = hasCalls && changed.length > 0 && (
         <TonePill
             label={formatCount(changed.length, 'new plan')}
@@ -86,7 +89,7 @@ export default function TeacherBoard({
     const actionPanels = (
         <>
             {!hasCalls && changesPanel}
-            <Panel title={`Called · ${called.length}`} accessory={changesPill} aria-live="polite">
+            <Panel title={`Called · ${called.length}`} accessory={changesPill}>
                 {called.map(renderCalled)}
                 {called.length === 0 && (
                     <AppText>A child appears here when their car, bus or club is ready.</AppText>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { attendanceEndpoints } from '../../contract/attendance';
 import { carLineEndpoints, type LinePosition } from '../../contract/car-line';
 import { correctionEndpoints } from '../../contract/corrections';
@@ -268,6 +269,24 @@ describe('Car line', () => {
         await pressButton('Join the line');
 
         expect(await screen.findByText('2 cars ahead at Front gate')).toBeOnTheScreen();
+    });
+
+    test('a call is announced to a screen reader', async () => {
+        const phone = createPhone();
+        phone.state.clock.setTime('15:00');
+        const rows = [{ ...buildRosterRow(phone.state.students[0]), mode: 'walk' as const }];
+        phone.api.handle(attendanceEndpoints.getRoster, () => ({
+            date: TEST_DATE,
+            rows,
+            ownClassLabels: [],
+        }));
+
+        await launchStaff(() => openScreen('ClassroomBoard'), phone);
+
+        expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+            'Called: Maya Okafor to Walkers',
+            { queue: true },
+        );
     });
 
     test("the projector calls a walker at the bell and shows no custody mark or adult's name", async () => {
