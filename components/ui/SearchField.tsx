@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../src/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -7,11 +7,13 @@ import Touchable from './Touchable';
 type Props = { label: string; value: string; onChange: (value: string) => void };
 
 export default function SearchField({ label, value, onChange }: Props): ReactNode {
+    // A placeholder cannot wrap, so large text would clip `label`.
+    const hasLargeText = useWindowDimensions().fontScale > 1.2;
     return (
         <View style={styles.field}>
             <TextInput
                 aria-label={label}
-                placeholder={label}
+                placeholder={hasLargeText ? 'Search' : label}
                 placeholderTextColor={colors.textTertiary}
                 value={value}
                 onChangeText={onChange}

@@ -18,6 +18,16 @@ const DATE_CHECK_INTERVAL_MS = 15 * 60_000;
 
 type Props = { ward: Ward; trailing?: ReactNode; children?: ReactNode };
 
+function renderStatus(ward: Ward, isOutdated: boolean): ReactNode {
+    if (isOutdated) return <TonePill label="No update today yet" icon="sync" tone="neutral" />;
+    if (!ward.pickup)
+        return <TonePill label="No school today" icon="calendar-remove" tone="neutral" />;
+    if (ward.mayCollect && ward.collectedBy?.isRestricted && ward.pickup.status === 'released') {
+        return <TonePill label="Released" icon="shield-alert" tone="danger" />;
+    }
+    return <PickupStatusPill pickup={ward.pickup} />;
+}
+
 /** A ward's photo, status and plan, in the time zone of the ward's own school. */
 export default function WardSummary({ ward, trailing, children }: Props): ReactNode {
     const { account, school: actingSchool } = useIdentity();
@@ -36,17 +46,7 @@ export default function WardSummary({ ward, trailing, children }: Props): ReactN
                 <View style={styles.identity}>
                     <AppText variant="heading">{ward.name}</AppText>
                     <WrapRow style={styles.status}>
-                        {pickup && <PickupStatusPill pickup={pickup} />}
-                        {isOutdated && (
-                            <TonePill label="No update today yet" icon="sync" tone="neutral" />
-                        )}
-                        {!isOutdated && !pickup && (
-                            <TonePill
-                                label="No school today"
-                                icon="calendar-remove"
-                                tone="neutral"
-                            />
-                        )}
+                        {renderStatus(ward, isOutdated)}
                         <AppText variant="caption">{labels}</AppText>
                     </WrapRow>
                 </View>
