@@ -61,6 +61,8 @@ const sharedPassDaySchema = z.object({
     /** The requesting device's pass. Null until it issues one, and after a revocation. */
     pass: z.object({ id: idSchema, code: z.string() }).nullable(),
     isRevoked: z.boolean(),
+    /** Every one of `studentNames` has been released. */
+    isCollected: z.boolean(),
 });
 export type SharedPassDay = z.infer<typeof sharedPassDaySchema>;
 

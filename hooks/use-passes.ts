@@ -44,7 +44,7 @@ export function useSharedPasses(fetcherId: string, date: string): UseQueryResult
     }
 
     const apiFunction = Object.assign(loadSharedPasses, { path: listSharedPasses.path });
-    return useApiQuery(apiFunction, input, { topics: PASS_TOPICS });
+    return useApiQuery(apiFunction, input, { topics: [...PASS_TOPICS, 'pickup_status'] });
 }
 
 /** Undefined while loading, and null if this device does not hold the pass's PIN. */

@@ -11,6 +11,7 @@ import AppButton from '../../components/ui/AppButton';
 import EmptyState from '../../components/ui/EmptyState';
 import WrapRow from '../../components/ui/WrapRow';
 import type { SharedPassDay } from '../../contract/passes';
+import { formatList } from '../../contract/text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIdentity } from '../../hooks/use-identity';
 import { useSharedPasses } from '../../hooks/use-passes';
@@ -26,8 +27,9 @@ function SharedPass({ fetcherId, date, fetcherName, days }: Props): ReactNode {
     const { formatDate } = useFormatters();
     const [isSharing, setIsSharing] = useState(false);
     const day = days.find((candidate) => candidate.date === date);
+    const pass = day?.isCollected ? null : day?.pass;
 
-    const footer = day?.pass && (
+    const footer = day && pass && (
         <WrapRow>
             <PrintPassesButton
                 fetcherId={fetcherId}
@@ -53,17 +55,27 @@ function SharedPass({ fetcherId, date, fetcherName, days }: Props): ReactNode {
                     message={`${fetcherName} gets a pass for each day on which they are due to collect.`}
                 />
             )}
-            {day && !day.pass && <RevokedPassState fetcherId={fetcherId} date={date} />}
-            {day?.pass && (
+            {day?.isCollected && (
+                <EmptyState
+                    icon="check-circle"
+                    tone="success"
+                    title="Collected"
+                    message={`${formatList(day.studentNames)} left school, so this pass is no longer needed.`}
+                />
+            )}
+            {day && !day.isCollected && !pass && (
+                <RevokedPassState fetcherId={fetcherId} date={date} />
+            )}
+            {day && pass && (
                 <SharedPassCard
-                    pass={day.pass}
+                    pass={pass}
                     text={describeSharedPass(school, fetcherName, day)}
                     isSharing={isSharing}
                     onShareEnd={() => setIsSharing(false)}
                 />
             )}
             <PassDatesPanel fetcherId={fetcherId} date={date} days={days} />
-            {day?.pass && <NewPassButton fetcherId={fetcherId} date={date} isReplacement />}
+            {pass && <NewPassButton fetcherId={fetcherId} date={date} isReplacement />}
         </TaskScreen>
     );
 }

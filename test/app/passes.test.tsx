@@ -91,11 +91,11 @@ describe('My pass', () => {
 });
 
 describe('a shared pass', () => {
-    async function launchSharedPass() {
+    async function launchSharedPass(day = buildSharedPassDay()) {
         const phone = createPhone();
         phone.api.handle(passesEndpoints.listSharedPasses, () => ({
             fetcherName: 'Ana <Ruiz>',
-            days: [buildSharedPassDay()],
+            days: [day],
         }));
         await phone.launch('guardian');
         await navigate(() =>
@@ -122,6 +122,13 @@ describe('a shared pass', () => {
 
         expect(screen.getByRole('button', { name: 'Share' })).toBeBusy();
         expect(captureRef).not.toHaveBeenCalled();
+    });
+
+    test('it says so, and cannot be shared, once the children are collected', async () => {
+        await launchSharedPass({ ...buildSharedPassDay(), isCollected: true });
+
+        expect(screen.getByText('Collected')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
     });
 
     test('Print sends the QR, with names as text', async () => {

@@ -21,6 +21,7 @@ type FetcherDay = {
     expiresAt: string;
     /** Any one of the day's pickups. Null for a day that has not opened. */
     pickupId: string | null;
+    isCollected: boolean;
 };
 
 type NewPass = Pick<DevicePass, 'id' | 'date' | 'pickupId'> & {
@@ -94,7 +95,7 @@ export function listFetcherDays(
     return database.query(sql`
         SELECT days.date, array_agg(students.name ORDER BY students.name) AS student_names,
             max(plan.dismissal_at) + make_interval(hours => ${CODE_VALIDITY_HOURS}) AS expires_at,
-            min(pickups.id::text) AS pickup_id
+            min(pickups.id::text) AS pickup_id, bool_and(pickups.released_at IS NOT NULL) AS is_collected
         FROM (SELECT ${fromDate}::date + generate_series(0, ${dayCount}::integer - 1) AS date) days
         JOIN students ON students.id = ANY (ARRAY(${selectManagedStudentIds(actor, fetcherId)}))
         CROSS JOIN LATERAL resolve_plan(students.id, days.date) plan

@@ -52,6 +52,7 @@ export function buildSharedPassDay(): SharedPassDay {
         expiresAt: '2027-02-03T22:00:00Z',
         pass: { id: randomUUID(), code: 'STATICCODE' },
         isRevoked: false,
+        isCollected: false,
     };
 }
 

@@ -9,9 +9,11 @@ import { signOut } from '../../support/account-scenarios';
 import { addClassroom } from '../../support/attendance-scenarios';
 import { approveFetcher, arrangePicker } from '../../support/family-scenarios';
 import {
+    addAwaitingStudent,
     getOutcome,
     issuePass,
     issueSharedPass,
+    releaseFamily,
     verifyPin,
     verifyQr,
 } from '../../support/gate-scenarios';
@@ -169,4 +171,16 @@ test('a guardian gets distinct codes for the next half hour', async ({ server, s
 
     expect(new Set(pass!.codes.map(({ code }) => code)).size).toBe(31);
     expect(pass!.codes.at(-1)!.expiresAt).toBe('2027-02-03T14:31:00.000Z');
+});
+
+test('a shared pass counts as collected once its child is released', async ({ server, school }) => {
+    const { staff, guardian, student } = await addAwaitingStudent(server, school);
+    const fetcherId = await arrangePicker(guardian, [student]);
+    const listPasses = () =>
+        guardian.call(passesEndpoints.listSharedPasses, { fetcherId, date: TEST_DATE });
+    expect((await listPasses()).days).toMatchObject([{ isCollected: false }]);
+
+    await releaseFamily(staff, guardian, { fetcherId });
+
+    expect((await listPasses()).days).toMatchObject([{ isCollected: true }]);
 });
