@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/support/chromium';
 import { VIEWPORTS } from './test/e2e/support/fixtures';
@@ -6,7 +7,7 @@ export default defineConfig({
     testDir: 'test/e2e',
     fullyParallel: true,
     forbidOnly: !!process.env.CI,
-    workers: 3,
+    workers: Math.min(availableParallelism(), 4),
     timeout: 180_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

@@ -61,8 +61,8 @@ test("a printed letter holds the person's name as text, and a code", async ({
 }) => {
     const admin = await school.addPerson('admin');
     await addRosterPerson(admin, { name: 'Ana <b>Ruiz</b>', email: null });
-    const page = await openApp(admin, { path: '/invites' });
-    await page.context().addInitScript('window.print = () => {}');
+    const page = await openApp(admin, { path: '/invites', isNewDevice: true });
+    await page.addInitScript('window.print = () => {}');
 
     await pressButton(page, 'Print letters');
     await pressButton(page, /People with no e-mail address/);

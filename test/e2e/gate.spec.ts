@@ -138,7 +138,7 @@ test('Cab pickup', async ({ server, school, camera, openApp }) => {
 test('a pass keeps rotating with no signal', async ({ server, school, camera, openApp }) => {
     const { staff, guardian } = await addAwaitingStudent(server, school);
     freezeQrRotation(server);
-    const guardianPage = await openApp(guardian, { path: '/pass' });
+    const guardianPage = await openApp(guardian, { path: '/pass', isNewDevice: true });
     const firstQr = await getPassQr(guardianPage).innerHTML();
     await guardianPage.context().setOffline(true);
 
@@ -160,7 +160,10 @@ test("a weekly fetcher's passes print eight weeks ahead", async ({ server, schoo
         mode: 'fetcher',
         fetcherId,
     });
-    const page = await openApp(guardian, { path: `/passes/${fetcherId}/2027-02-09` });
+    const page = await openApp(guardian, {
+        path: `/passes/${fetcherId}/2027-02-09`,
+        isNewDevice: true,
+    });
     // Headless Chromium would end the print at once, and the app would remove the document.
     await page.addInitScript(() => (window.print = () => {}));
 

@@ -80,9 +80,11 @@ test('Pickup record', async ({ server, school, openApp }) => {
 
 test('Paper sheet', async ({ server, school, openApp }) => {
     await addAwaitingSibling(school, await addAwaitingStudent(server, school), '<b>Leo</b> Okafor');
-    const page = await openApp(await school.addPerson('admin'));
+    const page = await openApp(await school.addPerson('admin'), {
+        path: '/paper',
+        isNewDevice: true,
+    });
     await page.addInitScript(() => (window.print = () => {}));
-    await page.goto(`${server.url}/paper`);
 
     await pressButton(page, 'Print today’s sheet');
 

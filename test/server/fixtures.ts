@@ -2,15 +2,31 @@ import { test as baseTest } from 'vitest';
 import type { SchoolBuilder } from '../../dev/support/school-builder';
 import { startTestServer, type TestServer } from '../support/test-server';
 
-type Fixtures = { fileServer: TestServer; server: TestServer; school: SchoolBuilder };
+type Fixtures = {
+    workerServer: TestServer;
+    fileServer: TestServer;
+    server: TestServer;
+    school: SchoolBuilder;
+};
 
-/** One server for each test file. Each test gets the clock back at 09:00, and its own school. */
+// Vitest sets a worker fixture up again for each `test.extend`, and these make them all one server.
+let serverStart: Promise<TestServer> | undefined;
+let serverStop: Promise<void> | undefined;
+
+/** Each test file starts on an empty database. Each test gets the clock back at 09:00, and its own school. */
 export const test = baseTest.extend<Fixtures>({
-    fileServer: [
+    workerServer: [
         async ({}, provide) => {
-            const server = await startTestServer();
+            const server = await (serverStart ??= startTestServer());
             await provide(server);
-            await server.stop();
+            await (serverStop ??= server.stop());
+        },
+        { scope: 'worker' },
+    ],
+    fileServer: [
+        async ({ workerServer }, provide) => {
+            await provide(workerServer);
+            await workerServer.reset();
         },
         { scope: 'file' },
     ],

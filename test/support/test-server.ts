@@ -3,9 +3,11 @@ import { dropDatabase, getDatabaseUrl } from '../../dev/support/database';
 import { LOOPBACK_SETTINGS } from '../../dev/support/loopback-settings';
 import { startMailInbox } from '../../dev/support/mail-inbox';
 import { SchoolBuilder, type Person, type SchoolOptions } from '../../dev/support/school-builder';
+import { runTransaction } from '../../server/src/database/transaction';
 import { createLogger } from '../../server/src/logger';
 import { startServer } from '../../server/src/server';
 import { parseSettings } from '../../server/src/settings';
+import { deleteAllRows, listTables } from './tables';
 import { createTestClock } from './test-clock';
 import { createTestDatabase } from './test-database';
 import { connectTestSocket } from './test-socket';
@@ -36,6 +38,7 @@ export async function startTestServer(environmentOverrides: Record<string, strin
     });
     const server = await startServer({ settings, clock, logger });
     const url = `http://127.0.0.1:${server.port}`;
+    const tables = await listTables(server.context);
 
     return {
         url,
@@ -49,6 +52,18 @@ export async function startTestServer(environmentOverrides: Record<string, strin
         callAsStranger: createApiCaller({ serverUrl: url }),
         addSchool: (options?: SchoolOptions) => SchoolBuilder.create(server.context, url, options),
         connectSocket: (person: Pick<Person, 'id' | 'token'>) => connectTestSocket(url, person),
+        /** Makes the server as good as new, in a fraction of the time that a new one takes. */
+        async reset() {
+            await runTransaction(server.context, (transaction) =>
+                deleteAllRows(transaction, tables),
+            );
+            // Waits for a job that is already running, so that its mail cannot arrive later.
+            await server.runSweeps();
+            Object.assign(settings, parseSettings(environment));
+            clock.setTime('09:00');
+            inbox.mails.length = 0;
+            logLines.length = 0;
+        },
         async stop() {
             await server.stop();
             await inbox.stop();

@@ -62,6 +62,7 @@ test.describe('Accessibility', () => {
     test('the lock screen', async ({ school, openApp }) => {
         const page = await openApp(await school.addPerson('guardian'), {
             viewport: VIEWPORTS.small,
+            isNewDevice: true,
         });
         // A browser has no sensor with which to turn the lock on.
         await page.addInitScript(() => {

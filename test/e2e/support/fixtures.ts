@@ -10,6 +10,7 @@ import { isLoopbackUrl } from '../../../contract/server-url';
 import { sessionEndpoints } from '../../../contract/session';
 import type { Person, SchoolBuilder } from '../../../dev/support/school-builder';
 import { startTestServer, type TestServer } from '../../support/test-server';
+import { createDevicePool, type DevicePool } from './device-pool';
 
 export { expect };
 
@@ -19,26 +20,44 @@ export const VIEWPORTS = {
     desk: { width: 1280, height: 800 },
 };
 
-type DeviceOptions = BrowserContextOptions & { path?: string; browser?: Browser };
+type DeviceOptions = BrowserContextOptions & { browser?: Browser };
+
+type AppOptions = DeviceOptions & {
+    path?: string;
+    /**
+     * For a test that sets a clock or an init script, which cannot be wiped from a pooled device.
+     * Any device option but `viewport` implies it.
+     */
+    isNewDevice?: true;
+};
+
+type WorkerFixtures = { workerServer: TestServer; devicePool: DevicePool };
 
 type Fixtures = {
     /** Extra settings for `server`. Override it with `test.use`. */
-    serverEnvironment: Record<string, string>;
+    serverEnvironment: Record<string, string> | null;
+    /** On an empty database. */
     server: TestServer;
     school: SchoolBuilder;
-    /** Opens a blank page on a new device. A page error or a request off loopback fails the test. */
+    /** Page errors and requests off loopback. Any entry fails the test. */
+    problems: string[];
+    /** Opens a blank page on a new device. */
     openDevice: (options?: DeviceOptions) => Promise<Page>;
-    /** Opens the production bundle on a new device, signed in as `person` unless that is null. */
-    openApp: (person: Person | null, options?: DeviceOptions) => Promise<Page>;
+    /** Opens the production bundle on a clean device, signed in as `person` unless that is null. */
+    openApp: (person: Person | null, options?: AppOptions) => Promise<Page>;
 };
 
-export async function buildStorageState(origin: string, person: Person) {
+async function buildStoredValues(person: Person | null): Promise<Record<string, string>> {
+    if (!person) return {};
     const { sessionId } = await person.call(sessionEndpoints.getAccount);
     const value = JSON.stringify({ token: person.token, sessionId, actingUserId: person.id });
-    return {
-        cookies: [],
-        origins: [{ origin, localStorage: [{ name: 'bellward.session', value }] }],
-    };
+    return { 'bellward.session': value };
+}
+
+export async function buildStorageState(origin: string, person: Person | null) {
+    const entries = Object.entries(await buildStoredValues(person));
+    const localStorage = entries.map(([name, value]) => ({ name, value }));
+    return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 function collectProblems(context: BrowserContext, problems: string[]) {
@@ -52,19 +71,36 @@ function collectProblems(context: BrowserContext, problems: string[]) {
     });
 }
 
-export const test = baseTest.extend<Fixtures>({
-    serverEnvironment: [{}, { option: true }],
-    server: async ({ serverEnvironment }, provide) => {
-        const server = await startTestServer(serverEnvironment);
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+    workerServer: [
+        async ({}, provide) => {
+            const server = await startTestServer();
+            await provide(server);
+            await server.stop();
+        },
+        { scope: 'worker' },
+    ],
+    devicePool: [
+        ({ browser, workerServer }, provide) =>
+            provide(createDevicePool(browser, workerServer.url)),
+        { scope: 'worker' },
+    ],
+    serverEnvironment: [null, { option: true }],
+    server: async ({ workerServer, serverEnvironment }, provide) => {
+        const server = serverEnvironment ? await startTestServer(serverEnvironment) : workerServer;
         await provide(server);
-        await server.stop();
+        await (serverEnvironment ? server.stop() : server.reset());
     },
     school: async ({ server }, provide) => {
         await provide(await server.addSchool());
     },
-    openDevice: async ({ browser: sharedBrowser }, provide) => {
-        const contexts: BrowserContext[] = [];
+    problems: async ({}, provide) => {
         const problems: string[] = [];
+        await provide(problems);
+        expect(problems).toEqual([]);
+    },
+    openDevice: async ({ browser: sharedBrowser, problems }, provide) => {
+        const contexts: BrowserContext[] = [];
         await provide(async ({ browser = sharedBrowser, ...contextOptions } = {}) => {
             const context = await browser.newContext(contextOptions);
             contexts.push(context);
@@ -72,14 +108,35 @@ export const test = baseTest.extend<Fixtures>({
             return context.newPage();
         });
         await Promise.all(contexts.map((context) => context.close()));
-        expect(problems).toEqual([]);
     },
-    openApp: async ({ server, openDevice }, provide) => {
-        await provide(async (person, { path = '/', ...options } = {}) => {
-            const storageState = person ? await buildStorageState(server.url, person) : undefined;
-            const page = await openDevice({ storageState, ...options });
+    openApp: async (
+        { server, serverEnvironment, devicePool, openDevice, problems, viewport: defaultViewport },
+        provide,
+    ) => {
+        const pooledPages: Page[] = [];
+
+        async function openPooledDevice(person: Person | null) {
+            const page = await devicePool.acquirePage(await buildStoredValues(person));
+            pooledPages.push(page);
+            collectProblems(page.context(), problems);
+            return page;
+        }
+
+        async function openNewDevice(person: Person | null, options: DeviceOptions) {
+            const storageState = await buildStorageState(server.url, person);
+            return openDevice({ storageState, ...options });
+        }
+
+        await provide(async (person, { path = '/', viewport, isNewDevice, ...options } = {}) => {
+            const isPooled =
+                !isNewDevice && !serverEnvironment && Object.keys(options).length === 0;
+            const page = await (isPooled
+                ? openPooledDevice(person)
+                : openNewDevice(person, options));
+            await page.setViewportSize(viewport ?? defaultViewport!);
             await page.goto(server.url + path);
             return page;
         });
+        await Promise.all(pooledPages.map(devicePool.releasePage));
     },
 });

@@ -2,22 +2,19 @@ import { raw } from 'sql-template-tag';
 import type { Context } from '../../../server/src/context';
 import { sql } from '../../../server/src/database/database';
 import { runTransaction } from '../../../server/src/database/transaction';
+import {
+    combineStatements,
+    deleteAllRows,
+    joinTableNames,
+    listTables,
+    type Table,
+} from '../../support/tables';
 import type { TestServer } from '../../support/test-server';
 
 /** Each restore leaves a dead copy of every row, which slows all later scans. */
 const RESTORES_PER_VACUUM = 40;
 
 export type TableRow = { tableName: string; json: string };
-type Table = { tableName: string; writableColumns: string };
-
-function listTables({ database }: Context) {
-    return database.query<Table>(sql`
-        SELECT table_name, string_agg(quote_ident(column_name), ', ') AS writable_columns
-        FROM information_schema.tables JOIN information_schema.columns USING (table_schema, table_name)
-        WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
-        GROUP BY table_name
-    `);
-}
 
 function buildDifferenceQuery(tableName: string) {
     return raw(`SELECT '${tableName}' AS table_name, json FROM (
@@ -34,12 +31,6 @@ function buildVersionQuery(tables: Table[]) {
     return raw(`SELECT ARRAY[${versions.join()}] AS versions`);
 }
 
-/** Foreign keys are checked when a statement ends, so the order of `statements` does not matter. */
-function combineStatements(statements: string[]) {
-    const steps = statements.map((statement, index) => `step_${index} AS (${statement})`);
-    return raw(`WITH ${steps.join(', ')} SELECT`);
-}
-
 /** Copies every table, so that each request can start from the same data without a new fixture. */
 export async function takeSnapshot({ context, database, runSweeps }: TestServer) {
     await runSweeps();
@@ -50,10 +41,6 @@ export async function takeSnapshot({ context, database, runSweeps }: TestServer)
     }
     const comparedTables = tables.filter(({ tableName }) => tableName !== 'rate_limits');
     const versionQuery = buildVersionQuery(comparedTables);
-    const tableNames = tables.map(({ tableName }) => tableName).join();
-    // Keeps the server's sweeps from writing during a restore.
-    const lock = raw(`LOCK ${tableNames} IN EXCLUSIVE MODE`);
-    const deletion = combineStatements(tables.map(({ tableName }) => `DELETE FROM ${tableName}`));
     const insertion = combineStatements(
         tables.map(
             ({ tableName, writableColumns }) => `INSERT INTO ${tableName} (${writableColumns})
@@ -77,14 +64,12 @@ export async function takeSnapshot({ context, database, runSweeps }: TestServer)
         },
         async restore() {
             await runTransaction(context, async (transaction) => {
-                await transaction.database.query(lock);
-                await transaction.database.query(sql`DELETE FROM pgboss.job`);
-                await transaction.database.query(deletion);
+                await deleteAllRows(transaction, tables);
                 await transaction.database.query(insertion);
                 snapshotVersions = await getVersions(transaction);
             });
             if (++restoreCount % RESTORES_PER_VACUUM === 0) {
-                await database.query(raw(`VACUUM ${tableNames}`));
+                await database.query(sql`VACUUM ${joinTableNames(tables)}`);
             }
         },
     };

@@ -107,13 +107,16 @@ describe('preview and apply', () => {
         ).rejects.toMatchObject({ code: 'not_found' });
     });
 
-    test('a failure during apply saves nothing', async ({ importer, server }) => {
+    test('a failure during apply saves nothing', async ({ importer, server, onTestFinished }) => {
         await importer.previewFile(
             joinLines('Name,Parent,Relation', 'Maya Okafor,Grace Okafor,Refused'),
         );
         await server.database.query(
-            sql`ALTER TABLE guardian_links ADD CHECK (relation <> 'Refused')`,
+            sql`ALTER TABLE guardian_links ADD CONSTRAINT refusal CHECK (relation <> 'Refused')`,
         );
+        onTestFinished(async () => {
+            await server.database.query(sql`ALTER TABLE guardian_links DROP CONSTRAINT refusal`);
+        });
 
         await expect(importer.applyPreview()).rejects.toMatchObject({ code: 'internal' });
 
