@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import TabBar from '../../components/layout/TabBar';
 import TabScene from '../../components/layout/TabScene';
 import { useIdentity } from '../../hooks/use-identity';
@@ -7,6 +8,9 @@ import { useIsDeskWidth } from '../../hooks/use-is-desk-width';
 import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { TABS_BY_ROLE } from './menus';
 import { listTabScreens } from './routes';
+
+// A browser's Back retraces every visit, while Android's passes each tab once.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 const Tabs = createBottomTabNavigator();
 
@@ -18,7 +22,7 @@ export default function RoleTabs(): ReactNode {
     const hasTabBar = !isDeskWidth && !isKeyboardOpen;
     return (
         <Tabs.Navigator
-            backBehavior="history"
+            backBehavior={BACK_BEHAVIOR}
             screenOptions={{ headerShown: false }}
             screenLayout={({ children }) => <TabScene>{children}</TabScene>}
             tabBar={({ state }) =>

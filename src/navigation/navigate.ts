@@ -6,6 +6,7 @@ import {
     type ParamListBase,
 } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { findActingUser, useSessionStore } from '../state/sessionStore';
 import { TABS_BY_ROLE, type MenuScreenName } from './menus';
 import type { ScreenName, ScreenParams } from './types';
@@ -25,16 +26,34 @@ function isTabScreen(name: ScreenName): boolean {
     return user !== undefined && TABS_BY_ROLE[user.role].some((tab) => tab.screen === name);
 }
 
+/** Closes every stack screen, and then calls `onClosed`, unless the user keeps an unsaved form open. */
+function closeStack(onClosed: () => void): void {
+    const requestId = randomUUID();
+    const unsubscribe = navigationRef.addListener('state', () => {
+        unsubscribe();
+        const params: { requestId?: string } =
+            navigationRef.getRootState()?.routes[0]?.params ?? {};
+        // React Navigation syncs the browser's history in a microtask, which must run first.
+        if (params.requestId === requestId) queueMicrotask(onClosed);
+    });
+    navigationRef.dispatch(StackActions.popTo(TABS_ROUTE, { requestId }));
+}
+
+function openTab(name: ScreenName, params: object | undefined): void {
+    const action = CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true });
+    const hasStackScreens = (navigationRef.getRootState()?.index ?? 0) > 0;
+    // A single action would replace the previous tab's history entry, and Back could leave the app.
+    if (Platform.OS === 'web' && hasStackScreens) closeStack(() => navigationRef.dispatch(action));
+    else navigationRef.dispatch(action);
+}
+
 /** Opens a screen, whether the acting role has it as a tab or on the stack. */
 export function openScreen<Name extends ScreenName>(
     name: Name,
     ...[params]: ParamsArgument<Name>
 ): void {
-    navigationRef.dispatch(
-        isTabScreen(name)
-            ? CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true })
-            : CommonActions.navigate(name, params),
-    );
+    if (isTabScreen(name)) openTab(name, params);
+    else navigationRef.dispatch(CommonActions.navigate(name, params));
 }
 
 /** Opens a stack screen in place of the current one, so that Back skips a finished form. */

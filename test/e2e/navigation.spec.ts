@@ -81,6 +81,28 @@ test.describe('The browser', () => {
         await expect(getButton(page, 'Add person')).toBeVisible();
     });
 
+    test('Back leads home from a tab opened over a stack screen', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('admin'), { viewport: VIEWPORTS.desk });
+        await openTab(page, 'Students');
+        await openTab(page, 'Roster');
+        await expect(page).toHaveURL(/roster$/);
+
+        await page.goBack();
+
+        await expect(page).toHaveTitle('Home · Bellward');
+    });
+
+    test('Back returns to the previous tab from a revisited tab', async ({ school, openApp }) => {
+        const page = await openApp(await school.addPerson('admin'));
+        await openTab(page, 'Messages');
+        await openTab(page, 'Home');
+        await expect(page).toHaveURL(/\/$/);
+
+        await page.goBack();
+
+        await expect(page).toHaveTitle('Messages · Bellward');
+    });
+
     test('the side rail asks before it drops an unsaved form', async ({ school, openApp }) => {
         const admin = await school.addPerson('admin');
         const page = await openApp(admin, { path: '/people', viewport: VIEWPORTS.desk });
