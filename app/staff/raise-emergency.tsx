@@ -39,6 +39,8 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
     const student = useGateStudent(field.value);
     const row = useRosterRow(field.value);
     const isOffline = useIsOffline();
+    // A link can set `studentId` before the roster loads, and the form would submit that child.
+    const fallbackText = field.value ? 'Name not loaded yet' : 'Choose';
 
     function chooseStudent({ studentId }: { studentId: string }): void {
         field.onChange(studentId);
@@ -52,7 +54,7 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
             <Panel>
                 <PickerField
                     label="Child"
-                    valueText={(row ?? student)?.studentName ?? 'Choose'}
+                    valueText={(row ?? student)?.studentName ?? fallbackText}
                     error={fieldState.error && 'Choose a child.'}
                     renderDialog={(close) => (
                         <StudentChooser
