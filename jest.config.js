@@ -10,7 +10,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 // Every screen, and all code that branches on the platform, runs under both presets.
-const TEST_FILES_BY_PLATFORM = { ios: '*', android: '{screens,account,device-*}' };
+const TEST_FILES_BY_PLATFORM = { ios: '*', android: '{screens,account,bus,device-*}' };
 
 module.exports = {
     // The first test of a cold run also waits for React Native to be transformed.
