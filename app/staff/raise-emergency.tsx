@@ -39,8 +39,9 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
     const student = useGateStudent(field.value);
     const row = useRosterRow(field.value);
     const isOffline = useIsOffline();
-    // A link can set `studentId` before the roster loads, and the form would submit that child.
-    const fallbackText = field.value ? 'Name not loaded yet' : 'Choose';
+    const studentName = (row ?? student)?.studentName;
+    // A link can set `studentId` before the roster loads, and staff must see which child it is.
+    const isNamePending = field.value !== '' && studentName === undefined;
 
     function chooseStudent({ studentId }: { studentId: string }): void {
         field.onChange(studentId);
@@ -48,13 +49,18 @@ export default function RaiseEmergencyScreen({ route }: ScreenProps<'RaiseEmerge
     }
 
     return (
-        <FormScreen title="Emergency pickup" form={form} submitLabel="Raise and alert guardians">
+        <FormScreen
+            title="Emergency pickup"
+            form={form}
+            submitLabel="Raise and alert guardians"
+            isSubmitDisabled={isNamePending}
+        >
             {isOffline && <EmergencyOfflineCallout title="Connect to alert the guardians" />}
             {student?.emergencyId ? <EmergencyLink emergencyId={student.emergencyId} /> : null}
             <Panel>
                 <PickerField
                     label="Child"
-                    valueText={(row ?? student)?.studentName ?? fallbackText}
+                    valueText={isNamePending ? 'Name not loaded yet' : (studentName ?? 'Choose')}
                     error={fieldState.error && 'Choose a child.'}
                     renderDialog={(close) => (
                         <StudentChooser

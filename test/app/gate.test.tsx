@@ -289,6 +289,14 @@ describe('an emergency', () => {
         expect(screen.getByRole('button', { name: /^Child/ })).toHaveTextContent(/Maya Okafor/);
     });
 
+    test('the form cannot be sent for a child whose name has not loaded', async () => {
+        await createPhone().launch('staff');
+
+        await navigate(() => openScreen('RaiseEmergency', { studentId: randomUUID() }));
+
+        expect(screen.getByRole('button', { name: 'Raise and alert guardians' })).toBeDisabled();
+    });
+
     test("the emergency event lists it on the staff's home screen", async () => {
         const phone = createPhone();
         const emergency = buildEmergency(phone.state);
