@@ -168,3 +168,15 @@ test('A shutdown finishes the request in progress', async ({ startBuiltServer })
     expect(response.statusCode).toBe(200);
     expect(await exitCode).toBe(0);
 });
+
+test('The bundle is sent as the build compressed it', async ({ server }) => {
+    const [bundlePath] = (await (await fetch(server.url)).text()).match(/\/_expo\/[^"]+\.js/)!;
+
+    // The compression middleware skips HEAD, so only a stored file can give this encoding.
+    const { headers } = await fetch(server.url + bundlePath, {
+        method: 'HEAD',
+        headers: { 'accept-encoding': 'br' },
+    });
+
+    expect(headers.get('content-encoding')).toBe('br');
+});
