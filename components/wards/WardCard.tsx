@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Ward } from '../../contract/wards';
+import { useIdentity } from '../../hooks/use-identity';
 import { useToday } from '../../hooks/use-server-time';
 import { openScreen } from '../../src/navigation/navigate';
+import { openDialer } from '../../src/services/dialer';
 import { colors, spacing } from '../../src/theme';
 import WardBusEta from '../bus/WardBusEta';
+import AppButton from '../ui/AppButton';
 import Icon from '../ui/Icon';
 import Panel from '../ui/Panel';
 import Touchable from '../ui/Touchable';
@@ -18,6 +21,8 @@ export default function WardCard({ ward }: Props): ReactNode {
     const today = useToday();
     const canConfirmArrival =
         ward.mayCollect && ward.date === today && ward.pickup?.status === 'released';
+    const { schools } = useIdentity().account;
+    const officePhone = schools.find(({ id }) => id === ward.schoolId)?.officePhone;
     return (
         <Panel style={styles.card}>
             <Touchable
@@ -43,6 +48,14 @@ export default function WardCard({ ward }: Props): ReactNode {
             </Touchable>
             {canConfirmArrival && (
                 <View style={styles.action}>
+                    {ward.collectedBy?.isRestricted && officePhone ? (
+                        <AppButton
+                            label="Call the office"
+                            icon="phone"
+                            variant="danger"
+                            onPress={() => openDialer(officePhone)}
+                        />
+                    ) : null}
                     <ArrivedHomeButton
                         studentId={ward.id}
                         userId={ward.guardianId}
@@ -57,5 +70,5 @@ export default function WardCard({ ward }: Props): ReactNode {
 const styles = StyleSheet.create({
     card: { gap: 0, padding: 0 },
     summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    action: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -204,3 +204,14 @@ test('a toast that names a ward is hidden at sign-out', async () => {
 
     expect(toast).not.toBeOnTheScreen();
 });
+
+test('after a release to a restricted person, the card offers a call to the office', async () => {
+    const { pickup } = createPhone().state.students[0];
+
+    await launchWithWard({
+        pickup: { ...pickup, status: 'released' },
+        collectedBy: { name: 'Victor Hale', relation: 'Uncle', isRestricted: true },
+    });
+
+    expect(screen.getByRole('button', { name: 'Call the office' })).toBeOnTheScreen();
+});
