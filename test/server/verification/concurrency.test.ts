@@ -14,6 +14,7 @@ import {
     restrictPerson,
     verifyHolder,
 } from '../../support/gate-scenarios';
+import type { TestServer } from '../../support/test-server';
 import { test } from '../fixtures';
 
 async function countBlockedQueries({ context }: SchoolBuilder) {
@@ -28,10 +29,13 @@ async function countBlockedQueries({ context }: SchoolBuilder) {
  * Each has then made its unlocked reads before any commits. Resolves with `ok` or the error message.
  */
 async function raceRequests(
+    server: TestServer,
     school: SchoolBuilder,
     pickupId: string,
     requests: (() => Promise<unknown>)[],
 ) {
+    // The sweep that opens a new school's day would also wait for the lock, and count as a request.
+    await server.runSweeps();
     const outcomes: Promise<string>[] = [];
     await runTransaction(school.context, async (transaction) => {
         await lockPickups(transaction, school.id, [pickupId]);
@@ -54,7 +58,7 @@ test('two gates releasing one child give one release', async ({ server, school }
     const card = await verifyHolder(staff, guardian);
     const otherCard = await verifyHolder(otherStaff, await school.signIn(guardian));
 
-    const outcomes = await raceRequests(school, pickupId, [
+    const outcomes = await raceRequests(server, school, pickupId, [
         () => releaseCard(staff, card),
         () => releaseCard(otherStaff, otherCard),
     ]);
@@ -72,7 +76,7 @@ test('a release by code and an emergency release give one release', async ({ ser
     const emergency = await raiseEmergency(otherStaff, student);
     const card = await verifyHolder(staff, guardian);
 
-    const outcomes = await raceRequests(school, pickupId, [
+    const outcomes = await raceRequests(server, school, pickupId, [
         () => releaseCard(staff, card),
         () => releaseEmergency(otherStaff, emergency),
     ]);
@@ -96,7 +100,12 @@ test.for([
             () => arrangePicker(guardian, [student], { name: 'Tom Weber' }),
         ];
 
-        await raceRequests(school, pickupId, first === 'release' ? requests : requests.reverse());
+        await raceRequests(
+            server,
+            school,
+            pickupId,
+            first === 'release' ? requests : requests.reverse(),
+        );
 
         expect(await school.getPickup(student)).toMatchObject(expected);
     },
@@ -115,7 +124,12 @@ test.for([
             () => restrictPerson(school, student, guardian),
         ];
 
-        await raceRequests(school, pickupId, first === 'release' ? requests : requests.reverse());
+        await raceRequests(
+            server,
+            school,
+            pickupId,
+            first === 'release' ? requests : requests.reverse(),
+        );
 
         expect(await school.getPickup(student)).toMatchObject({ status });
     },
@@ -125,7 +139,7 @@ test('an emergency release that follows a new bar is refused', async ({ server, 
     const { staff, student, pickupId } = await addAwaitingStudent(server, school);
     const emergency = await raiseEmergency(staff, student);
 
-    const outcomes = await raceRequests(school, pickupId, [
+    const outcomes = await raceRequests(server, school, pickupId, [
         () => restrictPerson(school, student, { name: emergency.fetcherName }),
         () => releaseEmergency(staff, emergency),
     ]);
