@@ -142,10 +142,11 @@ test('a pass keeps rotating with no signal', async ({ server, school, camera, op
     const firstQr = await getPassQr(guardianPage).innerHTML();
     await guardianPage.context().setOffline(true);
 
-    server.clock.advanceSeconds(20 * 60);
     await guardianPage.clock.setFixedTime(Date.now() + 20 * 60_000);
     await expect.poll(() => getPassQr(guardianPage).innerHTML()).not.toBe(firstQr);
     await camera.showPass(guardianPage);
+    // Last, or a reply still in flight could move the phone's clock by the 20 minutes a second time.
+    server.clock.advanceSeconds(20 * 60);
 
     const gatePage = await openApp(staff, { path: '/verify', browser: camera.browser });
     await expect(getButton(gatePage, 'Release')).toBeEnabled();
