@@ -9,7 +9,7 @@ import { deactivateUser } from '../people/rules';
 import { rooms } from '../realtime/commands';
 import { deleteRosterImports } from '../roster-import/queries';
 import { redactCopiedText } from './copied-text';
-import { recordErasedIdentifiers } from './identifiers';
+import { recordErasedIdentifiers } from './identifier-queries';
 import { eraseOwnRows } from './own-rows';
 import {
     deleteAccountWithoutUsers,

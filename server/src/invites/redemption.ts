@@ -3,7 +3,7 @@ import { ApiError } from '../../../contract/errors';
 import { assertUnrestrictedInSchool } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { sql } from '../database/database';
-import { recordJoinedIdentifiers } from '../erasure/identifiers';
+import { recordJoinedIdentifiers } from '../erasure/identifier-queries';
 import { requireFound } from '../http/errors';
 import { enqueueMail } from '../mail/queue';
 import { notifyOffice } from '../notifications/send';

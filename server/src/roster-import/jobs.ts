@@ -4,7 +4,7 @@ import { addMinutes, getLocalDate } from '../../../contract/school-time';
 import type { Job } from '../background/jobs';
 import type { Sweep } from '../background/sweeps';
 import type { Context } from '../context';
-import { listErasedIdentifierHashes } from '../erasure/identifiers';
+import { listErasedIdentifierHashes } from '../erasure/identifier-queries';
 import { rooms } from '../realtime/commands';
 import { FILE_TIMEOUT_MINUTES, runRosterWorker, SYNC_TIMEOUT_MINUTES } from '../run-roster-worker';
 import { requireCredentials } from './platform/connection';
