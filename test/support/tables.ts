@@ -22,11 +22,14 @@ export function joinTableNames(tables: Table[]) {
 /** Foreign keys are checked when a statement ends, so the order of `statements` does not matter. */
 export function combineStatements(statements: string[]) {
     const steps = statements.map((statement, index) => `step_${index} AS (${statement})`);
-    return raw(`WITH ${steps.join(', ')} SELECT`);
+    return raw(steps.length > 0 ? `WITH ${steps.join(', ')} SELECT` : 'SELECT');
 }
 
-/** Retries instead of waiting, because a wait while it holds some of the locks can deadlock. */
-function lockTables({ database }: Context, tables: Table[]) {
+/**
+ * Keeps the server's sweeps from writing until the commit. It retries instead of waiting, because
+ * a wait while it holds some of the locks can deadlock.
+ */
+export function lockTables({ database }: Context, tables: Table[]) {
     return database.query(sql`
         DO $$ BEGIN
             LOOP
@@ -41,10 +44,8 @@ function lockTables({ database }: Context, tables: Table[]) {
     `);
 }
 
-/** Also deletes queued jobs. Its lock keeps the server's sweeps from writing until the commit. */
-export async function deleteAllRows(transaction: Context, tables: Table[]) {
-    const { database } = transaction;
-    await lockTables(transaction, tables);
+/** Also deletes queued jobs. Call `lockTables` first. */
+export async function deleteAllRows({ database }: Context, tables: Table[]) {
     await database.query(sql`DELETE FROM pgboss.job`);
     await database.query(
         combineStatements(tables.map(({ tableName }) => `DELETE FROM ${tableName}`)),

@@ -7,7 +7,7 @@ import { runTransaction } from '../../server/src/database/transaction';
 import { createLogger } from '../../server/src/logger';
 import { startServer } from '../../server/src/server';
 import { parseSettings } from '../../server/src/settings';
-import { deleteAllRows, listTables } from './tables';
+import { deleteAllRows, listTables, lockTables } from './tables';
 import { createTestClock } from './test-clock';
 import { createTestDatabase } from './test-database';
 import { connectTestSocket } from './test-socket';
@@ -54,9 +54,10 @@ export async function startTestServer(environmentOverrides: Record<string, strin
         connectSocket: (person: Pick<Person, 'id' | 'token'>) => connectTestSocket(url, person),
         /** Makes the server as good as new, in a fraction of the time that a new one takes. */
         async reset() {
-            await runTransaction(server.context, (transaction) =>
-                deleteAllRows(transaction, tables),
-            );
+            await runTransaction(server.context, async (transaction) => {
+                await lockTables(transaction, tables);
+                await deleteAllRows(transaction, tables);
+            });
             // Waits for a job that is already running, so that its mail cannot arrive later.
             await server.runSweeps();
             Object.assign(settings, parseSettings(environment));
