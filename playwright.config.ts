@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions } from './dev/support/chromium';
 import { VIEWPORTS } from './test/e2e/support/fixtures';
 
 export default defineConfig({
@@ -12,7 +11,6 @@ export default defineConfig({
     expect: { timeout: 15_000 },
     reporter: 'list',
     use: {
-        launchOptions: getLaunchOptions(),
         actionTimeout: 15_000,
         viewport: VIEWPORTS[(process.env.VIEWPORT ?? 'phone') as keyof typeof VIEWPORTS],
         locale: 'en-US',

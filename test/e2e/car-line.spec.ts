@@ -3,9 +3,9 @@ import { clockIn } from '../support/attendance-scenarios';
 import { arrangePicker } from '../support/family-scenarios';
 import { addAwaitingStudent, addSecondGate, releaseFamily } from '../support/gate-scenarios';
 import { openJoinDialog } from './pages/attendance';
-import { enterPin, freezeQrRotation, pressRelease, revealPin, test } from './pages/gate';
+import { enterPin, freezeQrRotation, pressRelease, revealPin, showPass } from './pages/gate';
 import { getButton, getListRow, getVisibleText, openTab, pressButton } from './support/actions';
-import { expect, VIEWPORTS } from './support/fixtures';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 
 test('Car line', async ({ server, school, openApp }) => {
     const { staff: teacher, guardian } = await addAwaitingStudent(server, school);
@@ -58,8 +58,8 @@ test('A scanned pass joins the car line', async ({ server, school, openApp, came
     freezeQrRotation(server);
     const guardianPage = await openApp(guardian);
     await openTab(guardianPage, 'My pass');
-    await camera.showPass(guardianPage);
-    const page = await openApp(staff, { path: '/car-line', browser: camera.browser });
+    await showPass(camera, guardianPage);
+    const page = await openApp(staff, { path: '/car-line', permissions: ['camera'] });
 
     await pressButton(page, 'Scan a pass');
 

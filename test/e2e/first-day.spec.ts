@@ -11,10 +11,10 @@ import { BUILT_SERVER_FILE, startServerProcess } from '../../dev/support/server-
 import { INVITE_CODE_PATTERN } from '../support/account-scenarios';
 import { enterDetails, enterInviteCode, signIn } from './pages/account';
 import { getWardCard } from './pages/family';
-import { test as cameraTest, pressRelease } from './pages/gate';
+import { pressRelease, showPass } from './pages/gate';
 import { addNewGuardian, addStudentInNewClass, addTeam } from './pages/office';
 import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
-import { expect, VIEWPORTS } from './support/fixtures';
+import { expect, test as baseTest, VIEWPORTS } from './support/fixtures';
 
 const ADMIN = { name: 'Alma Reyes', email: 'alma@example.org' };
 const GUARDIAN = { name: 'Grace Okafor', relation: 'Mother', email: 'grace@example.org' };
@@ -23,7 +23,7 @@ const STUDENT_NAME = 'Maya Okafor';
 type Deployment = { url: string; databaseUrl: string; inbox: MailInbox };
 
 /** `deployment` is the built server in its own process, on the real clock and a database with no tables. */
-const test = cameraTest.extend<{ deployment: Deployment }>({
+const test = baseTest.extend<{ deployment: Deployment }>({
     deployment: async ({}, provide) => {
         const databaseName = `bellward_test_${randomUUID().slice(0, 8)}`;
         await createDatabaseIfMissing(databaseName);
@@ -63,7 +63,7 @@ async function createSchool({ databaseUrl }: Deployment) {
 
 test('First day', async ({ deployment, camera, openDevice }) => {
     const { url, inbox } = deployment;
-    const officePage = await openDevice({ browser: camera.browser, viewport: VIEWPORTS.desk });
+    const officePage = await openDevice({ permissions: ['camera'], viewport: VIEWPORTS.desk });
     const guardianPage = await openDevice();
 
     await test.step('the first admin joins', async () => {
@@ -107,7 +107,7 @@ test('First day', async ({ deployment, camera, openDevice }) => {
         await openTab(guardianPage, 'My pass');
         // The QR rotates on the real clock, so one can expire between the screenshot and the scan.
         await expect(async () => {
-            await camera.showPass(guardianPage);
+            await showPass(camera, guardianPage);
             await officePage.goto(`${url}/verify`);
             await expect(getButton(officePage, 'Release')).toBeVisible();
         }).toPass();

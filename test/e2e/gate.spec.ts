@@ -15,9 +15,16 @@ import {
 } from '../support/gate-scenarios';
 import { TEST_DATE } from '../support/test-clock';
 import { arrangeOneTimePicker, getWardCard, openWard, pressRow } from './pages/family';
-import { enterPin, freezeQrRotation, getPassQr, pressRelease, revealPin, test } from './pages/gate';
+import {
+    enterPin,
+    freezeQrRotation,
+    getPassQr,
+    pressRelease,
+    revealPin,
+    showPass,
+} from './pages/gate';
 import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
-import { expect, VIEWPORTS } from './support/fixtures';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 
 test('One-time picker release', async ({ server, school, openApp }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
@@ -55,10 +62,10 @@ test('PIN lockout', async ({ server, school, openApp }) => {
 
 test('Expired QR', async ({ server, school, camera, openApp }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
-    await camera.showPass(await openApp(guardian, { path: '/pass' }));
+    await showPass(camera, await openApp(guardian, { path: '/pass' }));
     server.clock.advanceSeconds(61);
 
-    const gatePage = await openApp(staff, { path: '/verify', browser: camera.browser });
+    const gatePage = await openApp(staff, { path: '/verify', permissions: ['camera'] });
 
     await expect(getVisibleText(gatePage, 'Code expired')).toBeVisible();
     expect(await school.getPickup(student)).toMatchObject({ status: 'awaiting' });
@@ -126,7 +133,7 @@ test('Cab pickup', async ({ server, school, camera, openApp }) => {
     ]);
     await camera.showImage(await readFile(await sharedImage.path()));
 
-    const gatePage = await openApp(staff, { path: '/verify', browser: camera.browser });
+    const gatePage = await openApp(staff, { path: '/verify', permissions: ['camera'] });
     await expect(getVisibleText(gatePage, 'Car 41 · Cab')).toBeVisible();
     await pressRelease(gatePage);
 
@@ -144,11 +151,11 @@ test('a pass keeps rotating with no signal', async ({ server, school, camera, op
 
     await guardianPage.clock.setFixedTime(Date.now() + 20 * 60_000);
     await expect.poll(() => getPassQr(guardianPage).innerHTML()).not.toBe(firstQr);
-    await camera.showPass(guardianPage);
+    await showPass(camera, guardianPage);
     // Last, or a reply still in flight could move the phone's clock by the 20 minutes a second time.
     server.clock.advanceSeconds(20 * 60);
 
-    const gatePage = await openApp(staff, { path: '/verify', browser: camera.browser });
+    const gatePage = await openApp(staff, { path: '/verify', permissions: ['camera'] });
     await expect(getButton(gatePage, 'Release')).toBeEnabled();
 });
 
@@ -207,8 +214,8 @@ test.describe('Tap budgets', () => {
         const family = await addAwaitingStudent(server, school);
         await addAwaitingSibling(school, family);
         freezeQrRotation(server);
-        await camera.showPass(await openApp(family.guardian, { path: '/pass' }));
-        const page = await openApp(family.staff, { path: '/verify', browser: camera.browser });
+        await showPass(camera, await openApp(family.guardian, { path: '/pass' }));
+        const page = await openApp(family.staff, { path: '/verify', permissions: ['camera'] });
 
         await pressButton(page, 'Release both');
 

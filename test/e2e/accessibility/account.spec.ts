@@ -26,9 +26,9 @@ const PROVIDERS = ['google', 'microsoft', 'apple'].map((providerId) => ({
     privateKey: '-----BEGIN unused',
 }));
 
-test.use({ serverEnvironment: { SOCIAL_LOGIN_PROVIDERS: JSON.stringify(PROVIDERS) } });
-
 test.describe('Accessibility', () => {
+    test.use({ serverEnvironment: { SOCIAL_LOGIN_PROVIDERS: JSON.stringify(PROVIDERS) } });
+
     test('signing in and joining', async ({ server, school, openApp }) => {
         const admin = await school.addPerson('admin');
         const person = await addRosterPerson(admin, { name: LONG_NAME });
@@ -58,7 +58,9 @@ test.describe('Accessibility', () => {
         await expect(getVisibleText(page, 'Your access has ended')).toBeVisible();
         await auditScreen(page, 'JoinSchool.removed');
     });
+});
 
+test.describe('Accessibility', () => {
     test('the lock screen', async ({ school, openApp }) => {
         const page = await openApp(await school.addPerson('guardian'), {
             viewport: VIEWPORTS.small,

@@ -12,10 +12,10 @@ import {
 } from '../../support/gate-scenarios';
 import { TEST_DATE } from '../../support/test-clock';
 import { pressRow } from '../pages/family';
-import { enterPin, getPassQr, pressRelease, revealPin, test } from '../pages/gate';
+import { enterPin, getPassQr, pressRelease, revealPin } from '../pages/gate';
 import { getButton, getVisibleText, pressButton } from '../support/actions';
 import { auditScreen } from '../support/audit';
-import { expect, VIEWPORTS } from '../support/fixtures';
+import { expect, test, VIEWPORTS } from '../support/fixtures';
 
 async function addLongNamedFamily(school: SchoolBuilder) {
     const { teacher: staff, classId } = await addClassroom(school);
@@ -57,13 +57,13 @@ test.describe('Accessibility', () => {
         await auditScreen(page, 'SharedPass');
     });
 
-    test('verification', async ({ school, camera, openApp }) => {
+    test('verification', async ({ school, openApp }) => {
         const { staff, guardian, student } = await addLongNamedFamily(school);
         await assignBus(school, student);
         await restrictPerson(school, student, { name: 'Виктор Соколов' });
         const { pin } = await issuePass(guardian);
 
-        const page = await openApp(staff, { path: '/verify', browser: camera.browser });
+        const page = await openApp(staff, { path: '/verify', permissions: ['camera'] });
         await enterPin(page, getWrongPin(pin));
         await expect(page.getByRole('dialog')).toContainText(student.name);
         await auditScreen(page, 'Verify.wrongPin');

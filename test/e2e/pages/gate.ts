@@ -1,54 +1,17 @@
-import { chromium, type Browser, type Page } from '@playwright/test';
-import sharp from 'sharp';
+import type { Page } from '@playwright/test';
 import { QR_PERIOD_MS } from '../../../contract/passes';
-import { getLaunchOptions } from '../../../dev/support/chromium';
 import type { TestServer } from '../../support/test-server';
 import { fillField, pressButton } from '../support/actions';
-import { test as baseTest } from '../support/fixtures';
-
-type Camera = {
-    /** Pass this to `openApp` as `browser`, to give that device the camera. */
-    browser: Browser;
-    /** Sets what the camera sees from the next time that a page starts it. */
-    showImage: (image: Buffer) => Promise<void>;
-    /** Points the camera at the QR on `page`. Call it before opening the scanner. */
-    showPass: (page: Page) => Promise<void>;
-};
-
-const FRAME = { width: 640, height: 480, background: 'white' };
+import type { Camera } from '../support/camera';
 
 export function getPassQr(page: Page) {
     return page.getByRole('img', { name: 'Pass QR code' });
 }
 
-/** Adds `camera`: a Chromium whose video device plays a picture. */
-export const test = baseTest.extend<{ camera: Camera }>({
-    camera: async ({}, provide, testInfo) => {
-        const videoPath = testInfo.outputPath('camera.mjpeg');
-        await sharp({ create: { ...FRAME, channels: 3 } })
-            .jpeg()
-            .toFile(videoPath);
-        const browser = await chromium.launch(
-            getLaunchOptions([
-                '--use-fake-ui-for-media-stream',
-                '--use-fake-device-for-media-stream',
-                `--use-file-for-fake-video-capture=${videoPath}`,
-            ]),
-        );
-        const showImage = async (image: Buffer) => {
-            await sharp(image)
-                .resize({ ...FRAME, fit: 'contain' })
-                .jpeg()
-                .toFile(videoPath);
-        };
-        await provide({
-            browser,
-            showImage,
-            showPass: async (page) => showImage(await getPassQr(page).screenshot()),
-        });
-        await browser.close();
-    },
-});
+/** Points `camera` at the QR on `page`. Call it before opening the scanner. */
+export async function showPass(camera: Camera, page: Page) {
+    await camera.showImage(await getPassQr(page).screenshot());
+}
 
 /** Stops the server's clock at the start of a QR period, so that a slow run cannot outlast a code. */
 export function freezeQrRotation({ clock }: TestServer) {

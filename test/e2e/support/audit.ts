@@ -15,6 +15,8 @@ const FONT_FILES = ['latin', 'latin-ext', 'vietnamese', 'greek', 'cyrillic'].map
     ),
 );
 
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
 /** Text is measured in Android's system font, so that a result does not depend on installed fonts. */
 function loadPhoneFont(page: Page) {
     return page.evaluate(async (fontFiles) => {
@@ -27,9 +29,9 @@ function loadPhoneFont(page: Page) {
 }
 
 async function listAxeFindings(page: Page) {
-    // AxeBuilder would send and parse its megabyte of source again for every screen.
+    // AxeBuilder would send and parse axe's source again for every screen.
     const isInjected = await page.evaluate(() => 'axe' in window);
-    const axeSource = isInjected ? '// Already injected' : undefined;
+    const axeSource = isInjected ? '// Already injected' : AXE_SOURCE;
     const { violations } = await new AxeBuilder({ page, axeSource })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })

@@ -1,6 +1,13 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Geolocation, Page, ViewportSize } from '@playwright/test';
 
 export type DevicePool = ReturnType<typeof createDevicePool>;
+
+export type DeviceOptions = {
+    viewport: ViewportSize;
+    /** If given, every other permission is denied. */
+    permissions?: string[];
+    geolocation?: Geolocation;
+};
 
 async function clearHistory(page: Page) {
     const devTools = await page.context().newCDPSession(page);
@@ -21,9 +28,12 @@ export function createDevicePool(browser: Browser, origin: string) {
     }
 
     return {
-        async acquirePage(storedValues: Record<string, string>) {
+        async acquirePage(storedValues: Record<string, string>, options: DeviceOptions) {
             const page = idlePages.pop() ?? (await createPage());
             await page.evaluate((values) => Object.assign(localStorage, values), storedValues);
+            await page.setViewportSize(options.viewport);
+            if (options.permissions) await page.context().grantPermissions(options.permissions);
+            if (options.geolocation) await page.context().setGeolocation(options.geolocation);
             return page;
         },
         async releasePage(page: Page) {
@@ -37,6 +47,7 @@ export function createDevicePool(browser: Browser, origin: string) {
             await page.unrouteAll({ behavior: 'ignoreErrors' });
             await context.setOffline(false);
             await context.clearPermissions();
+            await context.setGeolocation(null);
             await page.goto(idleUrl);
             await page.evaluate(() => localStorage.clear());
             await clearHistory(page);

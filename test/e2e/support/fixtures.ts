@@ -1,16 +1,19 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import {
     test as baseTest,
     expect,
-    type Browser,
     type BrowserContext,
     type BrowserContextOptions,
     type Page,
 } from '@playwright/test';
 import { isLoopbackUrl } from '../../../contract/server-url';
 import { sessionEndpoints } from '../../../contract/session';
+import { getLaunchOptions } from '../../../dev/support/chromium';
 import type { Person, SchoolBuilder } from '../../../dev/support/school-builder';
 import { startTestServer, type TestServer } from '../../support/test-server';
-import { createDevicePool, type DevicePool } from './device-pool';
+import { createCamera, getCameraArgs, type Camera } from './camera';
+import { createDevicePool, type DeviceOptions, type DevicePool } from './device-pool';
 
 export { expect };
 
@@ -20,18 +23,19 @@ export const VIEWPORTS = {
     desk: { width: 1280, height: 800 },
 };
 
-type DeviceOptions = BrowserContextOptions & { browser?: Browser };
+const BROWSER_ARGS = [
+    '--deny-permission-prompts',
+    // A page lives for seconds, so V8's optimising compilers cost more CPU time than they save.
+    '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode --min-semi-space-size=32',
+];
 
-type AppOptions = DeviceOptions & {
+type AppOptions = Partial<DeviceOptions> & {
     path?: string;
-    /**
-     * For a test that sets a clock or an init script, which cannot be wiped from a pooled device.
-     * Any device option but `viewport` implies it.
-     */
+    /** For a test that sets a clock or an init script, which cannot be wiped from a pooled device. */
     isNewDevice?: true;
 };
 
-type WorkerFixtures = { workerServer: TestServer; devicePool: DevicePool };
+type WorkerFixtures = { workerServer: TestServer; videoPath: string; devicePool: DevicePool };
 
 type Fixtures = {
     /** Extra settings for `server`. Override it with `test.use`. */
@@ -39,10 +43,11 @@ type Fixtures = {
     /** On an empty database. */
     server: TestServer;
     school: SchoolBuilder;
+    camera: Camera;
     /** Page errors and requests off loopback. Any entry fails the test. */
     problems: string[];
     /** Opens a blank page on a new device. */
-    openDevice: (options?: DeviceOptions) => Promise<Page>;
+    openDevice: (options?: BrowserContextOptions) => Promise<Page>;
     /** Opens the production bundle on a clean device, signed in as `person` unless that is null. */
     openApp: (person: Person | null, options?: AppOptions) => Promise<Page>;
 };
@@ -80,6 +85,15 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
         },
         { scope: 'worker' },
     ],
+    videoPath: [
+        async ({}, provide, { project, workerIndex }) => {
+            await mkdir(project.outputDir, { recursive: true });
+            await provide(join(project.outputDir, `camera-${workerIndex}.mjpeg`));
+        },
+        { scope: 'worker' },
+    ],
+    launchOptions: ({ videoPath }, provide) =>
+        provide(getLaunchOptions([...BROWSER_ARGS, ...getCameraArgs(videoPath)])),
     devicePool: [
         ({ browser, workerServer }, provide) =>
             provide(createDevicePool(browser, workerServer.url)),
@@ -94,15 +108,20 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
     school: async ({ server }, provide) => {
         await provide(await server.addSchool());
     },
+    // Automatic, so that no test scans the pass of the test before it.
+    camera: [
+        async ({ videoPath }, provide) => provide(await createCamera(videoPath)),
+        { auto: true },
+    ],
     problems: async ({}, provide) => {
         const problems: string[] = [];
         await provide(problems);
         expect(problems).toEqual([]);
     },
-    openDevice: async ({ browser: sharedBrowser, problems }, provide) => {
+    openDevice: async ({ browser, problems }, provide) => {
         const contexts: BrowserContext[] = [];
-        await provide(async ({ browser = sharedBrowser, ...contextOptions } = {}) => {
-            const context = await browser.newContext(contextOptions);
+        await provide(async (options) => {
+            const context = await browser.newContext(options);
             contexts.push(context);
             collectProblems(context, problems);
             return context.newPage();
@@ -110,13 +129,13 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
         await Promise.all(contexts.map((context) => context.close()));
     },
     openApp: async (
-        { server, serverEnvironment, devicePool, openDevice, problems, viewport: defaultViewport },
+        { server, serverEnvironment, devicePool, openDevice, problems, viewport },
         provide,
     ) => {
         const pooledPages: Page[] = [];
 
-        async function openPooledDevice(person: Person | null) {
-            const page = await devicePool.acquirePage(await buildStoredValues(person));
+        async function openPooledDevice(person: Person | null, options: DeviceOptions) {
+            const page = await devicePool.acquirePage(await buildStoredValues(person), options);
             pooledPages.push(page);
             collectProblems(page.context(), problems);
             return page;
@@ -127,13 +146,9 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
             return openDevice({ storageState, ...options });
         }
 
-        await provide(async (person, { path = '/', viewport, isNewDevice, ...options } = {}) => {
-            const isPooled =
-                !isNewDevice && !serverEnvironment && Object.keys(options).length === 0;
-            const page = await (isPooled
-                ? openPooledDevice(person)
-                : openNewDevice(person, options));
-            await page.setViewportSize(viewport ?? defaultViewport!);
+        await provide(async (person, { path = '/', isNewDevice, ...options } = {}) => {
+            const openPage = isNewDevice || serverEnvironment ? openNewDevice : openPooledDevice;
+            const page = await openPage(person, { viewport: viewport!, ...options });
             await page.goto(server.url + path);
             return page;
         });
