@@ -68,7 +68,7 @@ export function getStudentRecord(admin: Person, student: Pick<BuiltStudent, 'id'
 export function linkGuardian(
     admin: Person,
     student: BuiltStudent,
-    guardian: Person,
+    guardian: Pick<Person, 'id'>,
     primary = false,
 ) {
     return admin.call(studentEndpoints.linkGuardian, {

@@ -1,10 +1,16 @@
 import { ApiError } from '../../../contract/errors';
 import type { Pickup } from '../../../contract/pickups';
+import type { Context } from '../context';
+import { sql } from '../database/database';
 import type { Actor } from '../session/authenticate';
 
 /** True when the actor is at work, and a custody restriction on this student names them. */
 export function isRestricted({ restrictedStudentIds }: Actor, studentId: string): boolean {
     return restrictedStudentIds.includes(studentId);
+}
+
+export function isRestrictedInSchool({ restrictedStudentIds }: Actor): boolean {
+    return restrictedStudentIds.length > 0;
 }
 
 export function assertUnrestricted(actor: Actor, studentIds: readonly string[]): void {
@@ -21,7 +27,7 @@ export function assertUnrestricted(actor: Actor, studentIds: readonly string[]):
  * through a second sign-in or a second record of the child.
  */
 export function assertUnrestrictedInSchool(actor: Actor): void {
-    if (actor.restrictedStudentIds.length > 0) {
+    if (isRestrictedInSchool(actor)) {
         throw new ApiError(
             'forbidden',
             'A custody restriction names you, so another admin must do this.',
@@ -43,4 +49,17 @@ export function redactRestricted<Row extends Pickup>(actor: Actor, pickups: Row[
             ? { ...pickup, collectorName: null, fetcherId: null, emergencyReason: null }
             : pickup,
     );
+}
+
+/** The guardians of the actor's restricted students, whose contact details the actor must not get. */
+export async function listWithheldGuardianIds(
+    { database }: Context,
+    actor: Actor,
+): Promise<string[]> {
+    if (!isRestrictedInSchool(actor)) return [];
+    const links = await database.query<{ guardianId: string }>(sql`
+        SELECT guardian_id FROM guardian_links
+        WHERE student_id = ANY (${actor.restrictedStudentIds}) AND unlinked_at IS NULL
+    `);
+    return links.map(({ guardianId }) => guardianId);
 }

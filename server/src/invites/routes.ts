@@ -1,6 +1,10 @@
 import { inviteEndpoints } from '../../../contract/invites';
 import { ALL_ROLES } from '../../../contract/roles';
-import { assertUnrestrictedInSchool } from '../access/restricted-employees';
+import {
+    assertUnrestrictedInSchool,
+    isRestrictedInSchool,
+    listWithheldGuardianIds,
+} from '../access/restricted-employees';
 import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
 import { sql } from '../database/database';
@@ -35,9 +39,14 @@ function changeInvites<Result>(
 }
 
 export const inviteRoutes = [
-    defineRoute(inviteEndpoints.getInviteOverview, ({ context, actor }) =>
-        getInviteOverview(context, actor.schoolId),
-    ),
+    defineRoute(inviteEndpoints.getInviteOverview, async ({ context, actor }) => {
+        const overview = await getInviteOverview(context, actor.schoolId);
+        const withheldIds = await listWithheldGuardianIds(context, actor);
+        const unjoinedPeople = overview.unjoinedPeople.filter(
+            ({ userId }) => !withheldIds.includes(userId),
+        );
+        return { ...overview, unjoinedPeople };
+    }),
 
     defineRoute(inviteEndpoints.createRoleInvite, ({ context, actor, input }) =>
         changeInvites(context, actor, (transaction) => issueRoleInvite(transaction, actor, input)),
@@ -67,8 +76,8 @@ export const inviteRoutes = [
         }),
     ),
 
-    defineRoute(inviteEndpoints.listJoinRequests, ({ context, actor }) =>
-        listJoinRequests(context, actor.schoolId),
+    defineRoute(inviteEndpoints.listJoinRequests, async ({ context, actor }) =>
+        isRestrictedInSchool(actor) ? [] : listJoinRequests(context, actor.schoolId),
     ),
 
     defineRoute(inviteEndpoints.decideJoinRequest, ({ context, actor, input }) =>

@@ -54,7 +54,8 @@ function selectGuardiansWhere(actor: Actor, condition: Sql): Sql {
         JOIN users ON users.id = access.guardian_id
         LEFT JOIN classes ON classes.id = students.class_id
         LEFT JOIN class_teachers own ON own.class_id = students.class_id AND own.user_id = ${actor.userId}
-        WHERE students.school_id = ${actor.schoolId} AND students.withdrawn_at IS NULL AND ${condition}
+        WHERE students.school_id = ${actor.schoolId} AND students.withdrawn_at IS NULL
+            AND students.id <> ALL (${actor.restrictedStudentIds}) AND ${condition}
         ORDER BY own.user_id NULLS LAST, students.name, users.name`;
 }
 

@@ -1,4 +1,5 @@
 import { noticeEndpoints } from '../../../contract/notices';
+import { listWithheldGuardianIds } from '../access/restricted-employees';
 import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { listAudienceOptions } from './audiences';
@@ -21,7 +22,14 @@ export const noticeRoutes = [
 
     defineRoute(noticeEndpoints.getSentNotice, async ({ context, actor, input }) => {
         const notice = requireFound(await findSentNotice(context, actor, input.noticeId), 'notice');
-        return { ...notice, unreadRecipients: await listUnreadRecipients(context, notice.id) };
+        const withheldIds = await listWithheldGuardianIds(context, actor);
+        const unreadRecipients = (await listUnreadRecipients(context, notice.id)).map(
+            (recipient) =>
+                withheldIds.includes(recipient.guardianId)
+                    ? { ...recipient, phone: null }
+                    : recipient,
+        );
+        return { ...notice, unreadRecipients };
     }),
 
     defineRoute(noticeEndpoints.listAudienceOptions, ({ context, actor }) =>

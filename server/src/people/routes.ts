@@ -1,5 +1,9 @@
 import { peopleEndpoints } from '../../../contract/people';
-import { assertUnrestrictedInSchool } from '../access/restricted-employees';
+import {
+    assertUnrestricted,
+    assertUnrestrictedInSchool,
+    isRestricted,
+} from '../access/restricted-employees';
 import { runTransaction } from '../database/transaction';
 import { defineRoute } from '../http/route';
 import { addPerson, updatePerson } from './details';
@@ -7,17 +11,21 @@ import { listPeople, listStaff } from './queries';
 import { changeRole, deactivateUser, reactivateUser, requirePerson } from './rules';
 
 export const peopleRoutes = [
-    defineRoute(peopleEndpoints.listPeople, ({ context, actor, input }) =>
-        listPeople(context, actor.schoolId, input.role),
-    ),
+    defineRoute(peopleEndpoints.listPeople, async ({ context, actor, input }) => {
+        const people = await listPeople(context, actor.schoolId, input.role);
+        return people.filter(({ wards }) => !wards.some(({ id }) => isRestricted(actor, id)));
+    }),
 
     defineRoute(peopleEndpoints.listStaff, ({ context, actor }) =>
         listStaff(context, actor.schoolId),
     ),
 
-    defineRoute(peopleEndpoints.getPerson, ({ context, actor, input }) =>
-        requirePerson(context, actor.schoolId, input.userId),
-    ),
+    defineRoute(peopleEndpoints.getPerson, async ({ context, actor, input }) => {
+        const person = await requirePerson(context, actor.schoolId, input.userId);
+        const wardIds = person.wards.map(({ id }) => id);
+        assertUnrestricted(actor, wardIds);
+        return person;
+    }),
 
     defineRoute(peopleEndpoints.addPerson, ({ context, actor, input }) =>
         runTransaction(context, (transaction) => addPerson(transaction, actor, input)),

@@ -39,6 +39,7 @@ export const rosterImportRoutes = [
     ),
 
     defineRoute(rosterImportEndpoints.listPreviewEntries, async ({ context, actor, input }) => {
+        assertUnrestrictedInSchool(actor);
         const row = await findPreviewEntries(context, actor.schoolId, input);
         if (!row) throw createMissingPreviewError();
         return row.entries;

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../contract/collections';
 import type { RunDetail, WardRide } from '../../../contract/runs';
 import { requireGuardianAccess } from '../access/guardians';
+import { isRestricted } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { emptySql, sql } from '../database/database';
 import type { Actor } from '../session/authenticate';
@@ -18,10 +19,11 @@ export async function listTodayRuns(context: Context, actor: Actor): Promise<Run
         sql`routes.school_id = ${schoolId} AND runs.date = ${today} ${driverFilter}`,
     );
     const routeIds = runs.map(({ routeId }) => routeId);
-    const ridersByRouteId = groupBy(
-        await listRiders(context, routeIds, today),
-        ({ routeId }) => routeId,
+    const riders = (await listRiders(context, routeIds, today)).map((rider) =>
+        // A restricted student still counts as a rider, but the stop tells where they live.
+        isRestricted(actor, rider.studentId) ? { ...rider, stopId: null } : rider,
     );
+    const ridersByRouteId = groupBy(riders, ({ routeId }) => routeId);
     return runs.map((run) => ({
         ...run,
         isOnOtherDevice: isOnOtherDevice(run, actor),
