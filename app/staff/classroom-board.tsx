@@ -8,11 +8,13 @@ import QueryBoundary from '../../components/ui/QueryBoundary';
 import WrapRow from '../../components/ui/WrapRow';
 import type { Roster } from '../../contract/attendance';
 import { useRoster } from '../../hooks/use-roster';
-import { openScreen } from '../../src/navigation/navigate';
+import { openScreen, returnToScreen } from '../../src/navigation/navigate';
 import type { ScreenProps } from '../../src/navigation/types';
 import { listClassLabels } from '../../src/utils/rosterFilters';
 
-export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBoard'>): ReactNode {
+type Props = ScreenProps<'ClassroomBoard'> & { isProjected?: boolean };
+
+export default function ClassroomBoardScreen({ route, isProjected = false }: Props): ReactNode {
     const query = useRoster();
 
     function renderBoard({ date, rows, ownClassLabels }: Roster): ReactNode {
@@ -46,17 +48,15 @@ export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBo
                         icon="projector-screen"
                         variant="outline"
                         size="compact"
-                        onPress={() =>
-                            openScreen('ClassroomBoard', { classLabel, view: 'projector' })
-                        }
+                        onPress={() => openScreen('ClassroomProjector', { classLabel })}
                     />
                 </WrapRow>
                 <ClassBoard
                     key={date}
                     classLabel={classLabel}
                     rows={rows.filter((row) => row.classLabel === classLabel)}
-                    isProjected={route.params?.view === 'projector'}
-                    onExitProjector={() => openScreen('ClassroomBoard', { classLabel })}
+                    isProjected={isProjected}
+                    onExitProjector={() => returnToScreen('ClassroomBoard', { classLabel })}
                 />
             </>
         );
@@ -69,4 +69,9 @@ export default function ClassroomBoardScreen({ route }: ScreenProps<'ClassroomBo
             </QueryBoundary>
         </TaskScreen>
     );
+}
+
+/** A screen of its own, so that a browser's Back returns to the teacher's board. */
+export function ClassroomProjectorScreen({ route }: ScreenProps<'ClassroomProjector'>): ReactNode {
+    return <ClassroomBoardScreen route={route} isProjected />;
 }

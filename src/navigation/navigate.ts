@@ -64,6 +64,14 @@ export function replaceScreen<Name extends ScreenName>(
     navigationRef.dispatch(StackActions.replace(name, params));
 }
 
+/** Goes back to a stack screen, or opens it in place of the current one after a link skipped it. */
+export function returnToScreen<Name extends ScreenName>(
+    name: Name,
+    ...[params]: ParamsArgument<Name>
+): void {
+    navigationRef.dispatch(StackActions.popTo(name, params));
+}
+
 export function closeScreen(): void {
     navigationRef.goBack();
 }

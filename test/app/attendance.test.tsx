@@ -307,7 +307,7 @@ describe('Car line', () => {
             ownClassLabels: [],
         }));
 
-        await launchStaff(() => openScreen('ClassroomBoard', { view: 'projector' }), phone);
+        await launchStaff(() => openScreen('ClassroomProjector'), phone);
 
         expect(
             screen.getByRole('button', { name: 'Sent: Maya Okafor to Walkers' }),

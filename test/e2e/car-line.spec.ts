@@ -73,7 +73,7 @@ test('A change of plan stands out until the teacher has seen it', async ({
     openApp,
 }) => {
     const { staff, guardian, student } = await addAwaitingStudent(server, school);
-    const page = await openApp(staff, { path: '/classroom-board?view=projector' });
+    const page = await openApp(staff, { path: '/classroom-board/projector' });
     await expect(page.getByText('Watch for your name here.')).toBeVisible();
 
     await arrangePicker(guardian, [student]);

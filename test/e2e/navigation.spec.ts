@@ -1,4 +1,5 @@
 import type { SchoolBuilder } from '../../dev/support/school-builder';
+import { addClassroom } from '../support/attendance-scenarios';
 import { enterSignInCode, requestCode } from './pages/account';
 import { getWardCard, getWardSummary } from './pages/family';
 import { fillField, getButton, getVisibleText, openTab, pressButton } from './support/actions';
@@ -101,6 +102,19 @@ test.describe('The browser', () => {
         await page.goBack();
 
         await expect(page).toHaveTitle('Messages · Bellward');
+    });
+
+    test('Back returns from the projector to the classroom board', async ({ school, openApp }) => {
+        const { teacher, classId } = await addClassroom(school);
+        await school.addStudent({ classId });
+        const page = await openApp(teacher, { path: '/classroom-board' });
+        await pressButton(page, 'Projector');
+        await expect(getButton(page, 'Exit projector')).toBeVisible();
+
+        await page.goBack();
+
+        await expect(page).toHaveTitle('Classroom board · Bellward');
+        await expect(getButton(page, 'Exit projector')).toBeHidden();
     });
 
     test('the side rail asks before it drops an unsaved form', async ({ school, openApp }) => {

@@ -1,5 +1,5 @@
 import CarLineScreen from '../../../app/staff/car-line';
-import ClassroomBoardScreen from '../../../app/staff/classroom-board';
+import ClassroomBoardScreen, { ClassroomProjectorScreen } from '../../../app/staff/classroom-board';
 import RosterScreen from '../../../app/staff/roster';
 import StackVerifyScreen from '../../../app/staff/stack-verify';
 import StudentDayScreen from '../../../app/staff/student-day';
@@ -14,7 +14,8 @@ export type AttendanceParams = {
     StudentVerify: { studentId?: string } | undefined;
     CarLine: { gate?: string } | undefined;
     CarLineVerify: { studentId?: string } | undefined;
-    ClassroomBoard: { classLabel?: string; view?: 'projector' } | undefined;
+    ClassroomBoard: { classLabel?: string } | undefined;
+    ClassroomProjector: { classLabel?: string } | undefined;
 };
 
 export const attendanceRoutes: RouteGroup = {
@@ -60,6 +61,13 @@ export const attendanceRoutes: RouteGroup = {
             path: 'classroom-board',
             roles: STAFF_ROLES,
             component: ClassroomBoardScreen,
+        },
+        {
+            name: 'ClassroomProjector',
+            title: 'Projector',
+            path: 'classroom-board/projector',
+            roles: STAFF_ROLES,
+            component: ClassroomProjectorScreen,
         },
     ],
     SessionEffect: AttendanceEffect,

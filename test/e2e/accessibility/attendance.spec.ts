@@ -136,6 +136,6 @@ test.describe('Accessibility', () => {
         await page.setViewportSize(VIEWPORTS.desk);
         await pressButton(page, 'Projector');
         await expect(getButton(page, 'Exit projector')).toBeVisible();
-        await auditScreen(page, 'ClassroomBoard.projector');
+        await auditScreen(page, 'ClassroomProjector');
     });
 });
