@@ -1,4 +1,6 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
@@ -24,6 +26,8 @@ function renderPaperIcon({ name, color, size }: PaperIconProps): ReactNode {
 export default function App(): ReactNode {
     const isRestoring = useSessionStore((state) => state.isRestoring);
     useSpaceKeyActivation();
+    // The first icon can be the offline notice's, and a browser never retries a failed font request.
+    useFonts(MaterialCommunityIcons.font);
 
     useEffect(() => {
         restoreSession().catch(showErrorToast).finally(SplashScreen.hide);

@@ -117,3 +117,11 @@ test('Data deletion', async ({ server, school, openApp }) => {
     await expect(page.getByRole('heading', { name: 'Join your school' })).toBeVisible();
     await expect(getWardCard(await openApp(coGuardian), maya.name)).toBeVisible();
 });
+
+test('the icon font loads at sign-in, which shows no icon', async ({ openApp }) => {
+    const page = await openApp(null);
+
+    await expect
+        .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+        .toEqual(['loaded']);
+});
