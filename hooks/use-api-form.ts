@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
     useForm,
     type DefaultValues,
@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '../contract/errors';
-import { showErrorToast } from '../src/services/toasts';
+import { hideRetryToast, showErrorToast } from '../src/services/toasts';
 import { useApiMutation } from './use-api-mutation';
 
 type Options<Values extends FieldValues, Parsed, Output> = {
@@ -45,8 +45,10 @@ export function useApiForm<Values extends FieldValues, Parsed, Output>({
         defaultValues,
     });
     const [lastSave, setLastSave] = useState<{ output: Output } | null>(null);
+    const retryRef = useRef<() => void>(null);
 
     function showSaveError(error: Error, retry: () => void): void {
+        retryRef.current = retry;
         const fieldErrors = Object.entries((error instanceof ApiError && error.fieldErrors) || {});
         const ownErrors = fieldErrors.filter(([name]) => name in getValues());
         ownErrors.forEach(([name, message]) => setError(name as Path<Values>, { message }));
@@ -66,6 +68,13 @@ export function useApiForm<Values extends FieldValues, Parsed, Output>({
     useEffect(() => {
         if (lastSave) handleSaved(lastSave.output);
     }, [lastSave]);
+
+    // Once the form is closed, the toast's Retry would save values that the user has discarded.
+    useEffect(() => {
+        return () => {
+            if (retryRef.current) hideRetryToast(retryRef.current);
+        };
+    }, []);
 
     function submit(): void {
         if (!mutation.isPending) void handleSubmit((values) => mutation.run(values))();

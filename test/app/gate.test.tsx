@@ -164,6 +164,20 @@ describe('Verify', () => {
         expect(toast).not.toBeOnTheScreen();
     });
 
+    test('a cancelled early sign-out cannot be retried from its error toast', async () => {
+        const { phone, code } = await launchGate(0);
+        await scanCode(code);
+        phone.api.fail(verificationEndpoints.releasePickups, 'unreachable');
+        await pressButton('Release both');
+        await pressButton('Unwell', 'radio');
+        await pressButton('Sign out and release');
+        const retryButton = screen.getByText('Retry', { includeHiddenElements: true });
+
+        await pressButton('Cancel');
+
+        expect(retryButton).not.toBeOnTheScreen();
+    });
+
     test('a screen reader announces who left with whom', async () => {
         const { code } = await launchGate(1);
         await scanCode(code);
