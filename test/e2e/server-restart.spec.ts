@@ -3,6 +3,9 @@ import { addClassroom, clockIn } from '../support/attendance-scenarios';
 import { getWardCard } from './pages/family';
 import { buildStorageState, expect, test } from './support/fixtures';
 
+// A server drops its sockets after a peer stops, so this test must not use the shared one.
+test.use({ serverEnvironment: {} });
+
 test('The app catches up by itself after a server restart', async ({
     server,
     school,

@@ -38,3 +38,15 @@ export const test = baseTest.extend<Fixtures>({
         await provide(await server.addSchool());
     },
 });
+
+/**
+ * For a test that stops the inbox, or starts a peer process. A server drops all of its sockets up to
+ * a second after a peer stops, which on the shared server would fail a later test.
+ */
+export const isolatedTest = test.extend<Pick<Fixtures, 'server'>>({
+    server: async ({}, provide) => {
+        const server = await startTestServer();
+        await provide(server);
+        await server.stop();
+    },
+});

@@ -5,7 +5,7 @@ import { createApiCaller } from '../../../dev/support/api-client';
 import { startServer } from '../../../server/src/server';
 import { addBus, addBusWithRiderAboard, NEAR_LAST_STOP, STOPS } from '../../support/bus-scenarios';
 import { listNotificationBodies } from '../../support/family-scenarios';
-import { test } from '../fixtures';
+import { isolatedTest, test } from '../fixtures';
 
 describe('arrival estimates', () => {
     test('siblings at one stop bring one "nearly there" alert, whatever order pings arrive in', async ({
@@ -39,34 +39,32 @@ describe('arrival estimates', () => {
         expect(await listNotificationBodies(school, rider.guardian, 'bus_near')).toEqual([]);
     });
 
-    test('a second server continues from the stops already passed', async ({
-        server,
-        school,
-        onTestFinished,
-    }) => {
-        const bus = await addBus(school, { stops: [STOPS[0], STOPS[2], STOPS[1]] });
-        await bus.startRun();
-        for (const position of [STOPS[0], STOPS[2]]) {
-            await bus.sendPing(position);
-            server.clock.advanceSeconds(600);
-        }
-        const peer = await startServer(server.context);
-        onTestFinished(peer.stop);
-        const callPeer = createApiCaller({
-            serverUrl: `http://127.0.0.1:${peer.port}`,
-            token: bus.driver.token,
-            userId: bus.driver.id,
-        });
+    isolatedTest(
+        'a second server continues from the stops already passed',
+        async ({ server, school }) => {
+            const bus = await addBus(school, { stops: [STOPS[0], STOPS[2], STOPS[1]] });
+            await bus.startRun();
+            for (const position of [STOPS[0], STOPS[2]]) {
+                await bus.sendPing(position);
+                server.clock.advanceSeconds(600);
+            }
+            const peer = await startServer(server.context);
+            const callPeer = createApiCaller({
+                serverUrl: `http://127.0.0.1:${peer.port}`,
+                token: bus.driver.token,
+                userId: bus.driver.id,
+            });
 
-        await callPeer(runEndpoints.sendPing, {
-            runId: bus.runId,
-            lat: 40.72,
-            lng: -74,
-            at: server.clock.now().toISOString(),
-        });
+            await callPeer(runEndpoints.sendPing, {
+                runId: bus.runId,
+                lat: 40.72,
+                lng: -74,
+                at: server.clock.now().toISOString(),
+            }).finally(peer.stop);
 
-        expect((await bus.getRun()).location?.etas).toEqual([null, null, expect.any(String)]);
-    });
+            expect((await bus.getRun()).location?.etas).toEqual([null, null, expect.any(String)]);
+        },
+    );
 
     test("the next day's estimate follows how long the first run took", async ({
         server,

@@ -7,7 +7,7 @@ import { consumeRateLimit } from '../../../server/src/security/rate-limit';
 import { startServer, type RunningServer } from '../../../server/src/server';
 import { signOut } from '../../support/account-scenarios';
 import { connectTestSocket } from '../../support/test-socket';
-import { test as baseTest } from '../fixtures';
+import { isolatedTest } from '../fixtures';
 
 /** A process finds a new peer within a second. */
 function waitUntilLinked({ realtime }: Context, peerUrl: string, person: Person) {
@@ -18,7 +18,7 @@ function waitUntilLinked({ realtime }: Context, peerUrl: string, person: Person)
     }, 15_000);
 }
 
-const test = baseTest.extend<{ peer: RunningServer & { url: string } }>({
+const test = isolatedTest.extend<{ peer: RunningServer & { url: string } }>({
     peer: async ({ server, school }, provide) => {
         const peer = await startServer(server.context);
         const url = `http://127.0.0.1:${peer.port}`;

@@ -3,20 +3,10 @@ import { startMailInbox, type MailInbox } from '../../../dev/support/mail-inbox'
 import { sql } from '../../../server/src/database/database';
 import { enqueueMails } from '../../../server/src/mail/queue';
 import { addAwaitingStudent, releaseFamily, restrictPerson } from '../../support/gate-scenarios';
-import { startTestServer, type TestServer } from '../../support/test-server';
-import { test as serverTest } from '../fixtures';
+import { isolatedTest } from '../fixtures';
 
 /** The SMTP server is down until `restoreSmtp` is called. It resolves with the mail that arrives then. */
-const test = serverTest.extend<{
-    server: TestServer;
-    restoreSmtp: () => Promise<MailInbox['mails']>;
-}>({
-    // Other files share the usual server, and need its inbox.
-    server: async ({}, provide) => {
-        const server = await startTestServer();
-        await provide(server);
-        await server.stop();
-    },
+const test = isolatedTest.extend<{ restoreSmtp: () => Promise<MailInbox['mails']> }>({
     restoreSmtp: async ({ server }, provide) => {
         let restoredInbox: MailInbox | undefined;
         await server.inbox.stop();
