@@ -22,7 +22,7 @@ export const RIDER_APPEARANCES: Record<RiderState, StatusAppearance> = {
 };
 
 export function formatStopTitle(stop: Stop | null): string {
-    return stop ? `${stop.order + 1}. ${stop.label}` : 'No stop set';
+    return stop ? `${stop.order + 1}. ${stop.label}` : 'No stop listed';
 }
 
 export function formatRiderProgress(riders: readonly Rider[]): string {

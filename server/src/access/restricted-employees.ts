@@ -51,15 +51,20 @@ export function redactRestricted<Row extends Pickup>(actor: Actor, pickups: Row[
     );
 }
 
-/** The guardians of the actor's restricted students, whose contact details the actor must not get. */
-export async function listWithheldGuardianIds(
-    { database }: Context,
-    actor: Actor,
-): Promise<string[]> {
+/**
+ * The users whose contact details the actor must not get: the guardians of the actor's restricted
+ * students, in every role that they have at the school.
+ */
+export async function listWithheldUserIds({ database }: Context, actor: Actor): Promise<string[]> {
     if (!isRestrictedInSchool(actor)) return [];
-    const links = await database.query<{ guardianId: string }>(sql`
-        SELECT guardian_id FROM guardian_links
-        WHERE student_id = ANY (${actor.restrictedStudentIds}) AND unlinked_at IS NULL
+    const users = await database.query<{ id: string }>(sql`
+        SELECT users.id
+        FROM guardian_links links
+        JOIN users guardians ON guardians.id = links.guardian_id
+        JOIN users ON users.school_id = guardians.school_id
+            AND (users.id = guardians.id OR users.auth_id = guardians.auth_id OR users.email = guardians.email)
+        WHERE links.student_id = ANY (${actor.restrictedStudentIds}) AND links.unlinked_at IS NULL
+            AND users.id <> ${actor.userId}
     `);
-    return links.map(({ guardianId }) => guardianId);
+    return users.map(({ id }) => id);
 }

@@ -3,7 +3,7 @@ import { ALL_ROLES } from '../../../contract/roles';
 import {
     assertUnrestrictedInSchool,
     isRestrictedInSchool,
-    listWithheldGuardianIds,
+    listWithheldUserIds,
 } from '../access/restricted-employees';
 import { requireSchoolUsers } from '../access/school-records';
 import type { Context } from '../context';
@@ -41,7 +41,7 @@ function changeInvites<Result>(
 export const inviteRoutes = [
     defineRoute(inviteEndpoints.getInviteOverview, async ({ context, actor }) => {
         const overview = await getInviteOverview(context, actor.schoolId);
-        const withheldIds = await listWithheldGuardianIds(context, actor);
+        const withheldIds = await listWithheldUserIds(context, actor);
         const unjoinedPeople = overview.unjoinedPeople.filter(
             ({ userId }) => !withheldIds.includes(userId),
         );

@@ -1,5 +1,5 @@
 import { noticeEndpoints } from '../../../contract/notices';
-import { listWithheldGuardianIds } from '../access/restricted-employees';
+import { listWithheldUserIds } from '../access/restricted-employees';
 import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { listAudienceOptions } from './audiences';
@@ -22,7 +22,7 @@ export const noticeRoutes = [
 
     defineRoute(noticeEndpoints.getSentNotice, async ({ context, actor, input }) => {
         const notice = requireFound(await findSentNotice(context, actor, input.noticeId), 'notice');
-        const withheldIds = await listWithheldGuardianIds(context, actor);
+        const withheldIds = await listWithheldUserIds(context, actor);
         const unreadRecipients = (await listUnreadRecipients(context, notice.id)).map(
             (recipient) =>
                 withheldIds.includes(recipient.guardianId)

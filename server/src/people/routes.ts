@@ -1,10 +1,7 @@
 import { peopleEndpoints } from '../../../contract/people';
-import {
-    assertUnrestricted,
-    assertUnrestrictedInSchool,
-    isRestricted,
-} from '../access/restricted-employees';
+import { assertUnrestrictedInSchool, listWithheldUserIds } from '../access/restricted-employees';
 import { runTransaction } from '../database/transaction';
+import { requireFound } from '../http/errors';
 import { defineRoute } from '../http/route';
 import { addPerson, updatePerson } from './details';
 import { listPeople, listStaff } from './queries';
@@ -13,7 +10,8 @@ import { changeRole, deactivateUser, reactivateUser, requirePerson } from './rul
 export const peopleRoutes = [
     defineRoute(peopleEndpoints.listPeople, async ({ context, actor, input }) => {
         const people = await listPeople(context, actor.schoolId, input.role);
-        return people.filter(({ wards }) => !wards.some(({ id }) => isRestricted(actor, id)));
+        const withheldIds = await listWithheldUserIds(context, actor);
+        return people.filter(({ id }) => !withheldIds.includes(id));
     }),
 
     defineRoute(peopleEndpoints.listStaff, ({ context, actor }) =>
@@ -22,9 +20,8 @@ export const peopleRoutes = [
 
     defineRoute(peopleEndpoints.getPerson, async ({ context, actor, input }) => {
         const person = await requirePerson(context, actor.schoolId, input.userId);
-        const wardIds = person.wards.map(({ id }) => id);
-        assertUnrestricted(actor, wardIds);
-        return person;
+        const withheldIds = await listWithheldUserIds(context, actor);
+        return requireFound(withheldIds.includes(person.id) ? null : person, 'person');
     }),
 
     defineRoute(peopleEndpoints.addPerson, ({ context, actor, input }) =>

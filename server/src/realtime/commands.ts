@@ -15,8 +15,15 @@ export const rooms = {
     forSchool: (schoolId: string): Room => `school:${schoolId}`,
 };
 
+export type Emission = {
+    rooms: Room[];
+    excludedRooms?: Room[];
+    event: keyof ServerEvents;
+    payload: unknown;
+};
+
 export type RealtimeCommand =
-    | { type: 'emit'; rooms: Room[]; event: keyof ServerEvents; payload: unknown }
+    | ({ type: 'emit' } & Emission)
     | { type: 'emit_updates'; room: Room; updates: PickupUpdate[] }
     | { type: 'reauthenticate'; rooms: Room[] }
     | { type: 'reauthenticate_all' };
@@ -26,6 +33,7 @@ export type Realtime = {
         targetRooms: Room[],
         event: Event,
         payload: ServerEvents[Event],
+        excludedRooms?: Room[],
     ) => void;
     /** Makes clients refetch their queries on `topics`. */
     invalidate: (targetRooms: Room[], topics: Topic[], studentIds?: string[]) => void;
@@ -35,8 +43,8 @@ export type Realtime = {
 };
 
 export function createRealtime(dispatch: Realtime['dispatch']): Realtime {
-    const emit: Realtime['emit'] = (targetRooms, event, payload) =>
-        dispatch({ type: 'emit', rooms: targetRooms, event, payload });
+    const emit: Realtime['emit'] = (targetRooms, event, payload, excludedRooms) =>
+        dispatch({ type: 'emit', rooms: targetRooms, excludedRooms, event, payload });
     return {
         emit,
         invalidate: (targetRooms, topics, studentIds) =>

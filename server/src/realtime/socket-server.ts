@@ -1,13 +1,13 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 import { ApiError } from '../../../contract/errors';
-import type { Acknowledgement, ServerEvents } from '../../../contract/realtime';
+import type { Acknowledgement } from '../../../contract/realtime';
 import { isStaffRole } from '../../../contract/roles';
 import type { Context } from '../context';
 import { toErrorBody } from '../http/errors';
 import { authenticateSession } from '../session/authenticate';
 import { listSessionUsers } from '../session/queries';
-import { rooms, type RealtimeCommand, type Room } from './commands';
+import { rooms, type Emission, type RealtimeCommand, type Room } from './commands';
 import type { EventHandler } from './event-handler';
 import { coalesceUpdates } from './update-coalescer';
 
@@ -77,21 +77,28 @@ export function createSocketServer(): SocketServer {
         }
     }
 
-    function emitToRooms(targetRooms: Room[], event: keyof ServerEvents, payload: unknown): void {
+    function emitToRooms({
+        rooms: targetRooms,
+        excludedRooms = [],
+        event,
+        payload,
+    }: Emission): void {
         const occupiedRooms = targetRooms.filter((room) => io.sockets.adapter.rooms.has(room));
         // Socket.IO treats an empty room list as "everyone".
-        if (occupiedRooms.length > 0) io.to(occupiedRooms).emit(event, payload);
+        if (occupiedRooms.length > 0)
+            io.to(occupiedRooms).except(excludedRooms).emit(event, payload);
     }
 
     const emitUpdates = coalesceUpdates((room, updates) => {
-        if (updates.length === 1) emitToRooms([room], 'pickup:update', updates[0]);
-        else emitToRooms([room], 'pickup:batch', updates);
+        if (updates.length === 1)
+            emitToRooms({ rooms: [room], event: 'pickup:update', payload: updates[0] });
+        else emitToRooms({ rooms: [room], event: 'pickup:batch', payload: updates });
     });
 
     function applyCommand(command: RealtimeCommand): void {
         switch (command.type) {
             case 'emit':
-                return emitToRooms(command.rooms, command.event, command.payload);
+                return emitToRooms(command);
             case 'emit_updates':
                 return emitUpdates(command.room, command.updates);
             case 'reauthenticate':

@@ -10,9 +10,10 @@ import { changeImportOptions, createMissingPreviewError, startImport } from './r
 import { buildRosterTemplate } from './template';
 
 export const rosterImportRoutes = [
-    defineRoute(rosterImportEndpoints.getRosterImport, async ({ context, actor }) => ({
-        rosterImport: (await findRosterImport(context, actor.schoolId)) ?? null,
-    })),
+    defineRoute(rosterImportEndpoints.getRosterImport, async ({ context, actor }) => {
+        assertUnrestrictedInSchool(actor);
+        return { rosterImport: (await findRosterImport(context, actor.schoolId)) ?? null };
+    }),
 
     defineRoute(rosterImportEndpoints.downloadRosterTemplate, async () => buildRosterTemplate()),
 

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { rooms, type Room } from '../realtime/commands';
-import { listRiderGuardians, type RiderGuardian } from './rider-queries';
+import { listRestrictedStaff, listRiderGuardians, type RiderGuardian } from './rider-queries';
 import type { RunRow } from './run-queries';
 
 type RunKey = Pick<RunRow, 'schoolId' | 'routeId' | 'date'>;
@@ -13,6 +13,11 @@ export async function listAboardGuardians(context: Context, run: RunKey): Promis
 
 export function listGuardianRooms(guardians: readonly RiderGuardian[]): Room[] {
     return guardians.map(({ guardianId }) => rooms.forUser(guardianId));
+}
+
+export async function listRestrictedStaffRooms(context: Context, run: RunKey): Promise<Room[]> {
+    const staff = await listRestrictedStaff(context, run);
+    return staff.map(({ userId }) => rooms.forUser(userId));
 }
 
 export async function invalidateRun(context: Context, run: RunKey): Promise<void> {

@@ -7,7 +7,12 @@ import { toFix } from '../eta/legs';
 import { predictArrivals, type Prediction } from '../eta/predict';
 import { notifyUsers } from '../notifications/send';
 import { rooms } from '../realtime/commands';
-import { invalidateRun, listAboardGuardians, listGuardianRooms } from './audience';
+import {
+    invalidateRun,
+    listAboardGuardians,
+    listGuardianRooms,
+    listRestrictedStaffRooms,
+} from './audience';
 import { clearLocation, findRunProgress, getRouteModel, storeLocation } from './location-queries';
 import { isPlausiblePing } from './ping-filters';
 import { markNearAlertsSent, type RiderGuardian } from './rider-queries';
@@ -82,6 +87,7 @@ export async function recordPing(
         ],
         'run:location',
         { runId: run.id, ...location },
+        await listRestrictedStaffRooms(transaction, run),
     );
     const isLive = (serverTime - fix.time) * 1000 < MAX_LIVE_AGE_MS;
     if (isLive && prediction.progress.hasDeparted) {

@@ -70,6 +70,20 @@ export function listRiderGuardians(
     `);
 }
 
+/** The staff and admins whom a custody restriction on one of the run's riders names. */
+export function listRestrictedStaff(
+    { database }: Context,
+    { routeId, date }: RouteDate,
+): Promise<{ userId: string }[]> {
+    return database.query(sql`
+        SELECT user_id
+        FROM restricted_employees
+        JOIN pickups USING (student_id)
+        JOIN users ON users.id = user_id AND users.role <> 'driver'
+        WHERE pickups.route_id = ${routeId} AND pickups.date = ${date}
+    `);
+}
+
 type Boarding = { routeId: string; stopId: string | null; isUnmet: boolean };
 
 /** Undefined unless the student is aboard. */

@@ -1,13 +1,27 @@
 import { groupBy } from '../../../contract/collections';
 import type { RunDetail, WardRide } from '../../../contract/runs';
 import { requireGuardianAccess } from '../access/guardians';
-import { isRestricted } from '../access/restricted-employees';
+import { isRestricted, listWithheldUserIds } from '../access/restricted-employees';
 import type { Context } from '../context';
 import { emptySql, sql } from '../database/database';
 import type { Actor } from '../session/authenticate';
 import { isOnOtherDevice } from './lifecycle';
 import { findBoarding, listRiders } from './rider-queries';
 import { insertMissingRuns, listRuns } from './run-queries';
+
+/** A restricted student still counts as a rider, without custody details or whereabouts. */
+function redactRestrictedRiders(actor: Actor, run: RunDetail): RunDetail {
+    if (!run.riders.some(({ studentId }) => isRestricted(actor, studentId))) return run;
+    return {
+        ...run,
+        location: actor.role === 'driver' ? run.location : null,
+        riders: run.riders.map((rider) =>
+            isRestricted(actor, rider.studentId)
+                ? { ...rider, stopId: null, restrictedNames: [] }
+                : rider,
+        ),
+    };
+}
 
 /** A driver gets only the runs that they drive. */
 export async function listTodayRuns(context: Context, actor: Actor): Promise<RunDetail[]> {
@@ -19,16 +33,19 @@ export async function listTodayRuns(context: Context, actor: Actor): Promise<Run
         sql`routes.school_id = ${schoolId} AND runs.date = ${today} ${driverFilter}`,
     );
     const routeIds = runs.map(({ routeId }) => routeId);
-    const riders = (await listRiders(context, routeIds, today)).map((rider) =>
-        // A restricted student still counts as a rider, but the stop tells where they live.
-        isRestricted(actor, rider.studentId) ? { ...rider, stopId: null } : rider,
+    const ridersByRouteId = groupBy(
+        await listRiders(context, routeIds, today),
+        ({ routeId }) => routeId,
     );
-    const ridersByRouteId = groupBy(riders, ({ routeId }) => routeId);
-    return runs.map((run) => ({
-        ...run,
-        isOnOtherDevice: isOnOtherDevice(run, actor),
-        riders: ridersByRouteId.get(run.routeId) ?? [],
-    }));
+    const withheldIds = await listWithheldUserIds(context, actor);
+    return runs.map((run) =>
+        redactRestrictedRiders(actor, {
+            ...run,
+            driverPhone: withheldIds.includes(run.driverId) ? null : run.driverPhone,
+            isOnOtherDevice: isOnOtherDevice(run, actor),
+            riders: ridersByRouteId.get(run.routeId) ?? [],
+        }),
+    );
 }
 
 export async function findWardRide(
