@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import ClassBoard from '../../components/classroom/ClassBoard';
 import TaskScreen from '../../components/layout/TaskScreen';
@@ -16,6 +17,8 @@ type Props = ScreenProps<'ClassroomBoard'> & { isProjected?: boolean };
 
 export default function ClassroomBoardScreen({ route, isProjected = false }: Props): ReactNode {
     const query = useRoster();
+    // Under the projector, the teacher's board would fetch and announce each call a second time.
+    const isFocused = useIsFocused();
 
     function renderBoard({ date, rows, ownClassLabels }: Roster): ReactNode {
         const classLabels = listClassLabels(rows, ownClassLabels);
@@ -51,13 +54,15 @@ export default function ClassroomBoardScreen({ route, isProjected = false }: Pro
                         onPress={() => openScreen('ClassroomProjector', { classLabel })}
                     />
                 </WrapRow>
-                <ClassBoard
-                    key={date}
-                    classLabel={classLabel}
-                    rows={rows.filter((row) => row.classLabel === classLabel)}
-                    isProjected={isProjected}
-                    onExitProjector={() => returnToScreen('ClassroomBoard', { classLabel })}
-                />
+                {isFocused && (
+                    <ClassBoard
+                        key={date}
+                        classLabel={classLabel}
+                        rows={rows.filter((row) => row.classLabel === classLabel)}
+                        isProjected={isProjected}
+                        onExitProjector={() => returnToScreen('ClassroomBoard', { classLabel })}
+                    />
+                )}
             </>
         );
     }
