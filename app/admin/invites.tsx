@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import BulkInvitePanel from '../../components/invites/BulkInvitePanel';
 import InviteButton from '../../components/invites/InviteButton';
 import InviteStatusPill from '../../components/invites/InviteStatusPill';
+import IssuedInviteDialog from '../../components/invites/IssuedInviteDialog';
 import JoinRequestCard from '../../components/invites/JoinRequestCard';
 import NewRoleInviteButton from '../../components/invites/NewRoleInviteButton';
 import RevokeButton from '../../components/invites/RevokeButton';
@@ -15,7 +16,7 @@ import AppText from '../../components/ui/AppText';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import SearchField from '../../components/ui/SearchField';
 import WrapRow from '../../components/ui/WrapRow';
-import type { InviteOverview, UnjoinedPerson } from '../../contract/invites';
+import type { InviteOverview, IssuedInvite, UnjoinedPerson } from '../../contract/invites';
 import { useApiQuery } from '../../hooks/use-api-query';
 import {
     getInviteOverview,
@@ -26,15 +27,20 @@ import { spacing } from '../../src/theme';
 import { ROLE_LABELS } from '../../src/utils/roleLabels';
 import { createSearchMatcher } from '../../src/utils/search';
 
+type InviteListener = (invite: IssuedInvite) => void;
+
 function formatEmail({ email }: UnjoinedPerson): string {
     return email ?? 'No e-mail address';
 }
 
-/** Keyed, so that a recycled row does not carry one person's open dialog over to another. */
-function renderActions({ userId, name, hasUsableInvite }: UnjoinedPerson): ReactNode {
+/** Keyed, so that a recycled row does not carry one person's pending request over to another. */
+function renderActions(
+    { userId, name, hasUsableInvite }: UnjoinedPerson,
+    onIssued: InviteListener,
+): ReactNode {
     return (
         <Fragment key={userId}>
-            <InviteButton userId={userId} name={name} />
+            <InviteButton userId={userId} name={name} onIssued={onIssued} />
             {hasUsableInvite && (
                 <RevokeButton
                     subject={`the invite for ${name}`}
@@ -45,37 +51,39 @@ function renderActions({ userId, name, hasUsableInvite }: UnjoinedPerson): React
     );
 }
 
-function renderPerson(person: UnjoinedPerson): ReactNode {
+function renderPerson(person: UnjoinedPerson, onIssued: InviteListener): ReactNode {
     return (
         <ListRow
             title={person.name}
             subtitle={`${ROLE_LABELS[person.role]} · ${formatEmail(person)}`}
-            trailing={<View style={styles.stackedActions}>{renderActions(person)}</View>}
+            trailing={<View style={styles.stackedActions}>{renderActions(person, onIssued)}</View>}
         >
             <InviteStatusPill person={person} />
         </ListRow>
     );
 }
 
-const COLUMNS: Column<UnjoinedPerson>[] = [
-    {
-        title: 'Not joined yet',
-        flex: 3,
-        renderCell: (person) => (
-            <>
-                <AppText variant="strong">{person.name}</AppText>
-                <AppText variant="caption">{formatEmail(person)}</AppText>
-            </>
-        ),
-    },
-    { title: 'Role', renderCell: ({ role }) => ROLE_LABELS[role] },
-    { title: 'Status', flex: 2, renderCell: (person) => <InviteStatusPill person={person} /> },
-    {
-        title: 'Actions',
-        flex: 2.2,
-        renderCell: (person) => <WrapRow>{renderActions(person)}</WrapRow>,
-    },
-];
+function buildColumns(onIssued: InviteListener): Column<UnjoinedPerson>[] {
+    return [
+        {
+            title: 'Not joined yet',
+            flex: 3,
+            renderCell: (person) => (
+                <>
+                    <AppText variant="strong">{person.name}</AppText>
+                    <AppText variant="caption">{formatEmail(person)}</AppText>
+                </>
+            ),
+        },
+        { title: 'Role', renderCell: ({ role }) => ROLE_LABELS[role] },
+        { title: 'Status', flex: 2, renderCell: (person) => <InviteStatusPill person={person} /> },
+        {
+            title: 'Actions',
+            flex: 2.2,
+            renderCell: (person) => <WrapRow>{renderActions(person, onIssued)}</WrapRow>,
+        },
+    ];
+}
 
 function renderEmptyState({ unjoinedPeople, joinedCount }: InviteOverview): ReactElement {
     if (unjoinedPeople.length > 0)
@@ -98,6 +106,7 @@ export default function InvitesScreen(): ReactNode {
     const query = useApiQuery(getInviteOverview, {}, { topics: ['invites', 'people'] });
     const joinRequests = useApiQuery(listJoinRequests, {}, { topics: ['invites', 'people'] });
     const [searchText, setSearchText] = useState('');
+    const [issuedInvite, setIssuedInvite] = useState<IssuedInvite>();
     const isMatch = createSearchMatcher(searchText);
     return (
         <TaskScreen title="Invites" isWide hasOwnScroll footer={<NewRoleInviteButton />}>
@@ -108,8 +117,8 @@ export default function InvitesScreen(): ReactNode {
                             isMatch(`${name} ${email ?? ''} ${ROLE_LABELS[role]}`),
                         )}
                         getKey={({ userId }) => userId}
-                        renderRow={renderPerson}
-                        columns={COLUMNS}
+                        renderRow={(person) => renderPerson(person, setIssuedInvite)}
+                        columns={buildColumns(setIssuedInvite)}
                         header={
                             <>
                                 {joinRequests.data?.map((request) => (
@@ -132,6 +141,12 @@ export default function InvitesScreen(): ReactNode {
                     />
                 )}
             </QueryBoundary>
+            {issuedInvite && (
+                <IssuedInviteDialog
+                    invite={issuedInvite}
+                    onClose={() => setIssuedInvite(undefined)}
+                />
+            )}
         </TaskScreen>
     );
 }

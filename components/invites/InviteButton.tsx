@@ -7,14 +7,20 @@ import { showToast } from '../../src/services/toasts';
 import AppButton from '../ui/AppButton';
 import IssuedInviteDialog from './IssuedInviteDialog';
 
-type Props = { userId: string; name: string };
+type Props = {
+    userId: string;
+    name: string;
+    /** For a list row, which can unmount at any time. The caller then shows the code. */
+    onIssued?: (invite: IssuedInvite) => void;
+};
 
 /** Issues a personal code, mails it if the person has an address, and shows it. */
-export default function InviteButton({ userId, name }: Props): ReactNode {
+export default function InviteButton({ userId, name, onIssued }: Props): ReactNode {
     const [invite, setInvite] = useState<IssuedInvite>();
+    const showInvite = onIssued ?? setInvite;
     const invitation = useApiMutation(invitePeople, {
         onSuccess: ([issuedInvite]) => {
-            if (issuedInvite) setInvite(issuedInvite);
+            if (issuedInvite) showInvite(issuedInvite);
             else showToast('info', `${name} has already joined.`);
         },
     });

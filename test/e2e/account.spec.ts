@@ -10,7 +10,7 @@ import { addFamily } from '../support/family-scenarios';
 import { enterDetails, enterInviteCode, signIn } from './pages/account';
 import { getWardCard } from './pages/family';
 import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 
 const NO_WARDS = 'No wards linked yet';
 
@@ -53,6 +53,22 @@ test('the waiting screen moves on when the office confirms', async ({
     await pressButton(officePage, 'Yes, let them in');
 
     await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Ana Ruiz');
+});
+
+test('an issued invite code stays on screen when the window is resized', async ({
+    school,
+    openApp,
+}) => {
+    const admin = await school.addPerson('admin');
+    const person = await addRosterPerson(admin);
+    const page = await openApp(admin, { path: '/invites', viewport: VIEWPORTS.phone });
+    await pressButton(page, `Invite ${person.name}`);
+    await expect(getButton(page, 'Done')).toBeVisible();
+
+    await page.setViewportSize(VIEWPORTS.desk);
+
+    await expect(page.getByText('Actions', { exact: true })).toBeAttached();
+    await expect(getButton(page, 'Done')).toBeVisible();
 });
 
 test("a printed letter holds the person's name as text, and a code", async ({
