@@ -16,10 +16,10 @@ const TITLE = 'Add sibling';
 
 function SiblingForm({ sibling }: { sibling: StudentRecord }): ReactNode {
     const candidates = sibling.guardians.filter(({ access }) => access === 'collects');
-    const [guardianIds, setGuardianIds] = useState(candidates.map(({ guardianId }) => guardianId));
-    const form = useNewStudentForm({
-        guardians: candidates.filter(({ guardianId }) => guardianIds.includes(guardianId)),
-    });
+    // The form can open on a cached record, so a guardian who arrives with the refetch starts ticked too.
+    const [excludedIds, setExcludedIds] = useState<string[]>([]);
+    const guardians = candidates.filter(({ guardianId }) => !excludedIds.includes(guardianId));
+    const form = useNewStudentForm({ guardians });
     return (
         <FormScreen title={TITLE} overline={sibling.name} form={form} submitLabel="Save student">
             {sibling.hasCustodyRestriction && (
@@ -33,8 +33,8 @@ function SiblingForm({ sibling }: { sibling: StudentRecord }): ReactNode {
                 <ChoiceList
                     isMultiple
                     choices={candidates.map(toGuardianChoice)}
-                    selectedValues={guardianIds}
-                    onPress={(guardianId) => setGuardianIds(toggleItem(guardianIds, guardianId))}
+                    selectedValues={guardians.map(({ guardianId }) => guardianId)}
+                    onPress={(guardianId) => setExcludedIds(toggleItem(excludedIds, guardianId))}
                 />
             </Panel>
             <StudentFields form={form} />

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { studentEndpoints } from '../../contract/students';
 import { arrangePicker } from '../support/family-scenarios';
-import { addOffice, buildStudentForm } from '../support/office-scenarios';
+import { addOffice, buildStudentForm, linkGuardian } from '../support/office-scenarios';
 import { createImage } from '../support/photo-scenarios';
 import { getWardCard, pressRow } from './pages/family';
 import {
@@ -40,6 +40,7 @@ test('Students and guardians', async ({ school, openApp }) => {
 
     await test.step('a sibling gets the same guardians', async () => {
         await pressButton(page, 'Add sibling');
+        await expect(page.getByRole('checkbox', { name: 'Grace Okafor' })).toBeChecked();
         await fillField(page, 'Full name', 'Leo Okafor');
         await pressButton(page, 'Save student');
         await expect(getWardCard(guardianPage, 'Leo Okafor')).toBeVisible();
@@ -61,6 +62,23 @@ test('Students and guardians', async ({ school, openApp }) => {
         await confirmAction(page, 'Restore');
         await expect(getButton(page, 'Withdraw student')).toBeVisible();
     });
+});
+
+test('Add sibling ticks a guardian whose link arrives after the form has opened', async ({
+    school,
+    openApp,
+}) => {
+    const admin = await school.addPerson('admin');
+    const guardian = await school.addPerson('guardian');
+    const father = await school.addPerson('guardian', { name: 'Daniel Okafor' });
+    const student = await school.addStudent({ guardians: [father] });
+    const page = await openApp(admin, { path: `/students/${student.id}` });
+    await pressButton(page, 'Add sibling');
+    await expect(getButton(page, 'Save student')).toBeVisible();
+
+    await linkGuardian(admin, student, guardian);
+
+    await expect(page.getByRole('checkbox', { name: guardian.name })).toBeChecked();
 });
 
 test('Teams', async ({ school, openApp }) => {
