@@ -63,6 +63,9 @@ test.describe('Start-up', () => {
 });
 
 test.describe('With a certificate', () => {
+    // The built server becomes a peer of `server`, which must then not be the shared one.
+    test.use({ serverEnvironment: {} });
+
     test('the server serves the app over HTTPS', async ({ certificate, startBuiltServer }) => {
         const { port } = await startBuiltServer(certificate.settings);
 
@@ -92,8 +95,12 @@ test.describe('With a certificate', () => {
             transports: ['websocket'],
             reconnection: false,
         });
+        // Not `socket.connected`: the servers drop every socket when they first find each other.
+        const outcome = await new Promise((resolve) => {
+            socket.on('connect', () => resolve('connected')).on('connect_error', resolve);
+        });
 
-        await expect.poll(() => socket.connected).toBe(true);
+        expect(outcome).toBe('connected');
     });
 
     test('the server answers no plain HTTP', async ({ certificate, startBuiltServer }) => {

@@ -5,6 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import { listTextDefects, runWithLargeText } from './large-text';
 
 const MIN_TARGET_SIZE = 44;
+const ANIMATION_DURATION_MS = 1000;
 const CONTROL_SELECTOR =
     'input:not([type=file]), textarea, button, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
 
@@ -61,6 +62,16 @@ function listSmallTargets(page: Page) {
         );
 }
 
+/** Checks again after any finding, which may come from a toast that was still fading in. */
+async function listStableFindings<Finding>(
+    page: Page,
+    listFindings: (page: Page) => Promise<Finding[]>,
+) {
+    if ((await listFindings(page)).length === 0) return [];
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    return listFindings(page);
+}
+
 async function saveScreenshot(page: Page, name: string) {
     const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
     if (!screenshotDirectory) return;
@@ -71,7 +82,7 @@ async function saveScreenshot(page: Page, name: string) {
 async function auditLargeText(page: Page, name: string) {
     const defects = await runWithLargeText(page, async () => {
         await saveScreenshot(page, `large-text/${name}`);
-        return listTextDefects(page);
+        return listStableFindings(page, listTextDefects);
     });
     expect.soft(defects, `text at 200% on ${name}`).toEqual([]);
 }
@@ -85,7 +96,9 @@ export async function auditScreen(page: Page, name: string) {
         await expect(surface).toHaveCSS('opacity', '1');
     }
     await saveScreenshot(page, name);
-    expect.soft(await listAxeFindings(page), `axe findings on ${name}`).toEqual([]);
-    expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+    const axeFindings = await listStableFindings(page, listAxeFindings);
+    expect.soft(axeFindings, `axe findings on ${name}`).toEqual([]);
+    const smallTargets = await listStableFindings(page, listSmallTargets);
+    expect.soft(smallTargets, `small targets on ${name}`).toEqual([]);
     await auditLargeText(page, name);
 }
