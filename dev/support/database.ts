@@ -41,8 +41,18 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
     });
 }
 
-export async function dropDatabase(databaseName: string): Promise<void> {
-    await withMaintenanceClient((client) =>
-        client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`),
+/** Ends the current role's connections only, since only a superuser may end an autovacuum worker. */
+export async function terminateConnections(client: pg.Client, databaseName: string): Promise<void> {
+    await client.query(
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [databaseName],
     );
+}
+
+/** A plain DROP stops an autovacuum worker, whereas `WITH (FORCE)` fails on one for most roles. */
+export async function dropDatabase(databaseName: string): Promise<void> {
+    await withMaintenanceClient(async (client) => {
+        await terminateConnections(client, databaseName);
+        await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+    });
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { io } from 'socket.io-client';
-import { withMaintenanceClient } from '../../dev/support/database';
+import { terminateConnections, withMaintenanceClient } from '../../dev/support/database';
 import { findFreePort } from '../support/free-port';
 import { runBuiltServerToExit, test } from './support/built-server';
 import { expect } from './support/fixtures';
@@ -16,10 +16,7 @@ async function getStatus(url: string) {
 function setDatabaseAvailability(databaseName: string, isAvailable: boolean) {
     return withMaintenanceClient(async (client) => {
         await client.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAvailable}`);
-        await client.query(
-            'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
-            [databaseName],
-        );
+        await terminateConnections(client, databaseName);
     });
 }
 
